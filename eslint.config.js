@@ -1,0 +1,51 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'playwright.config.ts'];
+
+module.exports = defineConfig(
+  globalIgnores(['**/dist', '**/generated', '**/.expo', '**/android', '**/ios', 'test-results']),
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-eval': 'error',
+      'no-new-func': 'error',
+      'no-nested-ternary': 'error',
+      // tsc and dependency-cruiser check imports, without parsing every dependency again.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['describe', 'test'].flatMap((object) =>
+          ['only', 'skip', 'todo'].map((property) => ({ object, property })),
+        ),
+      ],
+    },
+  },
+);

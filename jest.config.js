@@ -1,0 +1,59 @@
+const ESM_PACKAGES = ['d3-.*', 'internmap', 'immer', 'jose', 'three'];
+const REACT_NATIVE_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  '@?expo.*',
+  'lucide-react-native',
+  'react-error-boundary',
+];
+
+function createTransformIgnorePatterns(transformedPackages) {
+  return [`/node_modules/(?!(${transformedPackages.join('|')})/)`];
+}
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    transform: { '\\.[cm]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: createTransformIgnorePatterns(ESM_PACKAGES),
+    setupFiles: ['<rootDir>/test/setup/seedPropertyTests.ts'],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/apps/mobile/src/**/*.test.tsx',
+      '<rootDir>/apps/mobile/src/adapters/**/*.test.ts',
+      '<rootDir>/test/**/*.test.tsx',
+    ],
+    transformIgnorePatterns: createTransformIgnorePatterns([
+      ...ESM_PACKAGES,
+      ...REACT_NATIVE_PACKAGES,
+    ]),
+  };
+}
+
+module.exports = {
+  projects: [
+    createNodeProject('unit', [
+      '<rootDir>/packages/core/**/*.test.ts',
+      '<rootDir>/apps/mobile/**/*.test.ts',
+      '<rootDir>/test/(lessons|simulation|conformance)/**/*.test.ts',
+      '!**/adapters/**',
+    ]),
+    createNodeProject('server', [
+      '<rootDir>/apps/server/**/*.test.ts',
+      '<rootDir>/test/contract/**/*.test.ts',
+    ]),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
