@@ -1,0 +1,49 @@
+import type { Clock } from '@app/core/common/clock';
+
+/** Enough microtask turns for the longest promise chain that a timer callback starts. */
+const MICROTASK_TURN_COUNT = 50;
+
+interface Timer {
+  readonly dueTimeMs: number;
+  readonly callback: () => void;
+}
+
+export interface FakeClock extends Clock {
+  /** Runs the timers that become due, in order, and lets promises settle after each. */
+  readonly advanceTime: (durationMs: number) => Promise<void>;
+}
+
+async function flushMicrotasks(): Promise<void> {
+  for (let turn = 0; turn < MICROTASK_TURN_COUNT; turn += 1) await Promise.resolve();
+}
+
+export function createFakeClock(startTimeMs = Date.UTC(2027, 0, 1)): FakeClock {
+  const timers = new Set<Timer>();
+  let timeMs = startTimeMs;
+
+  function findDueTimer(endTimeMs: number): Timer | undefined {
+    return [...timers]
+      .sort((a, b) => a.dueTimeMs - b.dueTimeMs)
+      .find((timer) => timer.dueTimeMs <= endTimeMs);
+  }
+
+  return {
+    getTimeMs: () => timeMs,
+    startTimer: (callback, delayMs) => {
+      const timer = { dueTimeMs: timeMs + delayMs, callback };
+      timers.add(timer);
+      return () => void timers.delete(timer);
+    },
+    advanceTime: async (durationMs) => {
+      const endTimeMs = timeMs + durationMs;
+      await flushMicrotasks();
+      for (let timer = findDueTimer(endTimeMs); timer; timer = findDueTimer(endTimeMs)) {
+        timers.delete(timer);
+        timeMs = timer.dueTimeMs;
+        timer.callback();
+        await flushMicrotasks();
+      }
+      timeMs = endTimeMs;
+    },
+  };
+}
