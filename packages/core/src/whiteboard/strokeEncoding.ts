@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import type { Point } from '../math/vector';
+
+export const MAX_STROKE_SAMPLE_COUNT = 5000;
+
+/** One step is a third of a pixel at 800% zoom. */
+const STEPS_PER_UNIT = 25;
+
+/**
+ * A coordinate is stored as its difference from the previous one, in steps: a zigzag varint with
+ * 5 bits per character. The last character of a number is in `0`–`O` and the others are in `_`–`~`,
+ * two ranges that JSON does not escape. A pressure is one character in `0`–`O`.
+ */
+const DIGIT_BIT_COUNT = 5;
+const MAX_DIGIT = 31;
+const LAST_DIGIT_CODE = 48;
+const CONTINUED_DIGIT_CODE = 95;
+const MAX_CHARACTERS_PER_SAMPLE = 10;
+
+export const encodedSamplesSchema = z.strictObject({
+  points: z
+    .string()
+    .max(MAX_STROKE_SAMPLE_COUNT * MAX_CHARACTERS_PER_SAMPLE)
+    .regex(/^[0-O_-~]+$/),
+  pressures: z
+    .string()
+    .max(MAX_STROKE_SAMPLE_COUNT)
+    .regex(/^[0-O]+$/)
+    .optional(),
+});
+
+export type EncodedSamples = Readonly<z.infer<typeof encodedSamplesSchema>>;
+
+export interface StrokeSample extends Point {
+  /** From 0 to 1. Undefined in a stroke of constant width. */
+  readonly pressure?: number;
+}
+
+function encodeInteger(value: number): string {
+  let remainder = (value << 1) ^ (value >> 31);
+  let text = '';
+  while (remainder > MAX_DIGIT) {
+    text += String.fromCharCode(CONTINUED_DIGIT_CODE + (remainder & MAX_DIGIT));
+    remainder >>= DIGIT_BIT_COUNT;
+  }
+  return text + String.fromCharCode(LAST_DIGIT_CODE + remainder);
+}
+
+/** Pressures are kept only when every sample has one. */
+export function encodeSamples(samples: readonly StrokeSample[]): EncodedSamples {
+  const pointCodes: string[] = [];
+  const pressureCodes: string[] = [];
+  let previousX = 0;
+  let previousY = 0;
+  for (const sample of samples) {
+    const x = Math.round(sample.x * STEPS_PER_UNIT);
+    const y = Math.round(sample.y * STEPS_PER_UNIT);
+    pointCodes.push(encodeInteger(x - previousX), encodeInteger(y - previousY));
+    previousX = x;
+    previousY = y;
+    if (sample.pressure !== undefined) {
+      const level = Math.round(Math.min(sample.pressure, 1) * MAX_DIGIT);
+      pressureCodes.push(String.fromCharCode(LAST_DIGIT_CODE + level));
+    }
+  }
+
+  const points = pointCodes.join('');
+  const hasPressures = pressureCodes.length === samples.length;
+  return hasPressures ? { points, pressures: pressureCodes.join('') } : { points };
+}
+
+/** Maps each stored point p to `origin + scale * p`. */
+export function decodeSamples(
+  { points, pressures }: EncodedSamples,
+  origin: Point,
+  scale: number,
+): StrokeSample[] {
+  const samples: StrokeSample[] = [];
+  const stepLength = scale / STEPS_PER_UNIT;
+  let { x, y } = origin;
+  let isReadingX = true;
+  let zigzag = 0;
+  let shift = 0;
+  for (let index = 0; index < points.length; index++) {
+    const code = points.charCodeAt(index);
+    if (code >= CONTINUED_DIGIT_CODE) {
+      zigzag |= (code - CONTINUED_DIGIT_CODE) << shift;
+      shift += DIGIT_BIT_COUNT;
+      continue;
+    }
+
+    zigzag |= (code - LAST_DIGIT_CODE) << shift;
+    const delta = ((zigzag >>> 1) ^ -(zigzag & 1)) * stepLength;
+    if (isReadingX) {
+      x += delta;
+    } else {
+      y += delta;
+      const pressure =
+        pressures !== undefined && samples.length < pressures.length
+          ? (pressures.charCodeAt(samples.length) - LAST_DIGIT_CODE) / MAX_DIGIT
+          : undefined;
+      samples.push({ x, y, pressure });
+    }
+    isReadingX = !isReadingX;
+    zigzag = 0;
+    shift = 0;
+  }
+  return samples;
+}

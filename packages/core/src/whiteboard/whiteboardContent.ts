@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { whiteboardItemSchema } from './item';
+import { pageSchema } from './page';
+
+export const MAX_ITEM_COUNT = 50_000;
+
+export const whiteboardContentSchema = z.strictObject({
+  page: pageSchema,
+  /** Oldest first. */
+  items: z.array(whiteboardItemSchema).max(MAX_ITEM_COUNT),
+});
+
+export type WhiteboardContent = Readonly<z.infer<typeof whiteboardContentSchema>>;
+
+export const DEFAULT_WHITEBOARD_CONTENT: WhiteboardContent = {
+  page: { color: 'automatic', paper: 'dotted' },
+  items: [],
+};
+
+/** Lists each image that the board refers to, once. */
+export function listAssetHashes({ items }: WhiteboardContent): string[] {
+  const assetHashes = items.filter((item) => 'assetHash' in item).map((item) => item.assetHash);
+  return Array.from(new Set(assetHashes));
+}
