@@ -1,0 +1,63 @@
+import type { Clock } from '@app/core/common/clock';
+import type { CreateId } from '@app/core/common/id';
+import type { DatabaseName, OpenDatabase } from '../services/sqlConnection';
+import { createAssetRepository, type AssetRepository, type ComputeSha256 } from './assetRepository';
+import { createCacheRepository, type CacheRepository } from './cacheRepository';
+import {
+  createDeletedDocumentRepository,
+  type DeletedDocumentRepository,
+} from './deletedDocumentRepository';
+import { createDocumentRepository, type DocumentRepository } from './documentRepository';
+import { migrateDatabase, MIGRATIONS } from './migrations';
+import { createObservableDatabase } from './observableDatabase';
+import { loadPreferenceRepository, type PreferenceRepository } from './preferenceRepository';
+import { createSqlDatabase, type SqlDatabase } from './sqlDatabase';
+
+/** In characters. Enough for the thumbnails of 1,000 documents in both themes. */
+const MAX_CACHE_LENGTH = 100_000_000;
+
+export interface StorageDependencies {
+  readonly openDatabase: OpenDatabase;
+  readonly computeSha256: ComputeSha256;
+  readonly clock: Clock;
+  readonly createId: CreateId;
+}
+
+export interface AppStorage {
+  readonly documents: DocumentRepository;
+  readonly deletedDocuments: DeletedDocumentRepository;
+  readonly assets: AssetRepository;
+  readonly preferences: PreferenceRepository;
+  readonly cache: CacheRepository;
+}
+
+/** Rejects, with the stored data unchanged, when the documents database cannot be opened. */
+export async function openStorage({
+  openDatabase,
+  computeSha256,
+  clock,
+  createId,
+}: StorageDependencies): Promise<AppStorage> {
+  async function openMigratedDatabase(name: DatabaseName): Promise<SqlDatabase> {
+    const database = createSqlDatabase(await openDatabase(name));
+    await migrateDatabase(database, MIGRATIONS[name]);
+    return database;
+  }
+
+  const database = createObservableDatabase(await openMigratedDatabase('documents'));
+  const storage: AppStorage = {
+    documents: createDocumentRepository(database, clock, createId),
+    deletedDocuments: createDeletedDocumentRepository(database, clock),
+    assets: createAssetRepository(database, computeSha256),
+    preferences: await loadPreferenceRepository(database),
+    cache: createCacheRepository(openMigratedDatabase('cache')),
+  };
+
+  // A full disk must not prevent reading, so a failed cleanup is left for the next launch.
+  await Promise.allSettled([
+    storage.deletedDocuments.purgeExpiredDocuments(),
+    storage.assets.deleteUnreferencedAssets(),
+    storage.cache.evictOldestEntries(MAX_CACHE_LENGTH),
+  ]);
+  return storage;
+}
