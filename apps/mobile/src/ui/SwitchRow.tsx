@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useTheme } from '../theme/useTheme';
+import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
+
+interface SwitchRowProps {
+  readonly label: string;
+  readonly description?: string;
+  readonly value: boolean;
+  readonly onChange: (value: boolean) => void;
+  readonly isDisabled?: boolean;
+}
+
+/** The whole row is the control, since the platform's switch is smaller than a touch target. */
+export function SwitchRow({
+  label,
+  description,
+  value,
+  onChange,
+  isDisabled,
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <View aria-hidden style={styles.content}>
+        <ListRow
+          label={label}
+          description={description}
+          accessory={
+            <Switch value={value} trackColor={{ true: colors.accent }} thumbColor="white" />
+          }
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ content: { pointerEvents: 'none' } });
