@@ -1,0 +1,111 @@
+import { PATH_UNITS_PER_PIXEL } from '@app/core/scene/pathData';
+import type {
+  GroupNode,
+  PathNode,
+  SceneFont,
+  SceneNode,
+  TextNode,
+} from '@app/core/scene/sceneNode';
+import { memo, useId, type ReactElement } from 'react';
+import { ClipPath, G, Image, Path, Rect, Text, type TextProps } from 'react-native-svg';
+import { SANS_FONT_FAMILY, SERIF_FONT_FAMILY } from '../theme/theme';
+
+type Matrix = [number, number, number, number, number, number];
+
+const HALO_WIDTH_PX = 3;
+// A matrix, because react-native-svg runs a parser over a transform string on every render.
+const PATH_TRANSFORM: Matrix = [1 / PATH_UNITS_PER_PIXEL, 0, 0, 1 / PATH_UNITS_PER_PIXEL, 0, 0];
+
+const FONT_PROPS: Record<SceneFont, TextProps> = {
+  sans: { fontFamily: SANS_FONT_FAMILY },
+  sansBold: { fontFamily: SANS_FONT_FAMILY, fontWeight: '600' },
+  serif: { fontFamily: SERIF_FONT_FAMILY },
+  serifItalic: { fontFamily: SERIF_FONT_FAMILY, fontStyle: 'italic' },
+};
+
+function renderPath({ pathData, stroke, fill }: PathNode): ReactElement {
+  return (
+    <Path
+      d={pathData}
+      transform={PATH_TRANSFORM}
+      fill={fill?.color ?? 'none'}
+      fillOpacity={fill?.opacity}
+      fillRule={fill?.rule}
+      stroke={stroke?.color}
+      strokeWidth={stroke && stroke.width * PATH_UNITS_PER_PIXEL}
+      strokeOpacity={stroke?.opacity}
+      strokeDasharray={stroke?.dashPattern?.map((length) => length * PATH_UNITS_PER_PIXEL)}
+      strokeLinecap={stroke?.lineCap ?? 'round'}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+function renderText(node: TextNode): ReactElement {
+  const { x, y, fontSize, haloColor } = node;
+  const textProps = { x, y, fontSize, textAnchor: node.anchor, ...FONT_PROPS[node.font] };
+  // react-native-svg has no paint-order, so the halo is a second element behind the text.
+  return (
+    <>
+      {haloColor !== undefined && (
+        <Text
+          {...textProps}
+          fill={haloColor}
+          stroke={haloColor}
+          strokeWidth={HALO_WIDTH_PX}
+          strokeLinejoin="round"
+        >
+          {node.text}
+        </Text>
+      )}
+      <Text {...textProps} fill={node.color}>
+        {node.text}
+      </Text>
+    </>
+  );
+}
+
+function GroupView({ node }: { readonly node: GroupNode }): ReactElement {
+  const clipId = useId();
+  const { transform, clipBounds } = node;
+  const children = renderSceneNodes(node.children);
+  const matrix: Matrix | undefined = transform && [
+    transform.scale,
+    0,
+    0,
+    transform.scale,
+    transform.translateX,
+    transform.translateY,
+  ];
+
+  if (!clipBounds) return <G transform={matrix}>{children}</G>;
+  const { xMin, xMax, yMin, yMax } = clipBounds;
+  return (
+    <G transform={matrix}>
+      <ClipPath id={clipId}>
+        <Rect x={xMin} y={yMin} width={xMax - xMin} height={yMax - yMin} />
+      </ClipPath>
+      <G clipPath={`url(#${clipId})`}>{children}</G>
+    </G>
+  );
+}
+
+const SceneNodeView = memo(function SceneNodeView({ node }: { readonly node: SceneNode }) {
+  switch (node.kind) {
+    case 'path':
+      return renderPath(node);
+    case 'text':
+      return renderText(node);
+    case 'image':
+      return (
+        <Image href={node.uri} x={node.x} y={node.y} width={node.width} height={node.height} />
+      );
+    case 'group':
+      return <GroupView node={node} />;
+  }
+});
+
+/** Returns the children of an `Svg` element. */
+export function renderSceneNodes(nodes: readonly SceneNode[]): ReactElement[] {
+  return nodes.map((node) => <SceneNodeView key={node.id} node={node} />);
+}

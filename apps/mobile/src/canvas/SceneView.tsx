@@ -1,0 +1,41 @@
+import type { Size } from '@app/core/math/viewport';
+import type { Scene, SceneNode } from '@app/core/scene/sceneNode';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { renderSceneNodes } from './SceneNodeView';
+
+interface SceneLayerViewProps extends Size {
+  readonly nodes: readonly SceneNode[];
+}
+
+/** One transparent bitmap at its parent's top left. An empty layer allocates none. */
+export const SceneLayerView = memo(function SceneLayerView({
+  nodes,
+  width,
+  height,
+}: SceneLayerViewProps) {
+  if (nodes.length === 0) return null;
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Svg width={width} height={height}>
+        {renderSceneNodes(nodes)}
+      </Svg>
+    </View>
+  );
+});
+
+export function SceneView({ scene }: { readonly scene: Scene }): ReactElement {
+  const { width, height, backgroundColor, layers } = scene;
+  return (
+    <View style={{ width, height, backgroundColor }}>
+      {layers.map(({ id, nodes }) => (
+        <SceneLayerView key={id} nodes={nodes} width={width} height={height} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+});

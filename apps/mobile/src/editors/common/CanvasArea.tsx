@@ -1,0 +1,30 @@
+import type { Size } from '@app/core/math/viewport';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { createThemedStyles } from '../../theme/useTheme';
+
+interface CanvasAreaProps {
+  readonly renderCanvas: (size: Size) => ReactNode;
+}
+
+/** Fills the available space, and renders the canvas once that space has been measured. */
+export function CanvasArea({ renderCanvas }: CanvasAreaProps): ReactElement {
+  const styles = useStyles();
+  const [size, setSize] = useState<Size>();
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A covered screen measures 0. Keeping the last size keeps the canvas mounted and finite.
+    if (layout.width < 1 || layout.height < 1) return;
+    setSize({ width: Math.ceil(layout.width), height: Math.ceil(layout.height) });
+  }
+
+  return (
+    <View testID="canvas-area" onLayout={handleLayout} style={styles.area}>
+      {size && renderCanvas(size)}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ scene }) => ({
+  area: { flex: 1, overflow: 'hidden', backgroundColor: scene.background },
+}));

@@ -1,0 +1,85 @@
+import type { Size } from '@app/core/math/viewport';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../theme/useTheme';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useBackButton } from '../../ui/useBackButton';
+import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
+import { BottomSheet } from './BottomSheet';
+import { CanvasArea } from './CanvasArea';
+import type { SheetPosition } from './sheetPosition';
+import { SidePanel } from './SidePanel';
+import { useLayoutMode } from './useLayoutMode';
+
+export interface EditorTab {
+  readonly label: string;
+  /** Fills the panel and scrolls by itself. Mounted only while its tab is selected. */
+  readonly content: ReactNode;
+}
+
+interface EditorLayoutProps {
+  readonly renderCanvas: (size: Size) => ReactNode;
+  readonly tabs: readonly EditorTab[];
+  /** The math keyboard while it is open, otherwise undefined. */
+  readonly keyboard?: ReactElement;
+}
+
+/** A canvas with a tabbed panel: below it on a portrait phone, otherwise to its left. */
+export function EditorLayout({ renderCanvas, tabs, keyboard }: EditorLayoutProps): ReactElement {
+  const styles = useStyles();
+  const layoutMode = useLayoutMode();
+  const bottomInset = useSafeAreaInsets().bottom;
+  const systemKeyboardHeight = useKeyboardHeight();
+  const [tabIndex, setTabIndex] = useState(0);
+  const [position, setPosition] = useState<SheetPosition>('half');
+
+  const hasSheet = layoutMode === 'portraitPhone';
+  const isTablet = layoutMode === 'tablet';
+  const isTyping = !isTablet && (keyboard !== undefined || systemKeyboardHeight > 0);
+  const PanelContainer = hasSheet ? BottomSheet : SidePanel;
+  useBackButton(hasSheet && position === 'full', () => setPosition('half'));
+
+  function selectTab(index: number): void {
+    setTabIndex(index);
+    if (position === 'collapsed') setPosition('half');
+  }
+
+  return (
+    <View style={styles.fill}>
+      <View style={[styles.workspace, !hasSheet && styles.workspaceWithSidePanel]}>
+        <CanvasArea renderCanvas={renderCanvas} />
+        <PanelContainer
+          position={position}
+          onPositionChange={setPosition}
+          isTyping={isTyping}
+          tabBar={
+            <SegmentedControl
+              isTabList
+              label="Panels"
+              options={tabs.map(({ label }, index) => ({ label, value: index }))}
+              value={tabIndex}
+              onChange={selectTab}
+            />
+          }
+        >
+          <View key={tabIndex} style={styles.fill}>
+            {tabs[tabIndex]?.content}
+          </View>
+          {isTablet && keyboard}
+        </PanelContainer>
+      </View>
+      <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, systemKeyboardHeight) }]}>
+        {!isTablet && keyboard}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, scene }) => ({
+  fill: { flex: 1 },
+  workspace: { flex: 1, overflow: 'hidden', backgroundColor: scene.background },
+  // The canvas stays the first child in both layouts, so rotating the device does not remount it.
+  workspaceWithSidePanel: { flexDirection: 'row-reverse' },
+  footer: { backgroundColor: colors.surface },
+}));
