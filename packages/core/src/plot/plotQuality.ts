@@ -1,0 +1,2 @@
+/** `interactive` trades detail for speed while a gesture or an animation runs. */
+export type PlotQuality = 'rest' | 'interactive';
