@@ -8,7 +8,7 @@ export const MAX_ITEM_SCALE = 100;
 const MAX_COORDINATE = 1e9;
 
 export const coordinateSchema = z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE);
-export const lengthSchema = z.number().positive().max(MAX_COORDINATE);
+export const lengthSchema = z.number().min(0).max(MAX_COORDINATE);
 
 export const placementSchema = z.strictObject({
   x: coordinateSchema,
@@ -27,13 +27,13 @@ function roundCoordinate(coordinate: number): number {
   return Math.round(clampNumber(coordinate, -MAX_COORDINATE, MAX_COORDINATE) * 100) / 100 + 0;
 }
 
-/** Clamps to the schema's limits, and rounds `origin` so that its JSON stays short. */
+/** Clamps to the limits of `coordinateSchema`, and rounds so that the JSON stays short. */
+export function toStoredPoint({ x, y }: Point): Point {
+  return { x: roundCoordinate(x), y: roundCoordinate(y) };
+}
+
 export function createPlacement(origin: Point, scale: number): Placement {
-  return {
-    x: roundCoordinate(origin.x),
-    y: roundCoordinate(origin.y),
-    scale: clampNumber(scale, MIN_ITEM_SCALE, MAX_ITEM_SCALE),
-  };
+  return { ...toStoredPoint(origin), scale: clampNumber(scale, MIN_ITEM_SCALE, MAX_ITEM_SCALE) };
 }
 
 export function applyPlacement({ x, y, scale }: Placement, localPoint: Point): Point {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clampNumber } from '../math/scalar';
 import type { Point } from '../math/vector';
 
 export const MAX_STROKE_SAMPLE_COUNT = 5000;
@@ -15,7 +16,7 @@ const DIGIT_BIT_COUNT = 5;
 const MAX_DIGIT = 31;
 const LAST_DIGIT_CODE = 48;
 const CONTINUED_DIGIT_CODE = 95;
-const MAX_CHARACTERS_PER_SAMPLE = 10;
+const MAX_CHARACTERS_PER_SAMPLE = 14;
 
 export const encodedSamplesSchema = z.strictObject({
   points: z
@@ -37,36 +38,44 @@ export interface StrokeSample extends Point {
 }
 
 function encodeInteger(value: number): string {
-  let remainder = (value << 1) ^ (value >> 31);
+  let remainder = ((value << 1) ^ (value >> 31)) >>> 0;
   let text = '';
   while (remainder > MAX_DIGIT) {
     text += String.fromCharCode(CONTINUED_DIGIT_CODE + (remainder & MAX_DIGIT));
-    remainder >>= DIGIT_BIT_COUNT;
+    remainder >>>= DIGIT_BIT_COUNT;
   }
   return text + String.fromCharCode(LAST_DIGIT_CODE + remainder);
 }
 
-/** Pressures are kept only when every sample has one. */
+/** A stylus reports no pressure for its first samples, so each gap takes a neighbour's value. */
+function encodePressures(samples: readonly StrokeSample[], firstPressure: number): string {
+  let pressure = firstPressure;
+  const characters = samples.map((sample) => {
+    pressure = sample.pressure ?? pressure;
+    return String.fromCharCode(
+      LAST_DIGIT_CODE + Math.round(clampNumber(pressure, 0, 1) * MAX_DIGIT),
+    );
+  });
+  return characters.join('');
+}
+
 export function encodeSamples(samples: readonly StrokeSample[]): EncodedSamples {
-  const pointCodes: string[] = [];
-  const pressureCodes: string[] = [];
+  const deltaCodes: string[] = [];
   let previousX = 0;
   let previousY = 0;
   for (const sample of samples) {
     const x = Math.round(sample.x * STEPS_PER_UNIT);
     const y = Math.round(sample.y * STEPS_PER_UNIT);
-    pointCodes.push(encodeInteger(x - previousX), encodeInteger(y - previousY));
+    deltaCodes.push(encodeInteger(x - previousX), encodeInteger(y - previousY));
     previousX = x;
     previousY = y;
-    if (sample.pressure !== undefined) {
-      const level = Math.round(Math.min(sample.pressure, 1) * MAX_DIGIT);
-      pressureCodes.push(String.fromCharCode(LAST_DIGIT_CODE + level));
-    }
   }
 
-  const points = pointCodes.join('');
-  const hasPressures = pressureCodes.length === samples.length;
-  return hasPressures ? { points, pressures: pressureCodes.join('') } : { points };
+  const points = deltaCodes.join('');
+  const firstPressure = samples.find((sample) => sample.pressure !== undefined)?.pressure;
+  return firstPressure === undefined
+    ? { points }
+    : { points, pressures: encodePressures(samples, firstPressure) };
 }
 
 /** Maps each stored point p to `origin + scale * p`. */

@@ -22,3 +22,7 @@ export function listAssetHashes({ items }: WhiteboardContent): string[] {
   const assetHashes = items.filter((item) => 'assetHash' in item).map((item) => item.assetHash);
   return Array.from(new Set(assetHashes));
 }
+
+export function listWhiteboardLatex({ items }: WhiteboardContent): string[] {
+  return items.filter((item) => item.kind === 'formula').map((item) => item.latex);
+}

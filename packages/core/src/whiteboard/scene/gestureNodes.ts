@@ -1,0 +1,89 @@
+import type { Bounds } from '../../math/bounds';
+import { toScreenPoint, toWorldPoint, type Viewport } from '../../math/viewport';
+import { ORIGIN } from '../../math/vector';
+import { formatCircle, formatPolygon } from '../../scene/pathData';
+import type { PathNode } from '../../scene/sceneNode';
+import type { SceneTheme } from '../../scene/sceneTheme';
+import { createStrokeItem, type StrokeStyle } from '../ink';
+import { getBoundsCorners, getSelectionFrame } from '../selectionFrame';
+import type { StrokeSample } from '../strokeEncoding';
+import type { Gesture } from '../tools/gesture';
+import { splitSamples } from '../tools/strokeGesture';
+import { buildInkPaths } from './inkPaths';
+import { memoizePerKey } from './memoizePerKey';
+
+const HANDLE_RADIUS_PX = 6.5;
+
+/** Only the last chunk of the active stroke changes, so a move costs the same on a long stroke. */
+const CHUNK_SAMPLE_COUNT = 64;
+
+const getChunkStroke = memoizePerKey(
+  (_firstSample: StrokeSample, style: StrokeStyle, ...samples: StrokeSample[]) =>
+    createStrokeItem('active-stroke', samples, style),
+);
+
+/** Draws a gesture in progress. Items that it moves are drawn by `transformViewport` instead. */
+export function buildGestureNodes(
+  gesture: Gesture,
+  viewport: Viewport,
+  theme: SceneTheme,
+): PathNode[] {
+  const topLeft = toWorldPoint(viewport, ORIGIN);
+  switch (gesture.kind) {
+    case 'stroke': {
+      const chunkStrokes = splitSamples(gesture.samples, CHUNK_SAMPLE_COUNT).map((samples) =>
+        getChunkStroke(samples[0] ?? ORIGIN, gesture.style, ...samples),
+      );
+      return buildInkPaths(chunkStrokes, topLeft, viewport.scaleX, theme);
+    }
+    case 'shape':
+      return buildInkPaths([gesture.item], topLeft, viewport.scaleX, theme);
+    case 'erase': {
+      const center = toScreenPoint(viewport, gesture.worldPoint);
+      return [
+        {
+          kind: 'path',
+          id: 'eraser',
+          pathData: formatCircle(center, gesture.radius * viewport.scaleX),
+          fill: { color: theme.text, opacity: 0.08 },
+          stroke: { color: theme.secondaryText, width: 1 },
+        },
+      ];
+    }
+    case 'lasso':
+      return [
+        {
+          kind: 'path',
+          id: 'lasso',
+          pathData: formatPolygon(
+            gesture.worldPoints.map((point) => toScreenPoint(viewport, point)),
+          ),
+          fill: { color: theme.accent, opacity: 0.08 },
+          stroke: { color: theme.accent, width: 1.5, dashPattern: [5, 5] },
+        },
+      ];
+    case 'transform':
+      return [];
+  }
+}
+
+export function buildSelectionNodes(
+  selectionBounds: Bounds,
+  viewport: Viewport,
+  theme: SceneTheme,
+): PathNode[] {
+  const frame = getSelectionFrame(selectionBounds, viewport.scaleX);
+  const corners = getBoundsCorners(frame).map((corner) => toScreenPoint(viewport, corner));
+  const stroke = { color: theme.accent, width: 1.25 };
+  const handlesPathData = corners.map((corner) => formatCircle(corner, HANDLE_RADIUS_PX)).join('');
+  return [
+    { kind: 'path', id: 'frame', pathData: formatPolygon(corners), stroke },
+    {
+      kind: 'path',
+      id: 'handles',
+      pathData: handlesPathData,
+      stroke,
+      fill: { color: theme.background },
+    },
+  ];
+}

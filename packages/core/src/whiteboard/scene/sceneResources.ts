@@ -1,0 +1,10 @@
+import type { FormulaLayouts } from '../../scene/formulaLayout';
+import type { SceneTheme } from '../../scene/sceneTheme';
+
+/** What drawing a board needs besides its content. */
+export interface SceneResources {
+  readonly theme: SceneTheme;
+  readonly formulaLayouts: FormulaLayouts;
+  /** `data:` URIs by asset hash. An image that is not on this device yet has no entry. */
+  readonly assetUris: ReadonlyMap<string, string>;
+}

@@ -1,0 +1,66 @@
+import type { PointerSample } from '../../editor/pointerEvent';
+import { getDistance } from '../../math/vector';
+import { createStrokeItem, type StrokeStyle } from '../ink';
+import type { Brush } from '../item';
+import { MAX_STROKE_SAMPLE_COUNT, type StrokeSample } from '../strokeEncoding';
+import type { GestureResult, ToolContext } from './toolContext';
+
+/** Closer samples add sensor noise and file size, but no visible detail. */
+const MIN_SAMPLE_DISTANCE_PX = 1.5;
+
+export interface StrokeGesture {
+  readonly kind: 'stroke';
+  readonly style: StrokeStyle;
+  /** In world coordinates. */
+  readonly samples: readonly StrokeSample[];
+}
+
+/** Each chunk begins with the last sample of the previous one, so that they join. */
+export function splitSamples(
+  samples: readonly StrokeSample[],
+  maxSampleCount: number,
+): StrokeSample[][] {
+  const chunks = [samples.slice(0, maxSampleCount)];
+  for (let start = maxSampleCount - 1; start < samples.length - 1; start += maxSampleCount - 1) {
+    chunks.push(samples.slice(start, start + maxSampleCount));
+  }
+  return chunks;
+}
+
+function toStrokeSample({ worldPoint, pressure }: PointerSample, brush: Brush): StrokeSample {
+  return { x: worldPoint.x, y: worldPoint.y, pressure: brush === 'pen' ? pressure : undefined };
+}
+
+export function beginStroke(
+  pointer: PointerSample,
+  brush: Brush,
+  { settings }: ToolContext,
+): StrokeGesture {
+  const style = { ...settings[brush], brush };
+  return { kind: 'stroke', style, samples: [toStrokeSample(pointer, brush)] };
+}
+
+export function extendStroke(
+  gesture: StrokeGesture,
+  pointers: readonly PointerSample[],
+  { zoom }: ToolContext,
+): StrokeGesture {
+  const samples = gesture.samples.slice();
+  for (const pointer of pointers) {
+    const lastSample = samples[samples.length - 1] ?? pointer.worldPoint;
+    if (getDistance(lastSample, pointer.worldPoint) * zoom >= MIN_SAMPLE_DISTANCE_PX) {
+      samples.push(toStrokeSample(pointer, gesture.style.brush));
+    }
+  }
+  return { ...gesture, samples };
+}
+
+export function finishStroke(
+  { samples, style }: StrokeGesture,
+  { content, createId }: ToolContext,
+): GestureResult {
+  const strokes = splitSamples(samples, MAX_STROKE_SAMPLE_COUNT).map((chunk) =>
+    createStrokeItem(createId(), chunk, style),
+  );
+  return { items: content.items.concat(strokes) };
+}

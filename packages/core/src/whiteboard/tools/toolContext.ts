@@ -1,0 +1,28 @@
+import type { CreateId } from '../../common/id';
+import { TAP_TOLERANCE_PX } from '../../editor/pointerEvent';
+import { getDistance, type Point } from '../../math/vector';
+import type { ItemIds } from '../edits';
+import type { WhiteboardItem } from '../item';
+import type { WhiteboardContent } from '../whiteboardContent';
+import type { ToolSettings } from './toolSettings';
+
+/** What a gesture reads besides its own state and the pointer. */
+export interface ToolContext {
+  readonly content: WhiteboardContent;
+  readonly settings: ToolSettings;
+  readonly selectedIds: ItemIds;
+  /** Pixels per world unit. */
+  readonly zoom: number;
+  readonly createId: CreateId;
+}
+
+/** What a finished gesture changes. An absent property is unchanged. */
+export interface GestureResult {
+  /** All items of the board, committed as one undo entry. */
+  readonly items?: WhiteboardItem[];
+  readonly selectedIds?: ItemIds;
+}
+
+export function isWithinTapTolerance(a: Point, b: Point, zoom: number): boolean {
+  return getDistance(a, b) * zoom <= TAP_TOLERANCE_PX;
+}

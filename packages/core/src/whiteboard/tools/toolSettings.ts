@@ -1,0 +1,46 @@
+import { CONTENT_COLORS } from '../../scene/sceneTheme';
+import type { EraserMode } from '../erase';
+import type { InkStyle, ShapeKind } from '../item';
+
+export type ToolName = 'select' | 'pen' | 'highlighter' | 'eraser' | 'shape' | 'text';
+
+export interface ToolSettings {
+  readonly tool: ToolName;
+  /** Shapes share this style, and text and formulas share its colour. */
+  readonly pen: InkStyle;
+  readonly highlighter: InkStyle;
+  readonly eraserMode: EraserMode;
+  readonly eraserDiameterPx: number;
+  readonly shape: ShapeKind;
+  /** Whether fingers pan instead of drawing. Undefined until a stylus first touches the board. */
+  readonly isPenOnly?: boolean;
+}
+
+export interface NamedColor {
+  readonly name: string;
+  readonly color: string;
+}
+
+export const INK_COLORS: readonly NamedColor[] = (
+  ['black', 'blue', 'red', 'green', 'orange', 'purple'] as const
+).map((hue) => CONTENT_COLORS[hue]);
+
+export const HIGHLIGHTER_COLORS = [
+  { name: 'Yellow', color: '#FACC15' },
+  { name: 'Green', color: '#22C55E' },
+  { name: 'Blue', color: '#38BDF8' },
+  { name: 'Pink', color: '#F472B6' },
+] as const;
+
+export const PEN_WIDTHS = { small: 1.25, medium: 2.5, large: 6 } as const;
+export const HIGHLIGHTER_WIDTHS = { small: 12, medium: 22, large: 36 } as const;
+export const ERASER_DIAMETERS_PX = { small: 12, medium: 28, large: 64 } as const;
+
+export const DEFAULT_TOOL_SETTINGS: ToolSettings = {
+  tool: 'pen',
+  pen: { color: CONTENT_COLORS.black.color, width: PEN_WIDTHS.medium },
+  highlighter: { color: HIGHLIGHTER_COLORS[0].color, width: HIGHLIGHTER_WIDTHS.medium },
+  eraserMode: 'whole',
+  eraserDiameterPx: ERASER_DIAMETERS_PX.medium,
+  shape: 'line',
+};
