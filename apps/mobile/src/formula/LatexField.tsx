@@ -1,0 +1,55 @@
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import type { ReactElement } from 'react';
+import { Platform, TextInput, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, RADII } from '../theme/theme';
+import { createThemedStyles, useTheme } from '../theme/useTheme';
+import { IconButton } from '../ui/IconButton';
+import { MATH_INPUT_PROPS } from '../ui/TextField';
+import type { LatexInput } from './useLatexInput';
+
+export function LatexField({ input }: { readonly input: LatexInput }): ReactElement {
+  const styles = useStyles();
+  const { colors, scene } = useTheme();
+  return (
+    <View style={styles.field}>
+      <TextInput
+        {...MATH_INPUT_PROPS}
+        {...input.inputProps}
+        aria-label="LaTeX"
+        autoFocus
+        multiline
+        placeholder="Type LaTeX or tap a symbol"
+        placeholderTextColor={colors.secondaryText}
+        keyboardAppearance={scene.isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.input}
+      />
+      <View style={styles.action}>
+        <IconButton icon={ArrowRightToLine} label="Next box" onPress={input.moveToNextArgument} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    minHeight: MIN_TARGET_SIZE,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    paddingLeft: 12,
+    paddingVertical: 8,
+    borderRadius: RADII.control,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: 15,
+    textAlignVertical: 'top',
+    color: colors.text,
+  },
+  action: { justifyContent: 'center' },
+}));
