@@ -60,7 +60,7 @@ export function BottomSheet(props: PanelContainerProps): ReactElement {
             onPositionChange={onPositionChange}
             onRelease={handleRelease}
           >
-            <View style={styles.tabBar}>{tabBar}</View>
+            {tabBar && <View style={styles.tabBar}>{tabBar}</View>}
           </SheetHandle>
         )}
         <View style={[styles.content, isTyping && styles.roundedContent]}>{children}</View>

@@ -23,10 +23,17 @@ interface EditorLayoutProps {
   readonly tabs: readonly EditorTab[];
   /** The math keyboard while it is open, otherwise undefined. */
   readonly keyboard?: ReactElement;
+  /** Replaces the tabs while it is defined, for example to edit the selected object. */
+  readonly inspector?: ReactElement;
 }
 
 /** A canvas with a tabbed panel: below it on a portrait phone, otherwise to its left. */
-export function EditorLayout({ renderCanvas, tabs, keyboard }: EditorLayoutProps): ReactElement {
+export function EditorLayout({
+  renderCanvas,
+  tabs,
+  keyboard,
+  inspector,
+}: EditorLayoutProps): ReactElement {
   const styles = useStyles();
   const layoutMode = useLayoutMode();
   const bottomInset = useSafeAreaInsets().bottom;
@@ -50,21 +57,23 @@ export function EditorLayout({ renderCanvas, tabs, keyboard }: EditorLayoutProps
       <View style={[styles.workspace, !hasSheet && styles.workspaceWithSidePanel]}>
         <CanvasArea renderCanvas={renderCanvas} />
         <PanelContainer
-          position={position}
+          position={inspector && position === 'collapsed' ? 'half' : position}
           onPositionChange={setPosition}
           isTyping={isTyping}
           tabBar={
-            <SegmentedControl
-              isTabList
-              label="Panels"
-              options={tabs.map(({ label }, index) => ({ label, value: index }))}
-              value={tabIndex}
-              onChange={selectTab}
-            />
+            !inspector && (
+              <SegmentedControl
+                isTabList
+                label="Panels"
+                options={tabs.map(({ label }, index) => ({ label, value: index }))}
+                value={tabIndex}
+                onChange={selectTab}
+              />
+            )
           }
         >
           <View key={tabIndex} style={styles.fill}>
-            {tabs[tabIndex]?.content}
+            {inspector ?? tabs[tabIndex]?.content}
           </View>
           {isTablet && keyboard}
         </PanelContainer>

@@ -31,7 +31,7 @@ export function SidePanel(props: PanelContainerProps): ReactElement {
 
   return (
     <View style={[styles.panel, { width, paddingLeft: leftInset }]}>
-      {!isTyping && (
+      {!isTyping && tabBar && (
         <View style={styles.header}>
           <View style={styles.content}>{tabBar}</View>
           <IconButton
