@@ -1,0 +1,92 @@
+import type { Result } from '../common/result';
+import type { AngleUnit } from './angleUnit';
+import { differentiateExpression } from './derivative';
+import { createVariable, type ExpressionNode, type UserCallNode } from './syntaxTree';
+import { mapChildren, substituteVariables } from './traverse';
+import { isTreeTooLarge, TREE_TOO_LARGE_MESSAGE } from './treeSize';
+
+export interface FunctionDefinition {
+  readonly parameterNames: readonly string[];
+  /** Contains no `userCall`. Parameter `n` appears as the variable `getArgumentName(n)`. */
+  readonly body: ExpressionNode;
+}
+
+export type FunctionTable = ReadonlyMap<string, FunctionDefinition>;
+
+/** No typed name contains `#`, so the parameter of `g(a)` cannot capture a slider `a` inside `f`. */
+function getArgumentName(index: number): string {
+  return `#${index}`;
+}
+
+function checkTreeSize(node: ExpressionNode): Result<ExpressionNode> {
+  return isTreeTooLarge(node)
+    ? { ok: false, error: TREE_TOO_LARGE_MESSAGE }
+    : { ok: true, value: node };
+}
+
+function expandCall(
+  { name, derivativeOrder, operands }: UserCallNode,
+  functions: FunctionTable,
+  angleUnit: AngleUnit,
+): Result<ExpressionNode> {
+  const definition = functions.get(name);
+  if (definition === undefined) return { ok: false, error: `Fix the definition of ${name} first.` };
+
+  const { parameterNames } = definition;
+  if (operands.length !== parameterNames.length) {
+    const valueCount =
+      parameterNames.length === 1 ? 'one value' : `${parameterNames.length} values`;
+    return {
+      ok: false,
+      error: `${name} takes ${valueCount}: ${name}(${parameterNames.join(', ')}).`,
+    };
+  }
+  if (derivativeOrder > 0 && operands.length > 1) {
+    return { ok: false, error: 'A prime needs a function of one variable.' };
+  }
+
+  let { body } = definition;
+  for (let order = 0; order < derivativeOrder; order += 1) {
+    body = differentiateExpression(body, getArgumentName(0), angleUnit);
+    if (isTreeTooLarge(body)) return { ok: false, error: TREE_TOO_LARGE_MESSAGE };
+  }
+  const replacements = operands.map((operand, index) => [getArgumentName(index), operand] as const);
+  return checkTreeSize(substituteVariables(body, Object.fromEntries(replacements)));
+}
+
+/** Replaces each `userCall` with the function's body, or its derivative. The error is for the user. */
+export function inlineFunctions(
+  root: ExpressionNode,
+  functions: FunctionTable,
+  angleUnit: AngleUnit,
+): Result<ExpressionNode> {
+  let failure: Result<ExpressionNode> | undefined;
+
+  function inlineNode(node: ExpressionNode): ExpressionNode {
+    const inlinedNode = mapChildren(node, inlineNode);
+    if (inlinedNode.kind !== 'userCall' || failure !== undefined) return inlinedNode;
+
+    const expansion = expandCall(inlinedNode, functions, angleUnit);
+    if (expansion.ok) return expansion.value;
+    failure = expansion;
+    return node;
+  }
+
+  const inlinedRoot = inlineNode(root);
+  return failure ?? checkTreeSize(inlinedRoot);
+}
+
+/** `functions` must already hold every function that `body` calls. */
+export function defineFunction(
+  parameterNames: readonly string[],
+  body: ExpressionNode,
+  functions: FunctionTable,
+  angleUnit: AngleUnit,
+): Result<FunctionDefinition> {
+  const replacements = parameterNames.map(
+    (name, index) => [name, createVariable(getArgumentName(index))] as const,
+  );
+  const renamedBody = substituteVariables(body, Object.fromEntries(replacements));
+  const inlined = inlineFunctions(renamedBody, functions, angleUnit);
+  return inlined.ok ? { ok: true, value: { parameterNames, body: inlined.value } } : inlined;
+}

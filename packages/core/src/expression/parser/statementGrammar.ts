@@ -1,0 +1,62 @@
+/*
+ *   statement = (tuple | sum (comparison sum)*) restriction*
+ *   tuple     = (name "="?)? "(" value ("," value)+ ")"
+ */
+import { joinSpans } from '../expressionError';
+import type { Statement, StatementBody, Tuple } from '../syntaxTree';
+import { parseComparisons, parseRestrictions, parseSum, parseValueList } from './expressionGrammar';
+import { ParseError } from './parseError';
+import { parseBracketed } from './syntaxErrors';
+import type { TokenStream } from './tokenStream';
+
+const MAX_TUPLE_LENGTH = 3;
+
+function isTupleStart(stream: TokenStream, offset: number): boolean {
+  return (
+    stream.getToken(offset).text === '(' &&
+    stream.listBracketedTokens(offset).some(({ text }) => text === ',')
+  );
+}
+
+/** Reads the `A=` of `A=(1,2)` or the `A` of `A(1,2)`. A point's label is a capital letter. */
+function parseTupleLabel(stream: TokenStream): string | undefined {
+  const token = stream.getToken();
+  const isCapital = /^[A-Z](?:_|$)/.test(token.text) && token.kind !== 'function';
+  const tupleOffset = stream.getToken(1).text === '=' ? 2 : 1;
+  if (!isCapital || !isTupleStart(stream, tupleOffset)) return undefined;
+
+  stream.readToken();
+  stream.acceptToken('=');
+  return token.text.replace(/[{}]/g, '');
+}
+
+function parseTuple(stream: TokenStream, label: string | undefined): Tuple {
+  const openingSpan = stream.getToken().span;
+  const items = parseBracketed(stream, parseValueList);
+  if (items.length <= MAX_TUPLE_LENGTH) return { kind: 'tuple', items, label };
+
+  const span = joinSpans(openingSpan, stream.getToken(-1).span);
+  const message = 'This point has too many coordinates. Write decimals with a dot: (1.5, 2).';
+  throw new ParseError('argumentCount', span, message);
+}
+
+function parseStatementBody(stream: TokenStream): StatementBody {
+  const label = parseTupleLabel(stream);
+  if (isTupleStart(stream, 0)) return parseTuple(stream, label);
+
+  const expression = parseSum(stream);
+  const firstOperatorSpan = stream.getToken().span;
+  const comparisons = parseComparisons(stream, expression);
+  if (comparisons.length > 1 && comparisons.some(({ operator }) => operator === '=')) {
+    const span = joinSpans(firstOperatorSpan, stream.getToken(-1).span);
+    const message = 'An equation has one “=”. Put a condition in braces, as in y=x {x>0}.';
+    throw new ParseError('unexpectedToken', span, message);
+  }
+  return comparisons.length === 0
+    ? { kind: 'expression', expression }
+    : { kind: 'relation', comparisons };
+}
+
+export function parseRestrictedStatement(stream: TokenStream): Statement {
+  return { ...parseStatementBody(stream), restriction: parseRestrictions(stream) };
+}

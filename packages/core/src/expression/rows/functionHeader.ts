@@ -1,0 +1,53 @@
+import { joinSpans, type Span } from '../expressionError';
+import { MAX_SOURCE_LENGTH } from '../parse';
+import type { Token } from '../parser/token';
+import { tokenizeSource } from '../parser/tokenize';
+import { TokenStream } from '../parser/tokenStream';
+
+/** The `f(x, y)=` that starts a function definition. */
+export interface FunctionHeader {
+  readonly name: string;
+  readonly parameterNames: readonly string[];
+  readonly span: Span;
+}
+
+function isLetter({ kind }: Token): boolean {
+  return kind === 'variable' || kind === 'constant';
+}
+
+/** Without a symbol table, `area` and `f1` are runs of adjacent tokens. */
+function readFunctionName(stream: TokenStream): string | undefined {
+  const firstToken = stream.readToken();
+  if (!isLetter(firstToken)) return undefined;
+
+  let suffix = '';
+  while (
+    (isLetter(stream.getToken()) || stream.getToken().kind === 'number') &&
+    stream.getToken().span.start === stream.getToken(-1).span.end
+  ) {
+    suffix += stream.readToken().text;
+  }
+  return suffix === '' && firstToken.kind === 'variable'
+    ? firstToken.name
+    : firstToken.text + suffix;
+}
+
+/** Runs before parsing, because the parser must know every function's name. */
+export function findFunctionHeader(source: string): FunctionHeader | undefined {
+  if (source.length > MAX_SOURCE_LENGTH) return undefined;
+
+  const stream = new TokenStream(source, tokenizeSource(source, {}));
+  const firstSpan = stream.getToken().span;
+  const name = readFunctionName(stream);
+  if (name === undefined || !stream.acceptToken('(')) return undefined;
+
+  const parameterNames: string[] = [];
+  do {
+    const token = stream.readToken();
+    if (token.kind !== 'variable' || parameterNames.includes(token.name)) return undefined;
+    parameterNames.push(token.name);
+  } while (stream.acceptToken(','));
+
+  if (!stream.acceptToken(')') || !stream.acceptToken('=')) return undefined;
+  return { name, parameterNames, span: joinSpans(firstSpan, stream.getToken(-1).span) };
+}
