@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { checkExpressionCase } from './expressionSuite';
+import { checkLatexCase } from './latexSuite';
 import { formatReport, runCases, type CaseResult, type Suites } from './runCases';
 
 const SUITES: Suites = {
   expression: checkExpressionCase,
+  latex: checkLatexCase,
 };
 
 async function runFiles(filePaths: readonly string[]): Promise<void> {

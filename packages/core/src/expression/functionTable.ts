@@ -18,10 +18,19 @@ function getArgumentName(index: number): string {
   return `#${index}`;
 }
 
-function checkTreeSize(node: ExpressionNode): Result<ExpressionNode> {
+export function checkTreeSize(node: ExpressionNode): Result<ExpressionNode> {
   return isTreeTooLarge(node)
     ? { ok: false, error: TREE_TOO_LARGE_MESSAGE }
     : { ok: true, value: node };
+}
+
+/** `body` is that of a `FunctionDefinition`. */
+export function substituteArguments(
+  body: ExpressionNode,
+  operands: readonly ExpressionNode[],
+): ExpressionNode {
+  const replacements = operands.map((operand, index) => [getArgumentName(index), operand] as const);
+  return substituteVariables(body, Object.fromEntries(replacements));
 }
 
 function expandCall(
@@ -50,8 +59,7 @@ function expandCall(
     body = differentiateExpression(body, getArgumentName(0), angleUnit);
     if (isTreeTooLarge(body)) return { ok: false, error: TREE_TOO_LARGE_MESSAGE };
   }
-  const replacements = operands.map((operand, index) => [getArgumentName(index), operand] as const);
-  return checkTreeSize(substituteVariables(body, Object.fromEntries(replacements)));
+  return checkTreeSize(substituteArguments(body, operands));
 }
 
 /** Replaces each `userCall` with the function's body, or its derivative. The error is for the user. */
@@ -76,17 +84,13 @@ export function inlineFunctions(
   return failure ?? checkTreeSize(inlinedRoot);
 }
 
-/** `functions` must already hold every function that `body` calls. */
+/** Inline the calls in the returned `body` before the definition enters a `FunctionTable`. */
 export function defineFunction(
   parameterNames: readonly string[],
   body: ExpressionNode,
-  functions: FunctionTable,
-  angleUnit: AngleUnit,
-): Result<FunctionDefinition> {
+): FunctionDefinition {
   const replacements = parameterNames.map(
     (name, index) => [name, createVariable(getArgumentName(index))] as const,
   );
-  const renamedBody = substituteVariables(body, Object.fromEntries(replacements));
-  const inlined = inlineFunctions(renamedBody, functions, angleUnit);
-  return inlined.ok ? { ok: true, value: { parameterNames, body: inlined.value } } : inlined;
+  return { parameterNames, body: substituteVariables(body, Object.fromEntries(replacements)) };
 }
