@@ -1,9 +1,10 @@
+import { getDataUriBase64 } from '@app/core/document/dataUri';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** Resolves to the SHA-256 digest of `text` in UTF-8, as lower-case hexadecimal. */
 export type ComputeSha256 = (text: string) => Promise<string>;
 
-/** Immutable images. An asset is a `data:` URI, and its key is the SHA-256 hash of that text. */
+/** Immutable images. An asset is a `data:` URI, keyed by the SHA-256 hash of its base64 text. */
 export interface AssetRepository {
   /** Resolves to the hash, which content stores in a property named `assetHash`. */
   readonly saveAsset: (dataUri: string) => Promise<string>;
@@ -19,7 +20,7 @@ export function createAssetRepository(
 ): AssetRepository {
   return {
     saveAsset: async (dataUri) => {
-      const hash = await computeSha256(dataUri);
+      const hash = await computeSha256(getDataUriBase64(dataUri));
       await database.runStatement('INSERT OR IGNORE INTO assets (hash, data_uri) VALUES (?, ?)', [
         hash,
         dataUri,

@@ -6,7 +6,7 @@ import type { ObservableDatabase } from './observableDatabase';
 export interface DeletedDocumentRepository {
   /** Most recently deleted first, without the expired entries. */
   readonly listDeletedDocuments: () => Promise<DeletedDocument[]>;
-  readonly readBodyText: (deletedDocumentId: number) => Promise<string | undefined>;
+  readonly readBodyText: (deletedDocumentId: number) => Promise<string>;
   readonly purgeDocuments: (deletedDocumentIds: readonly number[]) => Promise<void>;
   readonly purgeExpiredDocuments: () => Promise<void>;
 }
@@ -29,7 +29,9 @@ export function createDeletedDocumentRepository(
         'SELECT body FROM deleted_documents WHERE id = ?',
         [deletedDocumentId],
       );
-      return row?.body;
+      if (row === undefined)
+        throw new Error(`deletedDocumentId (${deletedDocumentId}) has no body`);
+      return row.body;
     },
     purgeDocuments: (deletedDocumentIds) =>
       database.commitChange(async (transaction) => {

@@ -33,7 +33,8 @@ export interface DocumentRepository {
   /** Most recently edited first. */
   readonly listDocuments: () => Promise<DocumentSummary[]>;
   readonly findDocument: (documentId: string) => Promise<DocumentSummary | undefined>;
-  readonly readBodyText: (documentId: string) => Promise<string | undefined>;
+  /** Rejects when the document does not exist, as does `saveBody`. */
+  readonly readBodyText: (documentId: string) => Promise<string>;
   /** The only way in which a user adds a document. Resolves to its id. */
   readonly createDocument: (document: NewDocument) => Promise<string>;
   readonly saveBody: (documentId: string, update: BodyUpdate) => Promise<void>;

@@ -43,12 +43,13 @@ export async function selectSummary(
 export async function selectBodyText(
   connection: SqlConnection,
   documentId: string,
-): Promise<string | undefined> {
+): Promise<string> {
   const [row] = await connection.queryRows<{ body: string }>(
     'SELECT body FROM document_bodies WHERE document_id = ?',
     [documentId],
   );
-  return row?.body;
+  if (row === undefined) throw new Error(`documentId (${documentId}) has no body`);
+  return row.body;
 }
 
 export async function upsertBody(

@@ -1,0 +1,40 @@
+import { createTaskQueue } from '@app/core/common/taskQueue';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useStorage } from '../storage/StorageProvider';
+import { DOCUMENTS_QUERY_KEY } from './documentQueries';
+import { ImageRenderer } from './ImageRenderer';
+import { ThumbnailQueueContext } from './useThumbnail';
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Queries read SQLite: they work offline, and an unused result is not worth its memory.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Keeps the document queries current, and hosts the view that draws PNG images. */
+export function DocumentsProvider({ children }: { readonly children: ReactNode }): ReactElement {
+  const { documents } = useStorage();
+  const [queryClient] = useState(createQueryClient);
+  const [thumbnailQueue] = useState(createTaskQueue);
+
+  useEffect(
+    () =>
+      documents.subscribeToChanges(
+        () => void queryClient.invalidateQueries({ queryKey: [DOCUMENTS_QUERY_KEY] }),
+      ),
+    [documents, queryClient],
+  );
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThumbnailQueueContext value={thumbnailQueue}>
+        <ImageRenderer>{children}</ImageRenderer>
+      </ThumbnailQueueContext>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,116 @@
+import type { Scene } from '@app/core/scene/sceneNode';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { renderSceneNodes } from '../canvas/SceneNodeView';
+import { useServices } from '../services/appServices';
+import { createThemedStyles } from '../theme/useTheme';
+import { createRequiredContext } from '../ui/createRequiredContext';
+
+const MOUNT_DELAY_MS = 30;
+/** react-native-svg decodes an `Image` in the background, and draws nothing until it is done. */
+const IMAGE_DECODE_DELAY_MS = 700;
+const CAPTURE_TIMEOUT_MS = 20_000;
+/** The view is only a host: the capture draws the scene again at the requested size. */
+const HOST_VIEW_WIDTH = 240;
+
+interface PngOptions {
+  /** Image pixels per scene pixel. */
+  readonly pixelScale: number;
+  readonly hasImages: boolean;
+}
+
+/** Resolves to a PNG file in base64. */
+export type RenderPng = (scene: Scene, options: PngOptions) => Promise<string>;
+
+interface CaptureJob extends PngOptions {
+  readonly id: number;
+  readonly scene: Scene;
+  readonly resolve: (base64: string) => void;
+  readonly reject: (error: unknown) => void;
+}
+
+const [RenderPngContext, useRenderPng] = createRequiredContext<RenderPng>('RenderPngContext');
+
+export { useRenderPng };
+
+function captureSvg(svg: Svg | null, { scene, pixelScale }: CaptureJob): Promise<string> {
+  // `toDataURL` takes points on iOS and pixels on Android.
+  const scale = Platform.OS === 'ios' ? pixelScale / PixelRatio.get() : pixelScale;
+  const size = { width: Math.round(scene.width * scale), height: Math.round(scene.height * scale) };
+  return new Promise((resolve, reject) => {
+    svg?.toDataURL((base64) => {
+      if (base64) resolve(base64);
+      else reject(new Error(`toDataURL returned no data for ${size.width} × ${size.height}`));
+    }, size);
+  });
+}
+
+function CaptureView({ job }: { readonly job: CaptureJob }): ReactElement {
+  const styles = useStyles();
+  const { clock } = useServices();
+  const svgRef = useRef<Svg>(null);
+  const { width, height, backgroundColor, layers } = job.scene;
+
+  useEffect(() => {
+    const cancelCapture = clock.startTimer(
+      () => void captureSvg(svgRef.current, job).then(job.resolve, job.reject),
+      job.hasImages ? IMAGE_DECODE_DELAY_MS : MOUNT_DELAY_MS,
+    );
+    const cancelTimeout = clock.startTimer(
+      () => job.reject(new Error(`toDataURL timed out after ${CAPTURE_TIMEOUT_MS} ms`)),
+      CAPTURE_TIMEOUT_MS,
+    );
+    return () => {
+      cancelCapture();
+      cancelTimeout();
+    };
+  }, [clock, job]);
+
+  return (
+    <View aria-hidden style={styles.host}>
+      <Svg
+        ref={svgRef}
+        width={HOST_VIEW_WIDTH}
+        height={(HOST_VIEW_WIDTH * height) / width}
+        viewBox={`0 0 ${width} ${height}`}
+        preserveAspectRatio="none"
+      >
+        <Rect width={width} height={height} fill={backgroundColor} />
+        {renderSceneNodes(layers.map(({ id, nodes }) => ({ kind: 'group', id, children: nodes })))}
+      </Svg>
+    </View>
+  );
+}
+
+/**
+ * Draws scenes to PNG images for `useRenderPng`. Android captures an `Svg` only after it has been
+ * drawn, so each is mounted on the screen, behind the opaque view that holds `children`.
+ */
+export function ImageRenderer({ children }: { readonly children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const [jobs, setJobs] = useState<readonly CaptureJob[]>([]);
+  const nextJobId = useRef(0);
+
+  const renderPng = useCallback<RenderPng>((scene, options) => {
+    const id = nextJobId.current;
+    nextJobId.current += 1;
+    return new Promise<string>((resolve, reject) => {
+      setJobs((currentJobs) => [...currentJobs, { ...options, id, scene, resolve, reject }]);
+    }).finally(() => setJobs((currentJobs) => currentJobs.filter((job) => job.id !== id)));
+  }, []);
+
+  return (
+    <RenderPngContext value={renderPng}>
+      {jobs.map((job) => (
+        <CaptureView key={job.id} job={job} />
+      ))}
+      <View style={styles.cover}>{children}</View>
+    </RenderPngContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  host: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  cover: { flex: 1, backgroundColor: colors.background },
+}));

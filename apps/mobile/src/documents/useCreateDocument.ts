@@ -1,0 +1,31 @@
+import { createUniqueTitle } from '@app/core/document/documentTitle';
+import { useAppNavigation } from '../navigation/routes';
+import type { NewDocument } from '../storage/documentRepository';
+import { useStorage } from '../storage/StorageProvider';
+import { useToast } from '../ui/Toast';
+
+interface CreateOptions {
+  readonly titleSuffix?: string;
+  /** Opens the editor. Otherwise a message confirms the addition. */
+  readonly shouldOpen?: boolean;
+}
+
+type CreateDocument = (document: NewDocument, options?: CreateOptions) => Promise<void>;
+
+/**
+ * Returns the function behind New, Duplicate, import and restore. It numbers a title that is
+ * already in use, and rejects when storage fails.
+ */
+export function useCreateDocument(): CreateDocument {
+  const { documents } = useStorage();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+
+  return async (document, { titleSuffix, shouldOpen = false } = {}) => {
+    const existingTitles = (await documents.listDocuments()).map(({ title }) => title);
+    const title = createUniqueTitle(existingTitles, document.title, titleSuffix);
+    const documentId = await documents.createDocument({ ...document, title });
+    if (shouldOpen) navigation.push('Document', { documentId });
+    else showToast(`Added “${title}” to your Library.`);
+  };
+}

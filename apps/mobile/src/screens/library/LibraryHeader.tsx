@@ -1,0 +1,73 @@
+import { DOCUMENT_TYPE_NAMES, DOCUMENT_TYPES } from '@app/core/document/documentType';
+import type { DocumentFilter, TypeFilter } from '@app/core/document/filterDocuments';
+import FileInput from 'lucide-react-native/icons/file-input';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/theme';
+import { AppText } from '../../ui/AppText';
+import { ChipGroup } from '../../ui/ChipGroup';
+import type { ChoiceOption } from '../../ui/choice';
+import { IconButton } from '../../ui/IconButton';
+import { SearchField } from './SearchField';
+
+const TYPE_OPTIONS: readonly ChoiceOption<TypeFilter>[] = [
+  { value: 'all', label: 'All' },
+  ...DOCUMENT_TYPES.map((type) => ({ value: type, label: DOCUMENT_TYPE_NAMES[type] })),
+];
+
+interface LibraryHeaderProps {
+  /** Undefined hides the search box and the type filter. */
+  readonly filter: DocumentFilter | undefined;
+  readonly onFilterChange: (filter: DocumentFilter) => void;
+  readonly onImport: () => void;
+}
+
+export function LibraryHeader({
+  filter,
+  onFilterChange,
+  onImport,
+}: LibraryHeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <AppText
+          role="heading"
+          variant="largeTitle"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.title}
+        >
+          Library
+        </AppText>
+        <IconButton icon={FileInput} label="Import a file" onPress={onImport} />
+        <IconButton
+          icon={Trash}
+          label="Recently Deleted"
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+      </View>
+      {filter && (
+        <>
+          <SearchField
+            value={filter.searchText}
+            onChange={(searchText) => onFilterChange({ ...filter, searchText })}
+          />
+          <ChipGroup
+            label="Document type"
+            options={TYPE_OPTIONS}
+            value={filter.type}
+            onChange={(type) => onFilterChange({ ...filter, type })}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 8, paddingTop: 12, paddingBottom: 4 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 8 },
+  title: { flex: 1 },
+});
