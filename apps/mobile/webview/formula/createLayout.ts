@@ -1,6 +1,6 @@
 import { getPointBounds, mergeBounds, type Bounds } from '@app/core/math/bounds';
 import type { Point } from '@app/core/math/vector';
-import type { TypesetLayout } from '@app/core/scene/formulaLayout';
+import { MAX_LATEX_LENGTH, type TypesetLayout } from '@app/core/scene/formulaLayout';
 import { PATH_UNITS_PER_PIXEL } from '@app/core/scene/pathData';
 import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
 import { flattenSvg, type FormulaPart, type ShapePart } from './flattenSvg';
@@ -11,10 +11,14 @@ import { getNumberList } from './svgAttributes';
 /** 5,000 em, in path units: longer than a line of MAX_LATEX_LENGTH characters. */
 const MAX_EXTENT = 5_000_000;
 
+/** Only commands that repeat their argument, such as nested `\pmb`, can exceed this. */
+const MAX_PART_COUNT = 2 * MAX_LATEX_LENGTH;
+
+const TOO_LARGE_CAUSE = 'This formula is too large to draw.';
+
 function checkExtent({ xMin, xMax, yMin, yMax }: Bounds): void {
   const isWithinLimit = xMax - xMin <= MAX_EXTENT && yMax - yMin <= MAX_EXTENT;
-  if (!isWithinLimit)
-    throw new FormulaError('This formula is too large to draw. Use smaller lengths.');
+  if (!isWithinLimit) throw new FormulaError(TOO_LARGE_CAUSE);
 }
 
 function getViewBox(svg: LiteElement): Bounds {
@@ -53,6 +57,9 @@ export function createLayout(svg: LiteElement): TypesetLayout {
   const viewBox = getViewBox(svg);
   checkExtent(viewBox);
   const parts = flattenSvg(svg);
+  // An invisible formula could not be found on a canvas to edit or delete it.
+  if (parts.length === 0) throw new FormulaError('This formula has nothing to show yet.');
+  if (parts.length > MAX_PART_COUNT) throw new FormulaError(TOO_LARGE_CAUSE);
   const bounds = includeOutlines(viewBox, parts);
   checkExtent(bounds);
 

@@ -29,6 +29,13 @@ export function describeTexError({ id, message }: TexError): string {
     case 'EnvMissingEnd':
     case 'EnvBadEnd':
       return `Close \\begin{${environment}} with \\end{${environment}}.`;
+    case 'CantUseHash1':
+      return 'Type \\# for a hash sign.';
+    case 'Misplaced':
+      return `“${message.replace('Misplaced ', '')}” belongs inside a matrix or aligned working.`;
+    case 'MaxMacroSub1':
+    case 'MaxBufferSize':
+      return 'A command in this formula repeats without end.';
     default:
       return `${message}.`;
   }

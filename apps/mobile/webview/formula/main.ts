@@ -6,8 +6,8 @@ import type { TypesetRequest, TypesetResponse } from './messages';
 const MEASUREMENT_FONT_SIZE = 100;
 
 const CSS_FONTS: Record<SceneFont, string> = {
-  sans: `${MEASUREMENT_FONT_SIZE}px system-ui`,
-  sansBold: `bold ${MEASUREMENT_FONT_SIZE}px system-ui`,
+  sans: `${MEASUREMENT_FONT_SIZE}px -apple-system, sans-serif`,
+  sansBold: `bold ${MEASUREMENT_FONT_SIZE}px -apple-system, sans-serif`,
   serif: `${MEASUREMENT_FONT_SIZE}px serif`,
   serifItalic: `italic ${MEASUREMENT_FONT_SIZE}px serif`,
 };

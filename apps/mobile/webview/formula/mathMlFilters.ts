@@ -2,14 +2,19 @@ import type { AbstractMmlTokenNode, MmlNode } from '@mathjax/src/js/core/MmlTree
 
 const NON_ASCII_LETTER_PATTERN = /(?!\p{ASCII})\p{Letter}/u;
 
+/** Replaces the space that would stretch: before a tag, and between the columns of `flalign`. */
+const FIXED_GAP = '2em';
+
 function moveTagToLastColumn(labeledRow: MmlNode, columnCount: number): void {
   const { factory, parent: table } = labeledRow;
-  const tagCells = labeledRow.childNodes.slice(0, 1);
-  const cells = labeledRow.childNodes.slice(1);
+  const [tagCell, ...cells] = labeledRow.childNodes;
   const emptyCells = Array.from({ length: columnCount - cells.length }, () =>
     factory.create('mtd'),
   );
-  table.replaceChild(factory.create('mtr', {}, [...cells, ...emptyCells, ...tagCells]), labeledRow);
+  const gap = factory.create('mspace');
+  gap.attributes.set('width', FIXED_GAP);
+  const lastCell = factory.create('mtd', {}, [gap, ...(tagCell?.childNodes ?? [])]);
+  table.replaceChild(factory.create('mtr', {}, [...cells, ...emptyCells, lastCell]), labeledRow);
 }
 
 /**
@@ -19,7 +24,8 @@ function moveTagToLastColumn(labeledRow: MmlNode, columnCount: number): void {
 export function fitTablesToContent(root: MmlNode): void {
   for (const table of root.findNodes('mtable')) {
     table.attributes.set('width', 'auto');
-    // A labeled row's length includes its tag, so an empty column separates the tags from the rest.
+    const columnWidths = table.attributes.get('columnwidth') as string;
+    table.attributes.set('columnwidth', columnWidths.replaceAll('fit', FIXED_GAP));
     const columnCount = Math.max(0, ...table.childNodes.map((row) => row.childNodes.length));
     for (const row of table.childNodes.filter((child) => child.isKind('mlabeledtr'))) {
       moveTagToLastColumn(row, columnCount);

@@ -43,15 +43,23 @@ function normalizeMathCharacters(latex: string): string {
   );
 }
 
+/** MathJax prints a `\text` argument verbatim, so it would show these commands' backslashes. */
+function normalizeTextCommand(latex: string): string {
+  return latex.replace(/\\([%&_#])/g, '$1').replace(/\\[ ,;]/g, ' ');
+}
+
 /** Converts LaTeX as phone keyboards type it, or as it is pasted, to input for TeX's math mode. */
 export function normalizeLatex(source: string): string {
   const latex = stripDelimiters(source.trim());
-  const isProseWithFormulas = countInlineDelimiters(latex) >= 2;
+  const delimiterCount = countInlineDelimiters(latex);
+  const isProseWithFormulas = delimiterCount > 0 && delimiterCount % 2 === 0;
   if (isProseWithFormulas) return `\\text{${latex}}`;
 
   // The pattern has one capture group, so text commands are at the odd indices.
   return latex
     .split(TEXT_COMMAND_PATTERN)
-    .map((part, index) => (index % 2 === 0 ? normalizeMathCharacters(part) : part))
+    .map((part, index) =>
+      index % 2 === 0 ? normalizeMathCharacters(part) : normalizeTextCommand(part),
+    )
     .join('');
 }

@@ -10,6 +10,7 @@ import '@mathjax/src/js/input/tex/boldsymbol/BoldsymbolConfiguration.js';
 import '@mathjax/src/js/input/tex/cancel/CancelConfiguration.js';
 import '@mathjax/src/js/input/tex/color/ColorConfiguration.js';
 import '@mathjax/src/js/input/tex/configmacros/ConfigMacrosConfiguration.js';
+import '@mathjax/src/js/input/tex/newcommand/NewcommandConfiguration.js';
 import type ParseOptions from '@mathjax/src/js/input/tex/ParseOptions.js';
 import type TexError from '@mathjax/src/js/input/tex/TexError.js';
 import { mathjax } from '@mathjax/src/js/mathjax.js';
@@ -40,6 +41,9 @@ const FONT_METRICS = { em: 16, ex: 16 * 0.442 };
 const SYSTEM_TEXT_ASCENT_EM = 0.92;
 const SYSTEM_TEXT_DESCENT_EM = 0.25;
 
+/** Runs before MathJax's own filters, so that added nodes inherit their attributes. */
+const FILTER_PRIORITY = -10;
+
 const texFont = new MathJaxTexFont();
 
 RegisterHTMLHandler(adaptor);
@@ -57,24 +61,25 @@ class SvgOutput extends SVG<LiteElement, LiteText, LiteDocument> {
   }
 }
 
+function applyMathMlFilters({ data }: { readonly data: ParseOptions }): void {
+  fitTablesToContent(data.root);
+  setSystemFontForText(data.root);
+}
+
 function createTexInput(): TeX<LiteElement, LiteText, LiteDocument> {
-  const texInput = new TeX<LiteElement, LiteText, LiteDocument>({
-    packages: ['base', 'ams', 'boldsymbol', 'color', 'cancel', 'configmacros'],
+  return new TeX<LiteElement, LiteText, LiteDocument>({
+    packages: ['base', 'ams', 'boldsymbol', 'color', 'cancel', 'configmacros', 'newcommand'],
     macros: MACROS,
+    postFilters: [[applyMathMlFilters, FILTER_PRIORITY]],
     formatError: (_texInput: unknown, error: TexError) => {
       throw new FormulaError(describeTexError(error));
     },
   });
-  texInput.postFilters.add(({ data }: { data: ParseOptions }) => {
-    fitTablesToContent(data.root);
-    setSystemFontForText(data.root);
-  });
-  return texInput;
 }
 
 /** Returns MathJax's `<svg>` element for `latex` in display mode, or throws a FormulaError. */
 export function renderSvg(latex: string, measureText: MeasureText | undefined): LiteElement {
-  // A new document keeps one formula's \definecolor or \DeclareMathOperator out of the next.
+  // A new document keeps one formula's \newcommand or \definecolor out of the next.
   const mathDocument = mathjax.document('', {
     InputJax: createTexInput(),
     OutputJax: new SvgOutput(measureText),

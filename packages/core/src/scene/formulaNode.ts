@@ -65,6 +65,7 @@ function buildSourceNodes(options: FormulaNodeOptions, cause: string | undefined
     ...line,
     kind: 'text',
     id: `source-${index}`,
+    x: 0,
     font: 'sans',
     anchor: 'start',
     color: cause === undefined ? options.color : options.theme.error,
