@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import { removeArgumentMarkers, showEmptyArguments } from './latexEditing';
+import { getTemplatePreview } from './latexEditing';
 import type { PaletteSymbol, PaletteTopic } from './paletteTopics';
 import { getFittingFontSize, TypesetFormula } from './TypesetFormula';
 import { useLatestLayout } from './useLatestLayout';
@@ -23,10 +23,7 @@ interface SymbolKeyProps {
 function SymbolKey({ symbol, width, onInsert }: SymbolKeyProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const layout = useLatestLayout(
-    symbol.example ?? showEmptyArguments(removeArgumentMarkers(symbol.template)),
-    false,
-  );
+  const layout = useLatestLayout(symbol.example ?? getTemplatePreview(symbol.template), false);
   const availableSize = { width: width - 2 * KEY_PADDING, height: KEY_HEIGHT - 2 * KEY_PADDING };
   return (
     <Touchable

@@ -11,10 +11,6 @@ export interface LatexEdit {
   readonly cursorIndex: number;
 }
 
-export function removeArgumentMarkers(template: string): string {
-  return template.replaceAll(ARGUMENT_MARKER, '');
-}
-
 /**
  * Replaces `selection` with `template`. Selected text becomes the template's first argument. The
  * cursor goes to the first argument that is still empty, or else to the end of the template.
@@ -39,18 +35,37 @@ export function insertTemplate(
   };
 }
 
+/** Returns the index inside the next empty argument that is a sibling of the cursor's argument. */
+function findEmptyArgumentIndex(latex: string, cursorIndex: number): number | undefined {
+  let depth = 0;
+  for (let index = cursorIndex; index < latex.length && depth >= -1; index += 1) {
+    if (latex.startsWith('{}', index)) return index + 1;
+    if (latex[index] === '{') depth += 1;
+    if (latex[index] === '}') depth -= 1;
+  }
+  return undefined;
+}
+
+/** A group that ends a bracket or an environment is left together with it. */
+function findGroupEndIndex(latex: string, cursorIndex: number): number | undefined {
+  const match = /\}(\s*(\\right\\?\W|\\end\{\w+\}))*/.exec(latex.slice(cursorIndex));
+  return match ? cursorIndex + match.index + match[0].length : undefined;
+}
+
 /** Returns the index inside the next empty argument, else after the next group, else at the end. */
 export function findNextCursorIndex(latex: string, cursorIndex: number): number {
-  const remainingText = latex.slice(cursorIndex);
-  const emptyArgumentOffset = remainingText.search(/\{\}|\[\]/);
-  if (emptyArgumentOffset >= 0) return cursorIndex + emptyArgumentOffset + 1;
-
-  // A group that ends a bracket or an environment is left together with it.
-  const groupEnd = /\}(\s*(\\right\\?\W|\\end\{\w+\}))?/.exec(remainingText);
-  return groupEnd ? cursorIndex + groupEnd.index + groupEnd[0].length : latex.length;
+  return (
+    findEmptyArgumentIndex(latex, cursorIndex) ??
+    findGroupEndIndex(latex, cursorIndex) ??
+    latex.length
+  );
 }
 
 /** Puts a box in each empty argument. The `{}` that carries a prescript, as in `{}^{14}C`, stays. */
 export function showEmptyArguments(latex: string): string {
   return latex.replace(/([_^])\{\}|\{\}(?![_^])/g, '$1{□}').replaceAll('\\sqrt[]', '\\sqrt[□]');
+}
+
+export function getTemplatePreview(template: string): string {
+  return showEmptyArguments(template.replaceAll(ARGUMENT_MARKER, ''));
 }

@@ -13,7 +13,7 @@ function useStableArray(values: readonly string[]): readonly string[] {
 }
 
 /**
- * Returns the layouts of `latexSources` that are available, and renders again once the rest are.
+ * Returns the layouts of `latexSources` that are available, and renders again as the rest arrive.
  * `latexSources` need not be memoized: the result keeps its identity while they stay equal.
  */
 export function useFormulaLayouts(latexSources: readonly string[]): FormulaLayouts {
@@ -35,8 +35,12 @@ export function useFormulaLayouts(latexSources: readonly string[]): FormulaLayou
     if (missingSources.length === 0) return undefined;
 
     let isCurrent = true;
-    void typesetter.typesetFormulas(missingSources).then((newLayouts) => {
-      if (isCurrent) setLoadedLayouts(new Map([...layouts, ...newLayouts]));
+    // Waiting for all would let one slow formula hold back those that the cache already has.
+    const pendingPairs = missingSources.map(
+      async (latex) => [latex, await typesetter.typesetFormula(latex)] as const,
+    );
+    void Promise.race(pendingPairs).then((pair) => {
+      if (isCurrent) setLoadedLayouts(new Map([...layouts, pair]));
     });
     return () => {
       isCurrent = false;
