@@ -38,10 +38,18 @@ function createPhoneProject(platform) {
       ...ESM_PACKAGES,
       ...REACT_NATIVE_PACKAGES,
     ]),
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/test/setup/configureQueries.ts'],
+    setupFiles: [
+      '<rootDir>/test/setup/seedPropertyTests.ts',
+      '<rootDir>/test/setup/mockNativeLibraries.ts',
+    ],
   };
 }
 
 module.exports = {
+  // The first render in a file also transforms the modules that React Native loads lazily.
+  testTimeout: 60_000,
   projects: [
     createNodeProject('unit', [
       '<rootDir>/packages/core/**/*.test.ts',

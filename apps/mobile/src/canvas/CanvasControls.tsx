@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsPresenting } from '../presentation/presentationContext';
 
 const MARGIN = 12;
 
-/** A column of floating buttons at the top right of a canvas. */
-export function CanvasControls({ children }: { readonly children: ReactNode }): ReactElement {
+/** A column of floating buttons at the top right of a canvas, hidden while presenting. */
+export function CanvasControls({ children }: { readonly children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  if (useIsPresenting()) return null;
   return <View style={[styles.column, { right: insets.right + MARGIN }]}>{children}</View>;
 }
 

@@ -1,9 +1,12 @@
 import type { Size } from '@app/core/math/viewport';
 import type { Scene, SceneNode } from '@app/core/scene/sceneNode';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { renderSceneNodes } from './SceneNodeView';
+
+/** Enlarges the layers below it by a factor. Build their nodes with `scaleDownViewport`. */
+export const MagnificationContext = createContext(1);
 
 interface SceneLayerViewProps extends Size {
   readonly nodes: readonly SceneNode[];
@@ -15,10 +18,15 @@ export const SceneLayerView = memo(function SceneLayerView({
   width,
   height,
 }: SceneLayerViewProps) {
+  const magnification = useContext(MagnificationContext);
   if (nodes.length === 0) return null;
   return (
     <View aria-hidden style={styles.layer}>
-      <Svg width={width} height={height}>
+      <Svg
+        width={width * magnification}
+        height={height * magnification}
+        viewBox={`0 0 ${width} ${height}`}
+      >
         {renderSceneNodes(nodes)}
       </Svg>
     </View>

@@ -68,3 +68,15 @@ export function createViewFromBounds(worldBounds: Bounds, size: Size): View2d {
     scaleY: size.height / (yMax - yMin),
   };
 }
+
+/** Shows the same world area on a canvas `factor` times smaller, to be enlarged when drawn. */
+export function scaleDownViewport(viewport: Viewport, factor: number): Viewport {
+  return {
+    centerX: viewport.centerX,
+    centerY: viewport.centerY,
+    scaleX: viewport.scaleX / factor,
+    scaleY: viewport.scaleY / factor,
+    width: viewport.width / factor,
+    height: viewport.height / factor,
+  };
+}

@@ -1,6 +1,8 @@
 import type { Size } from '@app/core/math/viewport';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
+import { PresentationContext } from '../../presentation/presentationContext';
+import { PresentationOverlay } from '../../presentation/PresentationOverlay';
 import { createThemedStyles } from '../../theme/useTheme';
 
 interface CanvasAreaProps {
@@ -10,6 +12,7 @@ interface CanvasAreaProps {
 /** Fills the available space, and renders the canvas once that space has been measured. */
 export function CanvasArea({ renderCanvas }: CanvasAreaProps): ReactElement {
   const styles = useStyles();
+  const stopPresenting = useContext(PresentationContext);
   const [size, setSize] = useState<Size>();
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -21,6 +24,7 @@ export function CanvasArea({ renderCanvas }: CanvasAreaProps): ReactElement {
   return (
     <View testID="canvas-area" onLayout={handleLayout} style={styles.area}>
       {size && renderCanvas(size)}
+      {size && stopPresenting && <PresentationOverlay size={size} onExit={stopPresenting} />}
     </View>
   );
 }

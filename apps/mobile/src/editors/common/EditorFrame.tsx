@@ -1,15 +1,19 @@
 import type { EditorStore } from '@app/core/editor/editorStore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Presentation from 'lucide-react-native/icons/presentation';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { PresentationContext } from '../../presentation/presentationContext';
 import { createThemedStyles } from '../../theme/useTheme';
 import { IconButton } from '../../ui/IconButton';
 import { Menu, type MenuItem } from '../../ui/Menu';
 import { Notice } from '../../ui/Notice';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useLayoutMode } from './useLayoutMode';
 
 interface EditorFrameProps<Content, EditorView> {
   readonly store: EditorStore<Content, EditorView>;
@@ -20,7 +24,7 @@ interface EditorFrameProps<Content, EditorView> {
   readonly children: ReactNode;
 }
 
-/** What surrounds every editor: the title, undo and redo, the menu and the save error. */
+/** What surrounds every editor: the title, undo and redo, the menu, Present and the save error. */
 export function EditorFrame<Content, EditorView>({
   store,
   title,
@@ -30,17 +34,35 @@ export function EditorFrame<Content, EditorView>({
 }: EditorFrameProps<Content, EditorView>): ReactElement {
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isPresenting, setIsPresenting] = useState(false);
+  const stopPresenting = useCallback(() => setIsPresenting(false), []);
+  const topInset = useSafeAreaInsets().top;
+  const hasWideHeader = useLayoutMode() !== 'portraitPhone';
   const canUndo = useStore(store, ({ history }) => history.past.length > 0);
   const canRedo = useStore(store, ({ history }) => history.future.length > 0);
   const hasSaveFailed = useStore(store, ({ saveStatus }) => saveStatus === 'failed');
 
+  const presentItem = {
+    icon: Presentation,
+    label: 'Present',
+    onPress: () => {
+      Keyboard.dismiss();
+      setIsPresenting(true);
+    },
+  };
+
   return (
     <View style={styles.frame}>
-      <ScreenHeader title={title} onBack={onBack}>
-        <IconButton icon={Undo2} label="Undo" isDisabled={!canUndo} onPress={store.undoEdit} />
-        <IconButton icon={Redo2} label="Redo" isDisabled={!canRedo} onPress={store.redoEdit} />
-        <IconButton icon={Ellipsis} label="Document menu" onPress={() => setIsMenuOpen(true)} />
-      </ScreenHeader>
+      {isPresenting ? (
+        <View style={{ height: topInset }} />
+      ) : (
+        <ScreenHeader title={title} onBack={onBack}>
+          <IconButton icon={Undo2} label="Undo" isDisabled={!canUndo} onPress={store.undoEdit} />
+          <IconButton icon={Redo2} label="Redo" isDisabled={!canRedo} onPress={store.redoEdit} />
+          {hasWideHeader && <IconButton {...presentItem} />}
+          <IconButton icon={Ellipsis} label="Document menu" onPress={() => setIsMenuOpen(true)} />
+        </ScreenHeader>
+      )}
       {hasSaveFailed && (
         <Notice
           tone="error"
@@ -49,13 +71,21 @@ export function EditorFrame<Content, EditorView>({
           style={styles.saveError}
         />
       )}
-      {children}
-      {isMenuOpen && <Menu title={title} items={menuItems} onClose={() => setIsMenuOpen(false)} />}
+      <PresentationContext value={isPresenting ? stopPresenting : undefined}>
+        {children}
+      </PresentationContext>
+      {isMenuOpen && (
+        <Menu
+          title={title}
+          items={[presentItem, ...menuItems]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { flex: 1, backgroundColor: colors.surface },
+const useStyles = createThemedStyles(({ scene }) => ({
+  frame: { flex: 1, backgroundColor: scene.background },
   saveError: { margin: 8 },
 }));

@@ -1,7 +1,8 @@
 import type { Size } from '@app/core/math/viewport';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsPresenting } from '../../presentation/presentationContext';
 import { createThemedStyles } from '../../theme/useTheme';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useBackButton } from '../../ui/useBackButton';
@@ -25,6 +26,8 @@ interface EditorLayoutProps {
   readonly keyboard?: ReactElement;
   /** Replaces the tabs while it is defined, for example to edit the selected object. */
   readonly inspector?: ReactElement;
+  /** Replaces the whole panel while presenting. */
+  readonly sliders?: ReactElement;
 }
 
 /** A canvas with a tabbed panel: below it on a portrait phone, otherwise to its left. */
@@ -33,9 +36,11 @@ export function EditorLayout({
   tabs,
   keyboard,
   inspector,
+  sliders,
 }: EditorLayoutProps): ReactElement {
   const styles = useStyles();
   const layoutMode = useLayoutMode();
+  const isPresenting = useIsPresenting();
   const bottomInset = useSafeAreaInsets().bottom;
   const systemKeyboardHeight = useKeyboardHeight();
   const [tabIndex, setTabIndex] = useState(0);
@@ -54,29 +59,33 @@ export function EditorLayout({
 
   return (
     <View style={styles.fill}>
-      <View style={[styles.workspace, !hasSheet && styles.workspaceWithSidePanel]}>
+      <View style={[styles.workspace, !hasSheet && !isPresenting && styles.workspaceWithSidePanel]}>
         <CanvasArea renderCanvas={renderCanvas} />
-        <PanelContainer
-          position={inspector && position === 'collapsed' ? 'half' : position}
-          onPositionChange={setPosition}
-          isTyping={isTyping}
-          tabBar={
-            !inspector && (
-              <SegmentedControl
-                isTabList
-                label="Panels"
-                options={tabs.map(({ label }, index) => ({ label, value: index }))}
-                value={tabIndex}
-                onChange={selectTab}
-              />
-            )
-          }
-        >
-          <View key={tabIndex} style={styles.fill}>
-            {inspector ?? tabs[tabIndex]?.content}
-          </View>
-          {isTablet && keyboard}
-        </PanelContainer>
+        {isPresenting ? (
+          <ScrollView style={styles.sliders}>{sliders}</ScrollView>
+        ) : (
+          <PanelContainer
+            position={inspector && position === 'collapsed' ? 'half' : position}
+            onPositionChange={setPosition}
+            isTyping={isTyping}
+            tabBar={
+              !inspector && (
+                <SegmentedControl
+                  isTabList
+                  label="Panels"
+                  options={tabs.map(({ label }, index) => ({ label, value: index }))}
+                  value={tabIndex}
+                  onChange={selectTab}
+                />
+              )
+            }
+          >
+            <View key={tabIndex} style={styles.fill}>
+              {inspector ?? tabs[tabIndex]?.content}
+            </View>
+            {isTablet && keyboard}
+          </PanelContainer>
+        )}
       </View>
       <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, systemKeyboardHeight) }]}>
         {!isTablet && keyboard}
@@ -90,5 +99,6 @@ const useStyles = createThemedStyles(({ colors, scene }) => ({
   workspace: { flex: 1, overflow: 'hidden', backgroundColor: scene.background },
   // The canvas stays the first child in both layouts, so rotating the device does not remount it.
   workspaceWithSidePanel: { flexDirection: 'row-reverse' },
+  sliders: { flexGrow: 0, alignSelf: 'center', width: '100%', maxWidth: 560, maxHeight: '30%' },
   footer: { backgroundColor: colors.surface },
 }));

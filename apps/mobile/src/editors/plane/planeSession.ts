@@ -1,0 +1,89 @@
+import type { EditorStore, ReadonlyStore } from '@app/core/editor/editorStore';
+import type { ParameterValues } from '@app/core/expression/scope';
+import type { Size, View2d, Viewport } from '@app/core/math/viewport';
+import { evaluatePlane, type PlaneEvaluation } from '@app/core/plane/evaluatePlane';
+import type { PlaneContent } from '@app/core/plane/planeContent';
+import type { PlotQuality } from '@app/core/plot/plotQuality';
+import memoizeOne from 'memoize-one';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { createRequiredContext } from '../../ui/createRequiredContext';
+
+export type PlaneStore = EditorStore<PlaneContent, View2d>;
+
+interface CanvasState {
+  readonly size: Size;
+  readonly isNavigating: boolean;
+}
+
+/** The stores of one open plane. Components subscribe to them, so a frame renders only what moved. */
+export interface PlaneSession {
+  readonly store: PlaneStore;
+  /** The values being animated. They are committed to the content on pause. */
+  readonly overrideStore: StoreApi<ParameterValues>;
+  readonly evaluationStore: ReadonlyStore<PlaneEvaluation>;
+  readonly canvasStore: StoreApi<CanvasState>;
+}
+
+export const [PlaneSessionContext, usePlaneSession] =
+  createRequiredContext<PlaneSession>('PlaneSessionContext');
+
+/** Evaluates on the first read after the content or the overrides change. */
+function createEvaluationStore(
+  store: PlaneStore,
+  overrideStore: ReadonlyStore<ParameterValues>,
+): ReadonlyStore<PlaneEvaluation> {
+  let evaluation: PlaneEvaluation | undefined;
+  const getEvaluation = memoizeOne((content: PlaneContent, overrides: ParameterValues) => {
+    evaluation = evaluatePlane(content, overrides, evaluation);
+    return evaluation;
+  });
+
+  function getState(): PlaneEvaluation {
+    return getEvaluation(store.getState().content, overrideStore.getState());
+  }
+
+  return {
+    getState,
+    getInitialState: getState,
+    subscribe: (listener) => {
+      let notifiedState = getState();
+      function notifyListener(): void {
+        const previousState = notifiedState;
+        notifiedState = getState();
+        if (notifiedState !== previousState) listener(notifiedState, previousState);
+      }
+
+      const subscriptions = [
+        store.subscribe(notifyListener),
+        overrideStore.subscribe(notifyListener),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
+
+export function createPlaneSession(store: PlaneStore): PlaneSession {
+  const overrideStore = createStore<ParameterValues>(() => ({}));
+  return {
+    store,
+    overrideStore,
+    evaluationStore: createEvaluationStore(store, overrideStore),
+    canvasStore: createStore<CanvasState>(() => ({
+      size: { width: 1, height: 1 },
+      isNavigating: false,
+    })),
+  };
+}
+
+export function getViewport({ store, canvasStore }: PlaneSession): Viewport {
+  return { ...store.getState().view, ...canvasStore.getState().size };
+}
+
+/** `interactive` during a pan, a drag or an animation. */
+export function usePlotQuality(): PlotQuality {
+  const { store, overrideStore, canvasStore } = usePlaneSession();
+  const isNavigating = useStore(canvasStore, (state) => state.isNavigating);
+  const isDragging = useStore(store, ({ content, history }) => content !== history.present);
+  const isAnimating = useStore(overrideStore, (overrides) => Object.keys(overrides).length > 0);
+  return isNavigating || isDragging || isAnimating ? 'interactive' : 'rest';
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useTheme } from '../theme/useTheme';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, tabBarInactiveTintColor: colors.secondaryText }}
+    >
+      <Tab.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={{ tabBarIcon: ({ color, size }) => <LayoutGrid color={color} size={size} /> }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ tabBarIcon: ({ color, size }) => <Settings color={color} size={size} /> }}
+      />
+    </Tab.Navigator>
+  );
+}

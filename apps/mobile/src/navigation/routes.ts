@@ -1,0 +1,25 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Library: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Document: { readonly documentId: string };
+  RecentlyDeleted: undefined;
+};
+
+export type StackScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+/** How much larger lines, points and labels are drawn for an audience. */
+export const PRESENTATION_MAGNIFICATION = 1.5;
+
+/** Holds the function that ends the presentation; undefined while editing. */
+export const PresentationContext = createContext<(() => void) | undefined>(undefined);
+
+export function useIsPresenting(): boolean {
+  return useContext(PresentationContext) !== undefined;
+}

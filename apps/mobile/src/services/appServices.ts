@@ -1,0 +1,28 @@
+import type { Clock } from '@app/core/common/clock';
+import type { CreateId } from '@app/core/common/id';
+import type { ComputeSha256 } from '../storage/assetRepository';
+import { createRequiredContext } from '../ui/createRequiredContext';
+import type { FilePicker } from './filePicker';
+import type { FileSharer } from './fileSharer';
+import type { PdfPrinter } from './pdfPrinter';
+import type { PhotoPicker } from './photoPicker';
+import type { OpenDatabase } from './sqlConnection';
+import type { WebViewComponent } from './webView';
+
+/** All that the app needs from the platform. An entry point passes adapters or stand-ins. */
+export interface AppServices {
+  readonly clock: Clock;
+  readonly createId: CreateId;
+  readonly computeSha256: ComputeSha256;
+  readonly openDatabase: OpenDatabase;
+  readonly filePicker: FilePicker;
+  readonly fileSharer: FileSharer;
+  readonly pdfPrinter: PdfPrinter;
+  readonly photoPicker: PhotoPicker;
+  /** Keeps the screen on until the returned function is called. */
+  readonly acquireWakeLock: () => () => void;
+  readonly playSelectionHaptic: () => void;
+  readonly WebView: WebViewComponent;
+}
+
+export const [ServicesContext, useServices] = createRequiredContext<AppServices>('ServicesContext');

@@ -1,0 +1,57 @@
+import type { DocumentBody } from '@app/core/document/documentBody';
+import { App } from '@app/mobile/src/App';
+import { systemClock } from '@app/mobile/src/services/systemClock';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import {
+  createFakeFilePicker,
+  createFakeFileSharer,
+  fakePdfPrinter,
+} from '../../dev/fakes/fakeFileServices';
+import { createFakePhotoPicker } from '../../dev/fakes/fakePhotoPicker';
+import { createFakeWebViews } from '../../dev/fakes/fakeWebViews';
+import { createMemoryDatabases } from '../../dev/fakes/memoryDatabases';
+import { computeNodeSha256 } from '../../dev/fakes/nodeSha256';
+import { layoutCanvas } from './canvas';
+import { createDocumentFileText } from './documentFile';
+
+/** Returns `AppServices` with stand-ins. Render the app with the same value again to restart it. */
+export function createTestServices() {
+  const webViews = createFakeWebViews();
+  return {
+    clock: systemClock,
+    createId: () => randomUUID(),
+    computeSha256: computeNodeSha256,
+    openDatabase: createMemoryDatabases(),
+    filePicker: createFakeFilePicker(),
+    fileSharer: createFakeFileSharer(),
+    pdfPrinter: fakePdfPrinter,
+    photoPicker: createFakePhotoPicker(),
+    acquireWakeLock: jest.fn(() => jest.fn()),
+    playSelectionHaptic: jest.fn(),
+    WebView: webViews.WebView,
+    webViews,
+  };
+}
+
+/** Waits for the control, presses it, and lets the resulting storage calls finish. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Renders the full app and waits for the Library. */
+export async function renderApp(services = createTestServices()) {
+  render(<App services={services} />);
+  await screen.findByRole('button', { name: 'New' });
+  return services;
+}
+
+/** Renders the app, imports `body` and waits for its editor. */
+export async function openDocument(body: DocumentBody, services = createTestServices()) {
+  await renderApp(services);
+  services.filePicker.setFile(createDocumentFileText(body));
+  await pressControl('Import a file');
+  await layoutCanvas();
+  return services;
+}
