@@ -38,11 +38,11 @@ function getDistanceToItem(point: Point, item: WhiteboardItem): number {
 }
 
 /** Returns the nearest ink, text or formula within `hitRadius`, else the media under `point`. */
-export function findItemAtPoint(
-  items: readonly WhiteboardItem[],
+export function findItemAtPoint<Item extends WhiteboardItem>(
+  items: readonly Item[],
   point: Point,
   hitRadius: number,
-): WhiteboardItem | undefined {
+): Item | undefined {
   const pointBounds = { xMin: point.x, xMax: point.x, yMin: point.y, yMax: point.y };
   const newestFirst = findItemsInBounds(items, expandBounds(pointBounds, hitRadius)).reverse();
   const hits = newestFirst

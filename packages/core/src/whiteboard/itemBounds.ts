@@ -17,7 +17,7 @@ const EMPTY_SIZE: Size = { width: 0, height: 0 };
 /** Items are immutable, so an entry never goes stale. */
 const boundsByItem = new WeakMap<WhiteboardItem, Bounds>();
 
-function getFrameBounds({ x, y, scale }: Placement, { width, height }: Size): Bounds {
+export function getFrameBounds({ x, y, scale }: Placement, { width, height }: Size): Bounds {
   return { xMin: x, xMax: x + width * scale, yMin: y, yMax: y + height * scale };
 }
 

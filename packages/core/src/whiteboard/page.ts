@@ -14,7 +14,7 @@ export type Paper = Page['paper'];
 const PAGE_THEMES: Readonly<Record<Exclude<PageColor, 'automatic'>, SceneTheme>> = {
   white: LIGHT_SCENE_THEME,
   cream: { ...LIGHT_SCENE_THEME, background: '#FFFBEE' },
-  blue: { ...LIGHT_SCENE_THEME, background: '#EFF6FF' },
+  blue: { ...LIGHT_SCENE_THEME, background: '#F2F8FF' },
   green: { ...DARK_SCENE_THEME, background: '#16352B' },
   black: DARK_SCENE_THEME,
 };

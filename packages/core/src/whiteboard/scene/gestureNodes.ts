@@ -2,15 +2,20 @@ import type { Bounds } from '../../math/bounds';
 import { toScreenPoint, toWorldPoint, type Viewport } from '../../math/viewport';
 import { ORIGIN } from '../../math/vector';
 import { formatCircle, formatPolygon } from '../../scene/pathData';
-import type { PathNode } from '../../scene/sceneNode';
+import type { PathNode, SceneNode } from '../../scene/sceneNode';
 import type { SceneTheme } from '../../scene/sceneTheme';
 import { createStrokeItem, type StrokeStyle } from '../ink';
 import { getBoundsCorners, getSelectionFrame } from '../selectionFrame';
 import type { StrokeSample } from '../strokeEncoding';
 import type { Gesture } from '../tools/gesture';
 import { splitSamples } from '../tools/strokeGesture';
+import type { TransformGesture } from '../tools/transformGesture';
+import { transformViewport } from '../whiteboardView';
 import { buildInkPaths } from './inkPaths';
+import { buildMediaNodes } from './mediaNodes';
 import { memoizePerKey } from './memoizePerKey';
+import type { SceneResources } from './sceneResources';
+import { buildWritingNodes } from './writingNodes';
 
 const HANDLE_RADIUS_PX = 6.5;
 
@@ -22,12 +27,28 @@ const getChunkStroke = memoizePerKey(
     createStrokeItem('active-stroke', samples, style),
 );
 
-/** Draws a gesture in progress. Items that it moves are drawn by `transformViewport` instead. */
+function buildTransformNodes(
+  { items, worldBounds, transform }: TransformGesture,
+  viewport: Viewport,
+  resources: SceneResources,
+): SceneNode[] {
+  if (transform === undefined) return buildSelectionNodes(worldBounds, viewport, resources.theme);
+
+  // Transforming the viewport instead of the items keeps their cached paths valid.
+  const movedViewport = transformViewport(viewport, transform);
+  return [
+    ...buildMediaNodes(items, movedViewport, resources),
+    ...buildWritingNodes(items, movedViewport, resources),
+    ...buildSelectionNodes(worldBounds, movedViewport, resources.theme),
+  ];
+}
+
 export function buildGestureNodes(
   gesture: Gesture,
   viewport: Viewport,
-  theme: SceneTheme,
-): PathNode[] {
+  resources: SceneResources,
+): SceneNode[] {
+  const { theme } = resources;
   const topLeft = toWorldPoint(viewport, ORIGIN);
   switch (gesture.kind) {
     case 'stroke': {
@@ -63,7 +84,7 @@ export function buildGestureNodes(
         },
       ];
     case 'transform':
-      return [];
+      return buildTransformNodes(gesture, viewport, resources);
   }
 }
 

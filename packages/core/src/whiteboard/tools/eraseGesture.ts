@@ -33,13 +33,13 @@ export function beginErase(pointer: PointerSample, context: ToolContext): EraseG
     kind: 'erase',
     worldPoint: pointer.worldPoint,
     radius: context.settings.eraserDiameterPx / 2 / context.zoom,
-    initialItems: context.content.items,
-    remainingItems: context.content.items,
+    initialItems: context.items,
+    remainingItems: context.items,
   };
   return moveEraser(gesture, [pointer], context);
 }
 
-export function finishErase(gesture: EraseGesture, { content }: ToolContext): GestureResult {
+export function finishErase(gesture: EraseGesture, { items }: ToolContext): GestureResult {
   // Committing over an edit that arrived during the gesture, from a sync for one, would revert it.
-  return content.items === gesture.initialItems ? { items: gesture.remainingItems } : {};
+  return items === gesture.initialItems ? { items: gesture.remainingItems } : {};
 }

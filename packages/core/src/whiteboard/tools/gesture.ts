@@ -1,8 +1,8 @@
 import type { PointerSample } from '../../editor/pointerEvent';
 import type { Point } from '../../math/vector';
-import { getItemIds } from '../edits';
 import { findItemAtPoint } from '../hitTest';
 import { isTypedItem } from '../item';
+import { getItemBounds } from '../itemBounds';
 import { beginErase, finishErase, moveEraser, type EraseGesture } from './eraseGesture';
 import { extendLasso, finishLasso, type LassoGesture } from './lassoGesture';
 import { beginShape, finishShape, resizeShape, type ShapeGesture } from './shapeGesture';
@@ -22,10 +22,10 @@ import {
 export type Gesture = StrokeGesture | ShapeGesture | EraseGesture | LassoGesture | TransformGesture;
 
 /** A drag that starts on ink or media is a lasso, or nothing written over a photo could be circled. */
-function beginSelect(start: Point, { content }: ToolContext): Gesture {
-  const item = findItemAtPoint(content.items, start, 0);
+function beginSelect(start: Point, { items }: ToolContext): Gesture {
+  const item = findItemAtPoint(items, start, 0);
   return item !== undefined && isTypedItem(item)
-    ? { kind: 'transform', itemIds: getItemIds([item]), start }
+    ? { kind: 'transform', items: [item], worldBounds: getItemBounds(item), start }
     : { kind: 'lasso', worldPoints: [start] };
 }
 

@@ -11,11 +11,8 @@ export interface LassoGesture {
   readonly worldPoints: readonly [Point, ...Point[]];
 }
 
-export function selectItemAtPoint(
-  worldPoint: Point,
-  { content, zoom }: ToolContext,
-): GestureResult {
-  const item = findItemAtPoint(content.items, worldPoint, HIT_RADIUS_PX / zoom);
+export function selectItemAtPoint(worldPoint: Point, { items, zoom }: ToolContext): GestureResult {
+  const item = findItemAtPoint(items, worldPoint, HIT_RADIUS_PX / zoom);
   return { selectedIds: getItemIds(item === undefined ? [] : [item]) };
 }
 
@@ -35,5 +32,5 @@ export function finishLasso({ worldPoints }: LassoGesture, context: ToolContext)
   const isTap = worldPoints.every((point) => isWithinTapTolerance(start, point, context.zoom));
   return isTap
     ? selectItemAtPoint(start, context)
-    : { selectedIds: getItemIds(findItemsInLasso(context.content.items, worldPoints)) };
+    : { selectedIds: getItemIds(findItemsInLasso(context.items, worldPoints)) };
 }

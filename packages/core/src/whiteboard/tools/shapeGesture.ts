@@ -23,6 +23,6 @@ export function resizeShape({ item }: ShapeGesture, worldPoint: Point): ShapeGes
   return { kind: 'shape', item: { ...item, end: toStoredPoint(diagonal) } };
 }
 
-export function finishShape({ item }: ShapeGesture, { content, zoom }: ToolContext): GestureResult {
-  return isWithinTapTolerance(ORIGIN, item.end, zoom) ? {} : { items: content.items.concat(item) };
+export function finishShape({ item }: ShapeGesture, { items, zoom }: ToolContext): GestureResult {
+  return isWithinTapTolerance(ORIGIN, item.end, zoom) ? {} : { items: items.concat(item) };
 }

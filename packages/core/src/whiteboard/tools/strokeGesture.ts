@@ -1,9 +1,10 @@
 import type { PointerSample } from '../../editor/pointerEvent';
 import { getDistance } from '../../math/vector';
+import { findItemsById } from '../edits';
 import { createStrokeItem, type StrokeStyle } from '../ink';
 import type { Brush } from '../item';
 import { MAX_STROKE_SAMPLE_COUNT, type StrokeSample } from '../strokeEncoding';
-import type { GestureResult, ToolContext } from './toolContext';
+import { isWithinTapTolerance, type GestureResult, type ToolContext } from './toolContext';
 
 /** Closer samples add sensor noise and file size, but no visible detail. */
 const MIN_SAMPLE_DISTANCE_PX = 1.5;
@@ -57,10 +58,14 @@ export function extendStroke(
 
 export function finishStroke(
   { samples, style }: StrokeGesture,
-  { content, createId }: ToolContext,
+  { items, selectedIds, zoom, createId }: ToolContext,
 ): GestureResult {
+  const isTap = samples.every((sample) => isWithinTapTolerance(sample, samples[0] ?? sample, zoom));
+  // A tap that dismisses a selection leaves no dot.
+  if (isTap && findItemsById(items, selectedIds).length > 0) return {};
+
   const strokes = splitSamples(samples, MAX_STROKE_SAMPLE_COUNT).map((chunk) =>
     createStrokeItem(createId(), chunk, style),
   );
-  return { items: content.items.concat(strokes) };
+  return { items: items.concat(strokes) };
 }

@@ -3,12 +3,11 @@ import { TAP_TOLERANCE_PX } from '../../editor/pointerEvent';
 import { getDistance, type Point } from '../../math/vector';
 import type { ItemIds } from '../edits';
 import type { WhiteboardItem } from '../item';
-import type { WhiteboardContent } from '../whiteboardContent';
 import type { ToolSettings } from './toolSettings';
 
 /** What a gesture reads besides its own state and the pointer. */
 export interface ToolContext {
-  readonly content: WhiteboardContent;
+  readonly items: WhiteboardItem[];
   readonly settings: ToolSettings;
   readonly selectedIds: ItemIds;
   /** Pixels per world unit. */
@@ -16,10 +15,10 @@ export interface ToolContext {
   readonly createId: CreateId;
 }
 
-/** What a finished gesture changes. An absent property is unchanged. */
 export interface GestureResult {
-  /** All items of the board, committed as one undo entry. */
+  /** All items of the board, to commit as one undo entry. Absent when they are unchanged. */
   readonly items?: WhiteboardItem[];
+  /** Absent when the gesture leaves nothing selected. */
   readonly selectedIds?: ItemIds;
 }
 

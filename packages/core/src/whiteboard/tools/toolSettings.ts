@@ -1,6 +1,6 @@
 import { CONTENT_COLORS } from '../../scene/sceneTheme';
 import type { EraserMode } from '../erase';
-import type { InkStyle, ShapeKind } from '../item';
+import type { Brush, InkStyle, ShapeKind } from '../item';
 
 export type ToolName = 'select' | 'pen' | 'highlighter' | 'eraser' | 'shape' | 'text';
 
@@ -16,30 +16,34 @@ export interface ToolSettings {
   readonly isPenOnly?: boolean;
 }
 
-export interface NamedColor {
+interface NamedColor {
   readonly name: string;
   readonly color: string;
 }
 
-export const INK_COLORS: readonly NamedColor[] = (
-  ['black', 'blue', 'red', 'green', 'orange', 'purple'] as const
-).map((hue) => CONTENT_COLORS[hue]);
+const YELLOW: NamedColor = { name: 'Yellow', color: '#FACC15' };
 
-export const HIGHLIGHTER_COLORS = [
-  { name: 'Yellow', color: '#FACC15' },
-  { name: 'Green', color: '#22C55E' },
-  { name: 'Blue', color: '#38BDF8' },
-  { name: 'Pink', color: '#F472B6' },
-] as const;
+export const BRUSH_COLORS: Readonly<Record<Brush, readonly NamedColor[]>> = {
+  pen: (['black', 'blue', 'red', 'green', 'orange'] as const).map((hue) => CONTENT_COLORS[hue]),
+  highlighter: [
+    YELLOW,
+    { name: 'Green', color: '#22C55E' },
+    { name: 'Blue', color: '#38BDF8' },
+    { name: 'Pink', color: '#F472B6' },
+  ],
+};
 
-export const PEN_WIDTHS = { small: 1.25, medium: 2.5, large: 6 } as const;
-export const HIGHLIGHTER_WIDTHS = { small: 12, medium: 22, large: 36 } as const;
+export const BRUSH_WIDTHS = {
+  pen: { small: 1.25, medium: 2.5, large: 6 },
+  highlighter: { small: 12, medium: 22, large: 36 },
+} as const;
+
 export const ERASER_DIAMETERS_PX = { small: 12, medium: 28, large: 64 } as const;
 
 export const DEFAULT_TOOL_SETTINGS: ToolSettings = {
   tool: 'pen',
-  pen: { color: CONTENT_COLORS.black.color, width: PEN_WIDTHS.medium },
-  highlighter: { color: HIGHLIGHTER_COLORS[0].color, width: HIGHLIGHTER_WIDTHS.medium },
+  pen: { color: CONTENT_COLORS.black.color, width: BRUSH_WIDTHS.pen.medium },
+  highlighter: { color: YELLOW.color, width: BRUSH_WIDTHS.highlighter.medium },
   eraserMode: 'whole',
   eraserDiameterPx: ERASER_DIAMETERS_PX.medium,
   shape: 'line',

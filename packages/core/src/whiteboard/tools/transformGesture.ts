@@ -11,7 +11,7 @@ import {
   type Point,
   type Vector,
 } from '../../math/vector';
-import { findItemsById, replaceItems, transformItem, type ItemIds } from '../edits';
+import { findItemsById, getItemIds, transformItem } from '../edits';
 import type { WhiteboardItem } from '../item';
 import { getCombinedBounds } from '../itemBounds';
 import { MAX_ITEM_SCALE, MIN_ITEM_SCALE, type Placement } from '../placement';
@@ -33,7 +33,8 @@ interface ResizeHandle {
 /** Moves items, or resizes them when it has a `handle`. */
 export interface TransformGesture {
   readonly kind: 'transform';
-  readonly itemIds: ItemIds;
+  readonly items: readonly WhiteboardItem[];
+  readonly worldBounds: Bounds;
   readonly start: Point;
   readonly handle?: ResizeHandle;
   /** From world points to world points. Undefined while the gesture may still be a tap. */
@@ -61,10 +62,10 @@ function createResizeHandle(
 /** Returns undefined when `start` is neither on a handle of the selection nor inside its frame. */
 export function beginSelectionTransform(
   start: Point,
-  { content, selectedIds, zoom }: ToolContext,
+  { items, selectedIds, zoom }: ToolContext,
 ): TransformGesture | undefined {
-  const items = findItemsById(content, selectedIds);
-  const bounds = getCombinedBounds(items);
+  const selectedItems = findItemsById(items, selectedIds);
+  const bounds = getCombinedBounds(selectedItems);
   if (bounds === undefined) return undefined;
 
   const frame = getSelectionFrame(bounds, zoom);
@@ -73,8 +74,8 @@ export function beginSelectionTransform(
   const corner = getBoundsCorners(frame).find((point) => getDistance(start, point) < hitRadius);
   if (corner === undefined && !containsPoint(frame, start)) return undefined;
 
-  const handle = corner && createResizeHandle(corner, items, bounds, zoom);
-  return { kind: 'transform', itemIds: selectedIds, start, handle };
+  const handle = corner && createResizeHandle(corner, selectedItems, bounds, zoom);
+  return { kind: 'transform', items: selectedItems, worldBounds: bounds, start, handle };
 }
 
 function getResizeTransform(handle: ResizeHandle, offset: Vector): Placement {
@@ -100,13 +101,13 @@ export function updateTransform(
   return { ...gesture, transform };
 }
 
-export function finishTransform(
-  { itemIds, start, handle, transform }: TransformGesture,
-  context: ToolContext,
-): GestureResult {
-  if (transform === undefined) return handle ? {} : selectItemAtPoint(start, context);
+export function finishTransform(gesture: TransformGesture, context: ToolContext): GestureResult {
+  const { start, handle, transform } = gesture;
+  const selectedIds = getItemIds(gesture.items);
+  if (transform === undefined) return handle ? { selectedIds } : selectItemAtPoint(start, context);
 
-  const { content } = context;
-  const movedItems = findItemsById(content, itemIds).map((item) => transformItem(item, transform));
-  return { items: replaceItems(content, movedItems).items, selectedIds: itemIds };
+  const items = context.items.map((item) =>
+    selectedIds.has(item.id) ? transformItem(item, transform) : item,
+  );
+  return { items, selectedIds };
 }

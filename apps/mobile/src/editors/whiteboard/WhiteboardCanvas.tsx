@@ -1,0 +1,42 @@
+import type { Size } from '@app/core/math/viewport';
+import { describeWhiteboard } from '@app/core/whiteboard/describeWhiteboard';
+import { WHITEBOARD_SCALE_LIMITS } from '@app/core/whiteboard/whiteboardView';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Canvas } from '../../canvas/Canvas';
+import { SelectionMenu } from './controls/SelectionMenu';
+import { BoardLayers } from './layers/BoardLayers';
+import { useSceneResources } from './useSceneResources';
+import { useSelection } from './useSelection';
+import { useWhiteboard } from './whiteboardContext';
+import { WhiteboardControls } from './WhiteboardControls';
+
+export function WhiteboardCanvas({ size }: { readonly size: Size }): ReactElement {
+  const { store, controller } = useWhiteboard();
+  const [isNavigating, setIsNavigating] = useState(false);
+  const resources = useSceneResources();
+  const selection = useSelection();
+  const items = useStore(store, ({ content }) => content.items);
+  const view = useStore(store, (state) => state.view);
+  const viewport = useMemo(() => ({ ...view, ...size }), [view, size]);
+  const description = useMemo(() => describeWhiteboard(items), [items]);
+
+  return (
+    <View style={{ flex: 1, backgroundColor: resources.theme.background }}>
+      <Canvas
+        viewport={viewport}
+        scaleLimits={WHITEBOARD_SCALE_LIMITS}
+        redrawMode="afterGesture"
+        description={description}
+        onViewChange={store.setView}
+        onNavigatingChange={setIsNavigating}
+        onPointerEvent={controller.handlePointerEvent}
+      >
+        <BoardLayers viewport={viewport} resources={resources} />
+      </Canvas>
+      <WhiteboardControls viewport={viewport} />
+      {selection && !isNavigating && <SelectionMenu selection={selection} viewport={viewport} />}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ToolName } from '@app/core/whiteboard/tools/toolSettings';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Highlighter from 'lucide-react-native/icons/highlighter';
+import Lasso from 'lucide-react-native/icons/lasso';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Sigma from 'lucide-react-native/icons/sigma';
+import Type from 'lucide-react-native/icons/type';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { IconComponent } from '../../../ui/Icon';
+import { IconButton } from '../../../ui/IconButton';
+import { useWhiteboard } from '../whiteboardContext';
+import { FloatingBar } from './FloatingBar';
+import { ToolOptions } from './ToolOptions';
+
+/** Eight buttons do not fit a narrower window, so the Text tool is left to the Insert menu. */
+const MIN_WIDTH_FOR_ALL_TOOLS = 360;
+
+const TOOLS: readonly { tool: ToolName; label: string; icon: IconComponent }[] = [
+  { tool: 'select', label: 'Select', icon: Lasso },
+  { tool: 'pen', label: 'Pen', icon: PenLine },
+  { tool: 'highlighter', label: 'Highlighter', icon: Highlighter },
+  { tool: 'eraser', label: 'Eraser', icon: Eraser },
+  { tool: 'shape', label: 'Shapes', icon: Shapes },
+  { tool: 'text', label: 'Text', icon: Type },
+];
+
+interface ToolbarProps {
+  readonly onFormulaPress: () => void;
+  readonly onInsertPress: () => void;
+}
+
+/** The tools, with the selected tool's options beside them or, on a narrow screen, above them. */
+export function Toolbar({ onFormulaPress, onInsertPress }: ToolbarProps): ReactElement {
+  const { controller } = useWhiteboard();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const selectedTool = useStore(controller, ({ settings }) => settings.tool);
+  const hasAllTools = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_TOOLS;
+
+  return (
+    <View style={[styles.container, { left, right, bottom }]}>
+      <FloatingBar label="Tools">
+        {TOOLS.filter(({ tool }) => hasAllTools || tool !== 'text').map(({ tool, label, icon }) => (
+          <IconButton
+            key={tool}
+            icon={icon}
+            label={label}
+            isSelected={tool === selectedTool}
+            onPress={() => controller.selectTool(tool)}
+          />
+        ))}
+        <IconButton icon={Sigma} label="Formula" onPress={onFormulaPress} />
+        <IconButton icon={Plus} label="Add to board" onPress={onInsertPress} />
+      </FloatingBar>
+      <ToolOptions />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 2,
+    paddingBottom: 12,
+    pointerEvents: 'box-none',
+  },
+});

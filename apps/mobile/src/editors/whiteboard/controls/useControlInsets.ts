@@ -1,0 +1,20 @@
+import type { Insets } from '@app/core/whiteboard/whiteboardView';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayoutMode } from '../../common/useLayoutMode';
+
+const BAR_HEIGHT_PX = 56;
+const MARGIN_PX = 24;
+
+/** Returns the edges of the canvas that bars and the safe area cover, with a margin. */
+export function useControlInsets(): Insets {
+  const { left, right, bottom } = useSafeAreaInsets();
+  const layoutMode = useLayoutMode();
+  const topBarCount = layoutMode === 'landscapePhone' ? 0 : 1;
+  const bottomBarCount = layoutMode === 'portraitPhone' ? 2 : 1;
+  return {
+    left: MARGIN_PX + left,
+    right: MARGIN_PX + right,
+    top: MARGIN_PX + topBarCount * BAR_HEIGHT_PX,
+    bottom: MARGIN_PX + bottom + bottomBarCount * BAR_HEIGHT_PX,
+  };
+}

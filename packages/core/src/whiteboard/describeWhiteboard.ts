@@ -1,0 +1,26 @@
+import { isInkItem, type InkItem, type WhiteboardItem } from './item';
+
+const MAX_DESCRIBED_ITEM_COUNT = 20;
+
+function describeItem(item: Exclude<WhiteboardItem, InkItem>): string {
+  switch (item.kind) {
+    case 'text':
+      return `Text: ${item.text}`;
+    case 'formula':
+      return `Formula: ${item.latex}`;
+    case 'photo':
+      return 'A photo';
+  }
+}
+
+/** Summarizes the board for a screen reader. */
+export function describeWhiteboard(items: readonly WhiteboardItem[]): string {
+  if (items.length === 0) return 'Empty whiteboard';
+
+  const describedItems = items.filter((item) => !isInkItem(item));
+  const inkCount = items.length - describedItems.length;
+  return [
+    `Whiteboard with ${inkCount} ${inkCount === 1 ? 'stroke' : 'strokes'}`,
+    ...describedItems.slice(0, MAX_DESCRIBED_ITEM_COUNT).map(describeItem),
+  ].join('. ');
+}

@@ -1,0 +1,54 @@
+import { range } from 'd3-array';
+import {
+  ASSET_HASH,
+  createTestLine,
+  createTestPhoto,
+  flattenNodes,
+  RESOURCES,
+} from '../test/testItems';
+import { buildWhiteboardScene } from './whiteboardScene';
+
+const SIZE = { width: 240, height: 172 };
+
+function buildBoardNodes(items, resources = {}, paper = 'plain') {
+  const content = { page: { color: 'white', paper }, items };
+  return buildWhiteboardScene(content, SIZE, { ...RESOURCES, ...resources }).layers[0].nodes;
+}
+
+test('draws every stroke of a board that is a million units wide', () => {
+  const items = range(10_000).map((index) => createTestLine(`line-${index}`, index * 100, index));
+
+  const paths = flattenNodes(buildBoardNodes(items));
+
+  expect(paths.flatMap(({ pathData }) => pathData.match(/M/g))).toHaveLength(10_000);
+});
+
+test('fits items that are far apart inside the picture', () => {
+  const items = [
+    createTestPhoto({ id: 'left', x: -1e8 }),
+    createTestPhoto({ id: 'right', x: 1e8 }),
+  ];
+
+  const [left, right] = buildBoardNodes(items);
+
+  expect(left.transform.translateX).toBeGreaterThan(0);
+  expect(right.transform.translateX).toBeLessThan(SIZE.width);
+});
+
+test('draws a photo below ink that is older', () => {
+  const assetUris = new Map([[ASSET_HASH, 'data:image/png;base64,AA==']]);
+
+  const nodes = buildBoardNodes([createTestLine('line', 0, 0), createTestPhoto()], { assetUris });
+
+  expect(flattenNodes(nodes).map(({ kind }) => kind)).toEqual(['image', 'path']);
+});
+
+test('marks a photo whose image has not arrived', () => {
+  const nodes = flattenNodes(buildBoardNodes([createTestPhoto()]));
+
+  expect(nodes).toContainEqual(expect.objectContaining({ text: 'Waiting for picture' }));
+});
+
+test.each(['dotted', 'squared', 'ruled'])('draws %s paper as a single path', (paper) => {
+  expect(buildBoardNodes([], {}, paper)).toMatchObject([{ kind: 'path', id: 'paper' }]);
+});
