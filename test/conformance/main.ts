@@ -1,12 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { checkExpressionCase } from './expressionSuite';
+import { checkGeometryCase } from './geometrySuite';
 import { checkLatexCase } from './latexSuite';
+import { checkPlotCase } from './plotSuite';
 import { formatReport, runCases, type CaseResult, type Suites } from './runCases';
 
 const SUITES: Suites = {
   expression: checkExpressionCase,
+  geometry: checkGeometryCase,
   latex: checkLatexCase,
+  plot: checkPlotCase,
 };
 
 async function runFiles(filePaths: readonly string[]): Promise<void> {

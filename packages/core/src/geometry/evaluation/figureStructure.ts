@@ -1,0 +1,63 @@
+import type { KindDefinition } from '../definitions/kindDefinition';
+import { KIND_DEFINITIONS } from '../definitions/kindDefinitions';
+import type { GeometryObject } from '../model/geometryObject';
+import { listDependencyIds } from './dependencies';
+
+export interface DependencyNode {
+  readonly definition: KindDefinition;
+  readonly parentIndices: readonly number[];
+  /** The parents, and the objects that the formulas measure. */
+  readonly dependencyIndices: readonly number[];
+}
+
+/** The dependency graph with ids resolved to indices. A drag reuses it and looks up no id. */
+export interface FigureStructure {
+  /** One for each object. */
+  readonly nodes: readonly DependencyNode[];
+  /** The expression rows that are dependencies. Their indices follow those of the objects. */
+  readonly rowIds: readonly string[];
+  readonly indexById: ReadonlyMap<string, number>;
+}
+
+export function createFigureStructure(objects: readonly GeometryObject[]): FigureStructure {
+  const indexById = new Map(objects.map((object, index) => [object.id, index]));
+  const rowIds: string[] = [];
+
+  function resolveIndex(id: string): number {
+    const knownIndex = indexById.get(id);
+    if (knownIndex !== undefined) return knownIndex;
+
+    const rowIndex = objects.length + rowIds.length;
+    rowIds.push(id);
+    indexById.set(id, rowIndex);
+    return rowIndex;
+  }
+
+  const nodes = objects.map((object) => ({
+    definition: KIND_DEFINITIONS[object.kind],
+    parentIndices: object.parentIds.map(resolveIndex),
+    dependencyIndices: listDependencyIds(object).map(resolveIndex),
+  }));
+  return { nodes, rowIds, indexById };
+}
+
+/** Compares dependencies by identity, so it may report a difference where there is none. */
+export function hasSameStructure(
+  a: readonly GeometryObject[],
+  b: readonly GeometryObject[],
+): boolean {
+  if (a === b) return true;
+  return (
+    a.length === b.length &&
+    a.every((object, index) => {
+      const other = b[index];
+      return (
+        object === other ||
+        (object.id === other?.id &&
+          object.kind === other.kind &&
+          object.parentIds === other.parentIds &&
+          object.formulas === other.formulas)
+      );
+    })
+  );
+}

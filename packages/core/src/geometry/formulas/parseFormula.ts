@@ -1,0 +1,59 @@
+import type { Result } from '../../common/result';
+import { parseFieldExpression } from '../../expression/numberInput';
+import { findValueType, type Figure } from '../evaluation/figure';
+import { MAX_FORMULA_LENGTH, type GeometryFormula } from '../model/geometryFormula';
+import { normalizeLabels } from '../naming/labels';
+import { findReferences } from './findReferences';
+
+/** Returns undefined when `name`, which is not a measurement, is a slider or can become one. */
+function findNameError(figure: Figure, name: string): string | undefined {
+  if (name in figure.graph.scope.values) return undefined;
+  if (figure.graph.functions.has(name)) return `The function ${name} can’t be used here.`;
+
+  const object = figure.objects.find(({ label }) => label === name);
+  if (object && findValueType(figure, object.id) === 'point') {
+    return `${name} is a point. Use two points for a distance, or x(${name}) for a coordinate.`;
+  }
+  if (object)
+    return `${name} isn’t a number. Try radius(${name}), area(${name}) or slope(${name}).`;
+  if (name !== name.toLowerCase()) return `Nothing in the figure is called ${name}.`;
+  return 'xyz'.includes(name) ? `${name} can’t be a slider. Use another letter.` : undefined;
+}
+
+/**
+ * Reads a numeric input for the object at `objectIndex`, which may measure only earlier objects.
+ * A lower-case letter that names nothing is a slider: see `addFormulaParameters`.
+ */
+export function parseFormula(
+  figure: Figure,
+  text: string,
+  objectIndex = figure.objects.length,
+): Result<GeometryFormula> {
+  const source = normalizeLabels(text).trim();
+  if (source === '') return { ok: false, error: 'Type a number or a formula.' };
+  if (source.length > MAX_FORMULA_LENGTH) {
+    return { ok: false, error: `Use at most ${MAX_FORMULA_LENGTH} characters.` };
+  }
+
+  const candidates = findReferences(figure, source);
+  const parsed = parseFieldExpression(source, {
+    variableNames: candidates.map(({ name }) => name),
+  });
+  if (!parsed.ok) return { ok: false, error: parsed.error.message };
+
+  const references = [];
+  for (const name of new Set(parsed.value.references.map((occurrence) => occurrence.name))) {
+    const reference = candidates.find((candidate) => candidate.name === name);
+    const isForward = reference?.objectIds.some(
+      (id) => (figure.structure.indexById.get(id) ?? 0) >= objectIndex,
+    );
+    if (isForward) {
+      return { ok: false, error: `${name} can’t be used here: only earlier steps can.` };
+    }
+
+    const error = reference ? undefined : findNameError(figure, name);
+    if (error !== undefined) return { ok: false, error };
+    if (reference) references.push(reference);
+  }
+  return { ok: true, value: { source, references } };
+}

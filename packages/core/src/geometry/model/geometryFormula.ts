@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idSchema } from '../../common/id';
+
+export const MAX_FORMULA_LENGTH = 200;
+
+const measureSchema = z.enum([
+  'size',
+  'distance',
+  'angle',
+  'area',
+  'perimeter',
+  'radius',
+  'slope',
+  'direction',
+  'x',
+  'y',
+]);
+
+const formulaReferenceSchema = z.strictObject({
+  /** The spelling in `source`. Renaming an object does not change it. */
+  name: z.string().min(1).max(MAX_FORMULA_LENGTH),
+  measure: measureSchema,
+  objectIds: z.array(idSchema).min(1).max(MAX_FORMULA_LENGTH).readonly(),
+});
+
+/** A numeric input: an expression over sliders and measurements of earlier objects. */
+export const geometryFormulaSchema = z.strictObject({
+  source: z.string().min(1).max(MAX_FORMULA_LENGTH),
+  references: z.array(formulaReferenceSchema).max(MAX_FORMULA_LENGTH).readonly(),
+});
+
+export type Measure = z.infer<typeof measureSchema>;
+export type FormulaReference = Readonly<z.infer<typeof formulaReferenceSchema>>;
+export type GeometryFormula = Readonly<z.infer<typeof geometryFormulaSchema>>;

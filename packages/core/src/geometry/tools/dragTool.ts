@@ -1,0 +1,191 @@
+import type { PointerSample } from '../../editor/pointerEvent';
+import {
+  addVectors,
+  getDistance,
+  isFinitePoint,
+  subtractVectors,
+  type Point,
+  type Vector,
+} from '../../math/vector';
+import { toScreenPoint } from '../../math/viewport';
+import { collectAncestorIds, collectDependentIds } from '../evaluation/dependencies';
+import { findObject, findTypedValue, type Figure } from '../evaluation/figure';
+import type { GeometryObject } from '../model/geometryObject';
+import { PATH_TYPES, POINT_TYPES, SHAPE_TYPES } from '../values/geometryValue';
+import { projectOntoPath } from '../values/projection';
+import { findPartAt, findPointAt, listCandidates, type Candidate } from './hitTest';
+import { findLabelAt, findTextObjectAt, type LabelHit } from './hitTestText';
+import { findSnap, snapAlongPath, type Snap } from './snapping';
+import type { ToolCanvas } from './toolCanvas';
+
+/** Smaller than the hit radius, so that a dragged point does not stick to all that it passes. */
+const DRAG_SNAP_RADIUS_PX = 9;
+
+/** `grabOffset` leads from the finger to what it holds: in pixels for a label, else in world units. */
+export type Drag = { readonly objectId: string; readonly grabOffset: Vector } & (
+  | { readonly type: 'label' }
+  | { readonly type: 'alongPath'; readonly pathId: string }
+  | {
+      readonly type: 'translation';
+      /** The start position of the point that snaps. */
+      readonly anchor: Point;
+      readonly movedIds: readonly string[];
+      readonly snapCandidates: readonly Candidate[];
+    }
+);
+
+export interface DragToolHit {
+  readonly objectId: string;
+  /** Absent when the object is fixed by its parents. */
+  readonly drag?: Drag;
+}
+
+export interface DragFrame {
+  readonly objects: readonly GeometryObject[];
+  /** Where the dragged point is. Absent for a label, a text or a whole shape. */
+  readonly snap?: Snap;
+}
+
+/**
+ * The free objects that carry `object` with them when they all move: its free parents, provided
+ * that its other parents are built only from those.
+ */
+function listMovedIds(figure: Figure, object: GeometryObject): readonly string[] {
+  if (object.kind === 'point' || object.kind === 'text') return [object.id];
+  if (object.kind === 'angle' || findTypedValue(figure, object.id, POINT_TYPES)) return [];
+
+  const freeParentIds = object.parentIds.filter((id) => findObject(figure, id)?.kind === 'point');
+  const isFree = [...collectAncestorIds(figure.objects, object.parentIds)].every(
+    (id) => freeParentIds.includes(id) || findObject(figure, id)?.parentIds.length,
+  );
+  return isFree ? freeParentIds : [];
+}
+
+function listSnapCandidates(figure: Figure, object: GeometryObject): Candidate[] {
+  if (object.kind !== 'point' || !figure.settings.isSnappingEnabled) return [];
+
+  const movingIds = collectDependentIds(figure.objects, object.id).add(object.id);
+  return listCandidates(figure).filter(({ id }) => !movingIds.has(id));
+}
+
+function createObjectDrag(figure: Figure, object: GeometryObject, point: Point): Drag | undefined {
+  const objectId = object.id;
+  const movedIds = listMovedIds(figure, object);
+  const anchorObject = findObject(figure, movedIds[0]);
+  if (anchorObject && 'position' in anchorObject) {
+    const anchor = anchorObject.position;
+    const snapCandidates = listSnapCandidates(figure, object);
+    return {
+      type: 'translation',
+      objectId,
+      grabOffset: subtractVectors(anchor, point),
+      anchor,
+      movedIds,
+      snapCandidates,
+    };
+  }
+
+  const position = findTypedValue(figure, objectId, POINT_TYPES);
+  const [pathId] = object.parentIds;
+  return object.kind === 'pointOnPath' && position && pathId !== undefined
+    ? { type: 'alongPath', objectId, pathId, grabOffset: subtractVectors(position, point) }
+    : undefined;
+}
+
+/** A label lies within the hit radius of its point, and takes only touches that are clearly on it. */
+function isLabelPreferred(label: LabelHit, screenPoint: Point, pointOnScreen?: Point): boolean {
+  if (pointOnScreen === undefined) return true;
+  return 2 * getDistance(screenPoint, label.center) < getDistance(screenPoint, pointOnScreen);
+}
+
+/** Finds the object under a finger, and how the finger would move it. */
+export function findDragToolHit(
+  figure: Figure,
+  canvas: ToolCanvas,
+  { worldPoint, screenPoint }: PointerSample,
+): DragToolHit | undefined {
+  const { viewport } = canvas;
+  const candidates = listCandidates(figure).filter(({ object }) => object !== undefined);
+  const pointHit = findPointAt(candidates, worldPoint, viewport);
+  const pointOnScreen =
+    pointHit?.value.type === 'point' ? toScreenPoint(viewport, pointHit.value) : undefined;
+
+  const label = findLabelAt(figure, screenPoint, viewport);
+  if (label && isLabelPreferred(label, screenPoint, pointOnScreen)) {
+    const { objectId, center, anchor } = label;
+    const grabOffset = subtractVectors(subtractVectors(center, anchor), screenPoint);
+    return { objectId, drag: { type: 'label', objectId, grabOffset } };
+  }
+
+  const hit =
+    pointHit ??
+    findTextObjectAt(figure, screenPoint, canvas) ??
+    findPartAt(
+      figure,
+      { point: worldPoint, viewport, types: [...SHAPE_TYPES, 'angle'] },
+      candidates,
+    );
+  const object = findObject(figure, hit?.id);
+  return object && { objectId: object.id, drag: createObjectDrag(figure, object, worldPoint) };
+}
+
+/** Returns the objects with the dragged one at `sample`. `figure` is as it was before the drag. */
+export function applyDrag(
+  figure: Figure,
+  canvas: ToolCanvas,
+  drag: Drag,
+  sample: PointerSample,
+): DragFrame {
+  const mapDraggedObject = (update: (object: GeometryObject) => GeometryObject): GeometryObject[] =>
+    figure.objects.map((object) => (object.id === drag.objectId ? update(object) : object));
+  const point = addVectors(sample.worldPoint, drag.grabOffset);
+
+  switch (drag.type) {
+    case 'label': {
+      const labelOffset = addVectors(sample.screenPoint, drag.grabOffset);
+      return {
+        objects: mapDraggedObject((object) => ({
+          ...object,
+          style: { ...object.style, labelOffset },
+        })),
+      };
+    }
+    case 'alongPath': {
+      const path = findTypedValue(figure, drag.pathId, PATH_TYPES);
+      if (path === undefined) return { objects: figure.objects };
+
+      const pathParameter = projectOntoPath(path, point, canvas.viewport);
+      const snap = snapAlongPath(figure, canvas, {
+        part: { id: drag.pathId },
+        path,
+        pathParameter,
+      });
+      if (!isFinitePoint(snap.position)) return { objects: figure.objects };
+      return {
+        objects: mapDraggedObject((object) => ({ ...object, pathParameter: snap.pathParameter })),
+        snap,
+      };
+    }
+    case 'translation': {
+      const snap = findSnap({
+        figure,
+        canvas,
+        point,
+        candidates: drag.snapCandidates,
+        radiusPx: DRAG_SNAP_RADIUS_PX,
+      });
+      const objects = figure.objects.map((object) =>
+        'position' in object && drag.movedIds.includes(object.id)
+          ? {
+              ...object,
+              position: addVectors(snap.position, subtractVectors(object.position, drag.anchor)),
+            }
+          : object,
+      );
+      return {
+        objects,
+        snap: findObject(figure, drag.objectId)?.kind === 'point' ? snap : undefined,
+      };
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import { least } from 'd3-array';
+import { containsPoint, expandBounds } from '../../math/bounds';
+import { getDistance, type Point } from '../../math/vector';
+import type { Viewport } from '../../math/viewport';
+import type { Figure } from '../evaluation/figure';
+import type { GeometryObject } from '../model/geometryObject';
+import { layoutLabel, listFreeDirections, type LabelLayout } from '../scene/labelLayout';
+import { getTextBounds } from '../scene/textNodes';
+import type { ToolCanvas } from './toolCanvas';
+
+const TEXT_MARGIN_PX = 12;
+
+export interface LabelHit extends LabelLayout {
+  readonly objectId: string;
+}
+
+export function findLabelAt(
+  figure: Figure,
+  screenPoint: Point,
+  viewport: Viewport,
+): LabelHit | undefined {
+  const freeDirections = listFreeDirections(figure);
+  const hits = figure.objects.flatMap((object, index) => {
+    const layout = layoutLabel(figure, index, viewport, freeDirections[index]);
+    const isHit =
+      layout !== undefined &&
+      Math.abs(screenPoint.x - layout.center.x) <= layout.width / 2 + TEXT_MARGIN_PX &&
+      Math.abs(screenPoint.y - layout.center.y) <= layout.height / 2 + TEXT_MARGIN_PX;
+    return isHit ? [{ ...layout, objectId: object.id }] : [];
+  });
+  return least(hits, ({ center }) => getDistance(center, screenPoint));
+}
+
+export function findTextObjectAt(
+  { objects }: Figure,
+  screenPoint: Point,
+  { viewport, formulaLayouts }: ToolCanvas,
+): GeometryObject | undefined {
+  return [...objects].reverse().find((object) => {
+    if (object.kind !== 'text' || object.style.isHidden) return false;
+    const bounds = getTextBounds(object, viewport, formulaLayouts);
+    return containsPoint(expandBounds(bounds, TEXT_MARGIN_PX), screenPoint);
+  });
+}

@@ -1,0 +1,12 @@
+import type { Vector } from '../../math/vector';
+import type { Viewport } from '../../math/viewport';
+import type { FormulaLayouts } from '../../scene/formulaLayout';
+
+/** What the tools need to know about the canvas on which the figure is shown. */
+export interface ToolCanvas {
+  readonly viewport: Viewport;
+  /** World units between the grid points to which a point snaps. */
+  readonly gridStep?: Vector;
+  /** They give the size of each formula, for hit testing. */
+  readonly formulaLayouts?: FormulaLayouts;
+}

@@ -1,0 +1,71 @@
+import type { Point } from '../../math/vector';
+import { findValueType, type Figure } from '../evaluation/figure';
+import type { ObjectPart } from '../evaluation/objectPart';
+import { findConstructionTool, type ToolId } from './catalog/toolCatalog';
+import type { Snap } from './snapping';
+import { canCreatePoint, canFinish, listPendingSteps } from './toolSteps';
+
+export interface ToolState {
+  readonly toolId: ToolId;
+  /** The parents chosen so far or, in the Drag and Check relation tools, the selection. */
+  readonly picks: readonly ObjectPart[];
+  /** Where the text or formula that is being typed will go. */
+  readonly textPosition?: Point;
+  /** Why the last tap was refused. */
+  readonly notice?: string;
+  /** Present while a finger places or drags a point. */
+  readonly cursor?: { readonly fingerPoint: Point; readonly snap: Snap };
+}
+
+export interface ToolHint {
+  readonly prompt: string;
+  /** Present when the user can end the tool now. */
+  readonly finishLabel?: string;
+}
+
+const FIXED_PROMPTS: Partial<Record<ToolId, string>> = {
+  text: 'Tap where it goes',
+  formula: 'Tap where it goes',
+  relation: 'Tap objects to compare',
+};
+
+/** Undo can remove a picked object. The picks before it remain valid. */
+export function listValidPicks(
+  figure: Figure,
+  picks: readonly ObjectPart[],
+): readonly ObjectPart[] {
+  const missingIndex = picks.findIndex(({ id }) => findValueType(figure, id) === undefined);
+  return missingIndex === -1 ? picks : picks.slice(0, missingIndex);
+}
+
+type ToolProgress = Pick<ToolState, 'toolId' | 'picks'>;
+
+/** Whether the tool has all its parents and waits for typed inputs. */
+export function isFormOpen(figure: Figure, { toolId, picks }: ToolProgress): boolean {
+  const tool = findConstructionTool(toolId);
+  return tool?.fields !== undefined && listPendingSteps(figure, tool, picks).length === 0;
+}
+
+/** Whether a touch on empty space would create a point. */
+export function isPlacingPoint(figure: Figure, { toolId, picks }: ToolProgress): boolean {
+  const tool = findConstructionTool(toolId);
+  return tool !== undefined && listPendingSteps(figure, tool, picks).some(canCreatePoint);
+}
+
+/** Names the next step. Returns undefined when the tool expects no tap in particular. */
+export function getToolHint(figure: Figure, { toolId, picks }: ToolProgress): ToolHint | undefined {
+  const fixedPrompt = FIXED_PROMPTS[toolId];
+  if (fixedPrompt !== undefined) return { prompt: fixedPrompt };
+
+  const tool = findConstructionTool(toolId);
+  const step = tool && listPendingSteps(figure, tool, picks)[0];
+  if (tool === undefined || step === undefined) return undefined;
+
+  const hasCounter = tool.steps.length > 1 && tool.variableCount === undefined;
+  return {
+    prompt: hasCounter
+      ? `${step.prompt} (${picks.length + 1} of ${tool.steps.length})`
+      : step.prompt,
+    finishLabel: canFinish(tool, picks) ? tool.variableCount?.finishLabel : undefined,
+  };
+}
