@@ -12,6 +12,15 @@ interface SceneLayerViewProps extends Size {
   readonly nodes: readonly SceneNode[];
 }
 
+function areLayersEqual(a: SceneLayerViewProps, b: SceneLayerViewProps): boolean {
+  return (
+    a.width === b.width &&
+    a.height === b.height &&
+    a.nodes.length === b.nodes.length &&
+    (a.nodes === b.nodes || a.nodes.every((node, index) => node === b.nodes[index]))
+  );
+}
+
 /** One transparent bitmap at its parent's top left. An empty layer allocates none. */
 export const SceneLayerView = memo(function SceneLayerView({
   nodes,
@@ -31,7 +40,7 @@ export const SceneLayerView = memo(function SceneLayerView({
       </Svg>
     </View>
   );
-});
+}, areLayersEqual);
 
 export function SceneView({ scene }: { readonly scene: Scene }): ReactElement {
   const { width, height, backgroundColor, layers } = scene;

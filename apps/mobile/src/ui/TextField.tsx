@@ -14,6 +14,13 @@ export const MATH_INPUT_PROPS = {
   disableFullscreenUI: true,
 } as const satisfies TextInputProps;
 
+/** For fields read by `parseNumberInput`. Numeric pads lack the minus sign or the letters of `pi`. */
+export const NUMBER_INPUT_PROPS = {
+  ...MATH_INPUT_PROPS,
+  keyboardType: 'numbers-and-punctuation',
+  selectTextOnFocus: true,
+} as const satisfies TextInputProps;
+
 export interface TextFieldProps extends TextInputProps {
   readonly label: string;
   readonly errorMessage?: string;

@@ -13,6 +13,8 @@ import { axesSettingsSchema, type AxesSettings } from './axesSettings';
 
 const planeSettingsSchema = z.strictObject({
   angleUnit: angleUnitSchema,
+  /** Marks holes, jumps and asymptotes. */
+  isShowingMarkers: z.boolean(),
   axes: axesSettingsSchema,
   geometry: geometrySettingsSchema,
 });
@@ -38,6 +40,7 @@ export type PlaneContent = Readonly<z.infer<typeof planeContentSchema>>;
 export const EMPTY_GRAPH_CONTENT: PlaneContent = {
   settings: {
     angleUnit: 'radians',
+    isShowingMarkers: true,
     axes: { hasAxes: true, hasGrid: true, hasAngleTicks: false, xName: '', yName: '' },
     geometry: DEFAULT_GEOMETRY_SETTINGS,
   },

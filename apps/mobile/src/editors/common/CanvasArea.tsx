@@ -4,6 +4,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { PresentationContext } from '../../presentation/presentationContext';
 import { PresentationOverlay } from '../../presentation/PresentationOverlay';
 import { createThemedStyles } from '../../theme/useTheme';
+import { CanvasSizeListenerContext } from './canvasSizeContext';
 
 interface CanvasAreaProps {
   readonly renderCanvas: (size: Size) => ReactNode;
@@ -13,12 +14,15 @@ interface CanvasAreaProps {
 export function CanvasArea({ renderCanvas }: CanvasAreaProps): ReactElement {
   const styles = useStyles();
   const stopPresenting = useContext(PresentationContext);
+  const reportSize = useContext(CanvasSizeListenerContext);
   const [size, setSize] = useState<Size>();
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A covered screen measures 0. Keeping the last size keeps the canvas mounted and finite.
     if (layout.width < 1 || layout.height < 1) return;
-    setSize({ width: Math.ceil(layout.width), height: Math.ceil(layout.height) });
+    const newSize = { width: Math.ceil(layout.width), height: Math.ceil(layout.height) };
+    setSize(newSize);
+    reportSize(newSize);
   }
 
   return (

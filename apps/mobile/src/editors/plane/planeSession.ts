@@ -2,6 +2,7 @@ import type { EditorStore, ReadonlyStore } from '@app/core/editor/editorStore';
 import type { ParameterValues } from '@app/core/expression/scope';
 import type { Size, View2d, Viewport } from '@app/core/math/viewport';
 import { evaluatePlane, type PlaneEvaluation } from '@app/core/plane/evaluatePlane';
+import { getFittedView } from '@app/core/plane/fitPlaneView';
 import type { PlaneContent } from '@app/core/plane/planeContent';
 import type { PlotQuality } from '@app/core/plot/plotQuality';
 import memoizeOne from 'memoize-one';
@@ -86,4 +87,9 @@ export function usePlotQuality(): PlotQuality {
   const isDragging = useStore(store, ({ content, history }) => content !== history.present);
   const isAnimating = useStore(overrideStore, (overrides) => Object.keys(overrides).length > 0);
   return isNavigating || isDragging || isAnimating ? 'interactive' : 'rest';
+}
+
+export function fitPlaneView({ store, evaluationStore, canvasStore }: PlaneSession): void {
+  const view = getFittedView(evaluationStore.getState(), canvasStore.getState().size);
+  if (view) store.setView(view);
 }

@@ -1,0 +1,39 @@
+import type { Size } from '@app/core/math/viewport';
+import { describePlane } from '@app/core/plane/describePlane';
+import { evaluatePlane } from '@app/core/plane/evaluatePlane';
+import { getPlaneScaleLimits } from '@app/core/plane/planeView';
+import { useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Canvas } from '../../canvas/Canvas';
+import { CanvasControls } from '../../canvas/CanvasControls';
+import { PlaneScene } from './PlaneScene';
+import { usePlaneSession } from './planeSession';
+import { ViewControls } from './view/ViewControls';
+
+export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
+  const { store, canvasStore } = usePlaneSession();
+  const view = useStore(store, (state) => state.view);
+  const viewport = useMemo(() => ({ ...view, ...size }), [view, size]);
+  // The committed content, so that the description is not rebuilt on each frame of a drag.
+  const content = useStore(store, ({ history }) => history.present);
+  const description = useMemo(() => describePlane(evaluatePlane(content)), [content]);
+  useLayoutEffect(() => canvasStore.setState({ size }), [canvasStore, size]);
+
+  return (
+    <>
+      <Canvas
+        viewport={viewport}
+        scaleLimits={getPlaneScaleLimits(view)}
+        redrawMode="continuous"
+        description={description}
+        onViewChange={store.setView}
+        onNavigatingChange={(isNavigating) => canvasStore.setState({ isNavigating })}
+      >
+        <PlaneScene viewport={viewport} />
+      </Canvas>
+      <CanvasControls>
+        <ViewControls />
+      </CanvasControls>
+    </>
+  );
+}

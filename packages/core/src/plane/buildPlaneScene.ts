@@ -1,0 +1,47 @@
+import { createMemoizer } from '../common/memoize';
+import { buildFigureNodes, listFigureLatex } from '../geometry/scene/buildFigureNodes';
+import { buildGraphNodes } from '../graph/scene/graphNodes';
+import type { Viewport } from '../math/viewport';
+import type { PlotQuality } from '../plot/plotQuality';
+import { buildAxesNodes } from '../scene/axes';
+import type { FormulaLayouts } from '../scene/formulaLayout';
+import type { Scene, SceneNode } from '../scene/sceneNode';
+import type { SceneTheme } from '../scene/sceneTheme';
+import { getXTickUnit } from './axesSettings';
+import type { PlaneEvaluation } from './evaluatePlane';
+import type { PlaneContent } from './planeContent';
+
+export interface PlaneSceneOptions {
+  /** Pass the same object while the view is unchanged, so that the axes are reused. */
+  readonly viewport: Viewport;
+  readonly theme: SceneTheme;
+  readonly formulaLayouts: FormulaLayouts;
+  readonly quality: PlotQuality;
+}
+
+const memoizeAxesNodes = createMemoizer<Viewport, readonly SceneNode[]>();
+
+/** Lists the formulas whose layouts `buildPlaneScene` reads. */
+export function listPlaneLatex(content: PlaneContent): string[] {
+  return listFigureLatex(content.objects);
+}
+
+export function buildPlaneScene(evaluation: PlaneEvaluation, options: PlaneSceneOptions): Scene {
+  const { content, graph, figure } = evaluation;
+  const { axes, angleUnit } = content.settings;
+  const { viewport, theme } = options;
+  const axesNodes = memoizeAxesNodes(viewport, [axes, angleUnit, theme], () =>
+    buildAxesNodes(viewport, { ...axes, xTickUnit: getXTickUnit(axes, angleUnit) }, theme),
+  );
+
+  return {
+    width: viewport.width,
+    height: viewport.height,
+    backgroundColor: theme.background,
+    layers: [
+      { id: 'axes', nodes: axesNodes },
+      { id: 'graph', nodes: buildGraphNodes(content, graph.rows, options) },
+      { id: 'figure', nodes: buildFigureNodes(figure, options) },
+    ],
+  };
+}
