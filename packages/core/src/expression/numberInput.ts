@@ -3,6 +3,7 @@ import type { AngleUnit } from './angleUnit';
 import { evaluateExpression } from './compile';
 import { MAX_SOURCE_LENGTH, parseExpression, type ParseResult } from './parse';
 import { normalizeSource } from './parser/normalizeSource';
+import type { SymbolTable } from './symbolTable';
 import type { ExpressionNode } from './syntaxTree';
 
 /** One number as spreadsheets and calculators write it: `-2,5`, `1e-3`, `6.02E+23`. */
@@ -10,10 +11,16 @@ const PLAIN_NUMBER_PATTERN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i
 const NOT_A_NUMBER_MESSAGE = 'Type a number, such as 2.5 or pi/4.';
 
 /** In a field, unlike in a row, a comma is a decimal separator and `1e-3` is 0.001. */
-export function parseFieldExpression(text: string): ParseResult<ExpressionNode> {
+export function parseFieldExpression(
+  text: string,
+  symbols?: SymbolTable,
+): ParseResult<ExpressionNode> {
   const normalizedText = text.length > MAX_SOURCE_LENGTH ? '' : normalizeSource(text).text.trim();
   const isPlainNumber = PLAIN_NUMBER_PATTERN.test(normalizedText);
-  return parseExpression(isPlainNumber ? normalizedText.replace(',', '.').toUpperCase() : text);
+  return parseExpression(
+    isPlainNumber ? normalizedText.replace(',', '.').toUpperCase() : text,
+    symbols,
+  );
 }
 
 /** Reads a numeric field: a number or a constant expression. A returned value is finite. */

@@ -125,3 +125,10 @@ export function substituteVariables(
   if (node.kind === 'variable') return replacements[node.name] ?? node;
   return mapChildren(node, (child) => substituteVariables(child, replacements));
 }
+
+export function substituteInCondition(
+  condition: Condition,
+  replacements: Readonly<Record<string, ExpressionNode>>,
+): Condition {
+  return mapCondition(condition, (node) => substituteVariables(node, replacements));
+}

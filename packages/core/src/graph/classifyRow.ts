@@ -17,8 +17,7 @@ import {
   getStatementNodes,
   hasVariable,
   listVariableNames,
-  mapCondition,
-  substituteVariables,
+  substituteInCondition,
 } from '../expression/traverse';
 import type { Equation } from '../plot/curveDefinition';
 
@@ -75,13 +74,6 @@ function classifyExpression(expression: ExpressionNode, restriction: Condition):
 }
 
 /** A restriction may name what the row computes, as y in `(cos t, sin t) {y>0}`. */
-function substituteInCondition(
-  condition: Condition,
-  replacements: Readonly<Record<string, ExpressionNode>>,
-): Condition {
-  return mapCondition(condition, (node) => substituteVariables(node, replacements));
-}
-
 function classifyTuple({ items, label }: Tuple, restriction: Condition): Classification {
   const [x, y, z] = items;
   if (x === undefined || y === undefined || z !== undefined) {

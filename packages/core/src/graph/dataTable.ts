@@ -22,6 +22,7 @@ export interface CellAddress {
   readonly column: keyof TableRow;
 }
 
+export const TABLE_COLUMNS = ['x', 'y'] as const;
 export const EMPTY_TABLE: DataTable = { rows: [], isPlotted: false, isConnected: false };
 export const BLANK_TABLE_ROW: TableRow = { x: null, y: null };
 
@@ -30,7 +31,7 @@ export function parseCellInput(text: string): Result<number | null> {
   return text.trim() === '' ? { ok: true, value: null } : parseNumberInput(text);
 }
 
-function isBlankRow(row: TableRow | undefined): boolean {
+export function isBlankRow(row: TableRow | undefined): boolean {
   return row?.x === null && row.y === null;
 }
 
@@ -70,4 +71,18 @@ export function deleteTableRow(table: DataTable, rowIndex: number): DataTable {
 /** Skips each row that has a blank cell. */
 export function getTablePoints(table: DataTable): Point[] {
   return table.rows.filter(isCompleteRow);
+}
+
+/** Cells are typed in reading order. Returns undefined after the last one. */
+export function getNextCell({ rowIndex, column }: CellAddress): CellAddress | undefined {
+  if (column === 'x') return { rowIndex, column: 'y' };
+  return rowIndex + 1 < MAX_TABLE_ROW_COUNT ? { rowIndex: rowIndex + 1, column: 'x' } : undefined;
+}
+
+/** Returns `content` itself when `table` is unchanged, so that the edit adds no undo entry. */
+export function updateTable<Content extends { readonly table: DataTable }>(
+  content: Content,
+  table: DataTable,
+): Content {
+  return table === content.table ? content : { ...content, table };
 }

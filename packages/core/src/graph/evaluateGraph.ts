@@ -9,7 +9,9 @@ import type { ParameterValues, Scope } from '../expression/scope';
 import { isFinitePoint, type Point } from '../math/vector';
 import {
   createEquationCurve,
+  createParametricCurve,
   createPolarCurve,
+  createRegion,
   type CurveDefinition,
   type RegionDefinition,
 } from '../plot/curveDefinition';
@@ -60,7 +62,10 @@ function evaluateRangedCurve(
   const curve: CurveDefinition =
     form.kind === 'polar'
       ? createPolarCurve(form.radius, range.value, scope)
-      : { ...form, variableName: 't', range: range.value, scope };
+      : createParametricCurve(
+          { variableName: 't', x: form.x, y: form.y, range: range.value },
+          scope,
+        );
   return { kind: 'curve', curve };
 }
 
@@ -83,7 +88,7 @@ function evaluateForm(form: RowForm, row: ExpressionRow, scope: Scope): RowResul
     case 'equation':
       return { kind: 'curve', curve: createEquationCurve(form.equation, form.restriction, scope) };
     case 'inequality':
-      return { kind: 'region', region: { ...form, kind: 'region', scope } };
+      return { kind: 'region', region: createRegion(form.comparisons, form.restriction, scope) };
   }
 }
 

@@ -4,13 +4,15 @@ import { sourceSchema } from '../expression/rows/sourceRow';
 import { LINE_WIDTHS, lineStyleSchema } from '../scene/lineStyle';
 import { getLeastUsedCurveColor } from '../scene/curveColor';
 
+export const rangeSourcesSchema = z.strictObject({ min: sourceSchema, max: sourceSchema });
+
 export const expressionRowSchema = z.strictObject({
   id: idSchema,
   source: sourceSchema,
   isHidden: z.boolean(),
   style: lineStyleSchema,
   /** Formulas for the ends of t or θ. Without them, a curve covers one full turn. */
-  range: z.strictObject({ min: sourceSchema, max: sourceSchema }).optional(),
+  range: rangeSourcesSchema.optional(),
 });
 
 export type ExpressionRow = Readonly<z.infer<typeof expressionRowSchema>>;

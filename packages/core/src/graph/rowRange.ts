@@ -14,6 +14,8 @@ import type { ExpressionRow } from './expressionRow';
 
 export type RangeSources = NonNullable<ExpressionRow['range']>;
 
+type RangedRow = Pick<ExpressionRow, 'range'>;
+
 interface ParsedRange {
   readonly min: ExpressionNode;
   readonly max: ExpressionNode;
@@ -27,7 +29,7 @@ const FULL_TURN_RANGES: Readonly<Record<AngleUnit, RangeSources>> = {
 
 const memoizeRange = createMemoizer<RangeSources, ParsedRange>();
 
-export function getRangeSources(row: ExpressionRow, angleUnit: AngleUnit): RangeSources {
+export function getRangeSources(row: RangedRow, angleUnit: AngleUnit): RangeSources {
   return row.range ?? FULL_TURN_RANGES[angleUnit];
 }
 
@@ -52,12 +54,12 @@ function parseRange(sources: RangeSources): ParsedRange {
   });
 }
 
-export function listRangeParameterNames({ range }: ExpressionRow): readonly string[] {
+export function listRangeParameterNames({ range }: RangedRow): readonly string[] {
   return range === undefined ? [] : parseRange(range).parameterNames;
 }
 
 /** The error is for the user. */
-export function evaluateRowRange(row: ExpressionRow, scope: Scope): Result<Interval> {
+export function evaluateRowRange(row: RangedRow, scope: Scope): Result<Interval> {
   const range = parseRange(getRangeSources(row, scope.angleUnit));
   const min = evaluateExpression(range.min, scope);
   const max = evaluateExpression(range.max, scope);

@@ -24,6 +24,8 @@ export interface ListRules<Content> {
   readonly getAngleUnit: (content: Content) => AngleUnit;
   /** Names used by formulas outside the rows' text: ranges, radii, dimensions. */
   readonly listOtherParameterNames: (content: Content) => readonly string[];
+  /** Whether something, such as a geometry object, refers to the row by its id. */
+  readonly hasDependents?: (content: Content, rowId: string) => boolean;
 }
 
 export function resolveListRows<Content extends ListContent>(
@@ -148,6 +150,7 @@ export function convertRowToSlider<Content extends ListContent>(
     ({ row }) => row.id === rowId,
   )?.resolved;
   if (resolved?.content.kind !== 'constant' || resolved.hasDependencies) return content;
+  if (rules.hasDependents?.(content, rowId)) return content;
 
   const { name, expression } = resolved.content;
   const value = evaluateExpression(expression, {

@@ -1,0 +1,10 @@
+import { MIN_TARGET_SIZE } from '../../../theme/theme';
+import { createThemedStyles } from '../../../theme/useTheme';
+
+/** The columns that the heading and the rows share. */
+export const useTableStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  edgeColumn: { width: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  valueColumn: { flex: 1, borderLeftWidth: 1, borderColor: colors.border },
+  cellContent: { paddingHorizontal: 12 },
+}));
