@@ -3,6 +3,7 @@ import { App } from '@app/mobile/src/App';
 import { systemClock } from '@app/mobile/src/services/systemClock';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { Dimensions } from 'react-native';
 import {
   createFakeFilePicker,
   createFakeFileSharer,
@@ -14,6 +15,8 @@ import { createMemoryDatabases } from '../../dev/fakes/memoryDatabases';
 import { computeNodeSha256 } from '../../dev/fakes/nodeSha256';
 import { layoutCanvas } from './canvas';
 import { createDocumentFileText } from './documentFile';
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Returns `AppServices` with stand-ins. Render the app with the same value again to restart it. */
 export function createTestServices() {
@@ -35,13 +38,14 @@ export function createTestServices() {
 }
 
 /** Waits for the control, presses it, and lets the resulting storage calls finish. */
-export async function pressControl(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role: string | RegExp = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
 
 /** Renders the full app and waits for the Library. */
 export async function renderApp(services = createTestServices()) {
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
   render(<App services={services} />);
   await screen.findByRole('button', { name: 'New' });
   return services;
