@@ -1,27 +1,25 @@
 import { z } from 'zod';
 import { view2dSchema, type View2d } from '../math/viewport';
 import {
+  EMPTY_GEOMETRY_CONTENT,
+  EMPTY_GRAPH_CONTENT,
+  planeContentSchema,
+  type PlaneContent,
+} from '../plane/planeContent';
+import { DEFAULT_PLANE_VIEW } from '../plane/planeView';
+import { cameraSchema, DEFAULT_CAMERA, type Camera } from '../plot3d/camera/camera';
+import {
+  DEFAULT_PLOT3D_CONTENT,
+  plot3dContentSchema,
+  type Plot3dContent,
+} from '../plot3d/plot3dContent';
+import {
   DEFAULT_WHITEBOARD_CONTENT,
   whiteboardContentSchema,
   type WhiteboardContent,
 } from '../whiteboard/whiteboardContent';
-import { DEFAULT_WHITEBOARD_VIEW } from '../whiteboard/whiteboardView';
+import { DEFAULT_WHITEBOARD_VIEW, whiteboardViewSchema } from '../whiteboard/whiteboardView';
 import type { DocumentType } from './documentType';
-
-// PENDING-PLANE
-const planeContentSchema = z.strictObject({});
-type PlaneContent = z.infer<typeof planeContentSchema>;
-const EMPTY_GRAPH_CONTENT = {};
-const EMPTY_GEOMETRY_CONTENT = {};
-const DEFAULT_PLANE_VIEW = DEFAULT_WHITEBOARD_VIEW;
-// PENDING-3D
-const plot3dContentSchema = z.strictObject({});
-type Plot3dContent = z.infer<typeof plot3dContentSchema>;
-const cameraSchema = view2dSchema;
-type Camera = View2d;
-const DEFAULT_PLOT3D_CONTENT = {};
-const DEFAULT_CAMERA = DEFAULT_WHITEBOARD_VIEW;
-// END-PENDING
 
 export interface ContentByType {
   readonly graph: PlaneContent;
@@ -56,7 +54,7 @@ export const documentBodySchema: z.ZodType<DocumentBody> = z.discriminatedUnion(
   z.strictObject({
     type: z.literal('whiteboard'),
     content: whiteboardContentSchema,
-    view: view2dSchema,
+    view: whiteboardViewSchema,
   }),
 ]);
 

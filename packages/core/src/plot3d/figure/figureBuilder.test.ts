@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { buildTestFigure } from '../test/buildTestFigure';
+import { createPlot3dContent } from '../test/createPlot3dContent';
+import { createFigureBuilder } from './figureBuilder';
+import { measurementsSchema } from './measurements';
+
+const settings = { resolution: 20 };
+
+test('a slider rebuilds only the objects that use it', () => {
+  const buildFigure = createFigureBuilder();
+  const sources = ['z=a*xy', 'z=sin(x)'];
+  const before = buildFigure(createPlot3dContent({ sources, settings })).figure.objects;
+
+  const after = buildFigure(createPlot3dContent({ sources, settings, values: { a: 2 } })).figure
+    .objects;
+
+  expect(after.map(({ geometry }, index) => geometry === before[index]?.geometry)).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test('an override replaces the stored value of a slider', () => {
+  const content = createPlot3dContent({ sources: ['(a,0,0)'] });
+
+  const { figure } = createFigureBuilder()(content, { a: 3 });
+
+  expect(figure.objects).toMatchObject([{ geometry: { point: { x: 3 } } }]);
+});
+
+test('a row with an error leaves the others drawn', () => {
+  const { figure } = buildTestFigure({ sources: ['z=ln(x', 'z=xy'], settings });
+
+  expect(figure.objects.map(({ id }) => id)).toEqual(['row1']);
+});
+
+test.each(['x^2+y^2+z^2=-1', 'x^2+y^2<-1', 'z=sqrt(x-9)', 'x=5', '(9,0,0)'])(
+  '%s is reported as out of range',
+  (source) => {
+    const { measurements } = buildTestFigure({ sources: [source], settings });
+
+    expect(measurements.objects).toEqual({ row0: { kind: 'outOfRange' } });
+  },
+);
+
+test('extreme expressions give measurements that survive JSON', () => {
+  const term = fc.constantFrom(
+    '0',
+    '1/0',
+    'x^y',
+    '10^300x^2',
+    '1/(xy)',
+    'ln(y)',
+    'sin(1/x)',
+    'x!',
+    'e^(99x)',
+    'x/10^300',
+  );
+  const template = fc.constantFrom('z=#', 'z^2=#', 'z<#', '(u,v,#)', '(t,#,t)');
+
+  fc.assert(
+    fc.property(template, term, term, (pattern, a, b) => {
+      const body = pattern.startsWith('(')
+        ? `${a}+${b}`.replace(/[xy]/g, pattern[1]!)
+        : `${a}+${b}`;
+      const { measurements } = buildTestFigure({ sources: [pattern.replace('#', body)], settings });
+
+      expect(measurementsSchema.parse(JSON.parse(JSON.stringify(measurements)))).toEqual(
+        measurements,
+      );
+    }),
+    { numRuns: 30 },
+  );
+});

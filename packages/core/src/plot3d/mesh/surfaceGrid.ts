@@ -1,0 +1,99 @@
+import type { Interval } from '../../math/interval';
+import { interpolateInterval } from '../space/box';
+import { isFinitePoint3, UNDEFINED_POINT, type Point3 } from '../space/vector3';
+import { markRoughVertices, type VertexLine } from './roughness';
+import { setVertex } from './triangleMesh';
+
+export type HeightFunction = (x: number, y: number) => number;
+
+export interface SurfacePatch {
+  /** The result is not finite where the surface is undefined. */
+  readonly getPoint: (u: number, v: number) => Point3;
+  readonly uRange: Interval;
+  readonly vRange: Interval;
+}
+
+/** `resolution`² samples of a patch in row-major order: u varies along a row. */
+export interface SurfaceGrid {
+  readonly patch: SurfacePatch;
+  readonly resolution: number;
+  readonly positions: Float32Array;
+  readonly roughAxisMasks: Uint8Array;
+}
+
+export const ALL_AXIS_INDICES = [0, 1, 2];
+const Z_AXIS_INDEX = 2;
+
+export function setSampledVertex(
+  positions: Float32Array,
+  vertexIndex: number,
+  point: Point3,
+): void {
+  setVertex(positions, vertexIndex, isFinitePoint3(point) ? point : UNDEFINED_POINT);
+}
+
+/** Every row and every column of a grid. */
+export function listGridLines(resolution: number): VertexLine[] {
+  const lines: VertexLine[] = [];
+  for (let index = 0; index < resolution; index++) {
+    lines.push(
+      { firstIndex: index * resolution, stride: 1, vertexCount: resolution },
+      { firstIndex: index, stride: resolution, vertexCount: resolution },
+    );
+  }
+  return lines;
+}
+
+function createGrid(
+  patch: SurfacePatch,
+  resolution: number,
+  positions: Float32Array,
+  varyingAxisIndices: readonly number[],
+): SurfaceGrid {
+  const roughAxisMasks = new Uint8Array(resolution ** 2);
+  for (const line of listGridLines(resolution)) {
+    for (const axisIndex of varyingAxisIndices) {
+      markRoughVertices(roughAxisMasks, positions, line, axisIndex);
+    }
+  }
+  return { patch, resolution, positions, roughAxisMasks };
+}
+
+function listSteps(range: Interval, count: number): number[] {
+  return Array.from({ length: count }, (_, index) =>
+    interpolateInterval(range, index / (count - 1)),
+  );
+}
+
+export function samplePatch(patch: SurfacePatch, resolution: number): SurfaceGrid {
+  const positions = new Float32Array(3 * resolution ** 2);
+  const uSteps = listSteps(patch.uRange, resolution);
+  let vertexIndex = 0;
+  for (const v of listSteps(patch.vRange, resolution)) {
+    for (const u of uSteps) setSampledVertex(positions, vertexIndex++, patch.getPoint(u, v));
+  }
+  return createGrid(patch, resolution, positions, ALL_AXIS_INDICES);
+}
+
+/** Samples z = `getHeight`(x, y). Only z can be discontinuous, which saves two thirds of the checks. */
+export function sampleHeights(
+  getHeight: HeightFunction,
+  xRange: Interval,
+  yRange: Interval,
+  resolution: number,
+): SurfaceGrid {
+  const positions = new Float32Array(3 * resolution ** 2);
+  const xSteps = listSteps(xRange, resolution);
+  let offset = 0;
+  for (const y of listSteps(yRange, resolution)) {
+    for (const x of xSteps) {
+      const z = Math.fround(getHeight(x, y));
+      positions[offset++] = x;
+      positions[offset++] = y;
+      positions[offset++] = Number.isFinite(z) ? z : NaN;
+    }
+  }
+  const getPoint = (x: number, y: number): Point3 => ({ x, y, z: getHeight(x, y) });
+  const patch = { getPoint, uRange: xRange, vRange: yRange };
+  return createGrid(patch, resolution, positions, [Z_AXIS_INDEX]);
+}

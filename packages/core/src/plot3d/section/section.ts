@@ -1,0 +1,68 @@
+import { sum } from 'd3-array';
+import { expandBounds, getPointBounds } from '../../math/bounds';
+import { createCuboid } from '../solids/polyhedra';
+import type { CurvedSolid, SolidGeometry } from '../solids/solidGeometry';
+import { expandInterval, getLongestSide, isBoxEmpty } from '../space/box';
+import { toPlanePoint, toSpacePoint, type Plane } from '../space/plane';
+import { getAreaVector, listSideLengths } from '../space/polygon3';
+import { addVectors3, getDotProduct3, mapAxes, scaleVector3, type Point3 } from '../space/vector3';
+import { cutPolyhedron } from './polyhedronSection';
+import { traceRegionOutline } from './regionOutline';
+import { describePolygon } from './sectionShape';
+
+/** The search for a section extends this fraction of the solid's size beyond the solid's box. */
+const SEARCH_MARGIN = 0.021;
+/** A plane within this fraction of the solid's size of a flat face contains that face. */
+const FACE_TOLERANCE = 1e-12;
+/** A section thinner than this fraction of the solid's size is a point or a line of contact. */
+const MIN_THICKNESS_RATIO = 3e-6;
+const CIRCLE_TOLERANCE = 1e-5;
+
+export interface Section {
+  /** Counterclockwise about the plane's normal, except around a hole. */
+  readonly loops: readonly (readonly Point3[])[];
+  readonly shapeName: string;
+  readonly area: number;
+  readonly perimeter: number;
+}
+
+function cutCurvedSolid(solid: CurvedSolid, plane: Plane): Point3[][] {
+  if (isBoxEmpty(solid.box)) return [];
+
+  const size = getLongestSide(solid.box);
+  const searchBox = mapAxes((axis) => expandInterval(solid.box[axis], SEARCH_MARGIN * size));
+  const corners = cutPolyhedron(createCuboid(searchBox), plane);
+  const bounds = getPointBounds(corners.map((corner) => toPlanePoint(plane, corner)));
+  if (!bounds) return [];
+
+  const offsetPlane = (distance: number): Plane => ({
+    ...plane,
+    origin: addVectors3(plane.origin, scaleVector3(plane.normal, distance)),
+  });
+  const above = offsetPlane(FACE_TOLERANCE * size);
+  const below = offsetPlane(-FACE_TOLERANCE * size);
+  const loops = traceRegionOutline(
+    (point) =>
+      solid.containsPoint(toSpacePoint(above, point)) ||
+      solid.containsPoint(toSpacePoint(below, point)),
+    expandBounds(bounds, SEARCH_MARGIN * size),
+  );
+  return loops.map((loop) => loop.map((point) => toSpacePoint(plane, point)));
+}
+
+/** Returns undefined when `plane` misses `solid` or only touches it at a point or along a line. */
+export function cutSolid(solid: SolidGeometry, plane: Plane): Section | undefined {
+  const loops =
+    solid.kind === 'polyhedron' ? [cutPolyhedron(solid, plane)] : cutCurvedSolid(solid, plane);
+  const area = sum(loops, (loop) => getDotProduct3(getAreaVector(loop), plane.normal));
+  const perimeter = sum(loops.flatMap(listSideLengths));
+  const hasArea = area / perimeter > MIN_THICKNESS_RATIO * getLongestSide(solid.box);
+  if (!hasArea) return undefined;
+
+  if (solid.kind === 'polyhedron') {
+    return { loops, shapeName: describePolygon(loops[0]!), area, perimeter };
+  }
+  // Only a circle attains equality in the isoperimetric inequality.
+  const isCircle = 4 * Math.PI * area > (1 - CIRCLE_TOLERANCE) * perimeter ** 2;
+  return { loops, shapeName: isCircle ? 'Circle' : 'Section', area, perimeter };
+}
