@@ -1,11 +1,15 @@
 import type { Size } from '@app/core/math/viewport';
 import { useMemo, type ReactElement } from 'react';
-import { EditorLayout, type EditorTab } from '../common/EditorLayout';
+import { SliderProvider } from '../../expression/sliders/SliderProvider';
+import type { EditorTab } from '../common/EditorLayout';
+import { MathEditorLayout } from '../common/MathEditorLayout';
+import { ExpressionsTab } from './graph/ExpressionsTab';
+import { TableTab } from './graph/TableTab';
 import { PlaneCanvas } from './PlaneCanvas';
 import { createPlaneSession, PlaneSessionContext, type PlaneStore } from './planeSession';
 
-const EXPRESSIONS_TAB: EditorTab = { label: 'Expressions', content: null };
-const TABLE_TAB: EditorTab = { label: 'Table', content: null };
+const EXPRESSIONS_TAB: EditorTab = { label: 'Expressions', content: <ExpressionsTab /> };
+const TABLE_TAB: EditorTab = { label: 'Table', content: <TableTab /> };
 const TOOLS_TAB: EditorTab = { label: 'Tools', content: null };
 const MEASUREMENTS_TAB: EditorTab = { label: 'Measurements', content: null };
 const STEPS_TAB: EditorTab = { label: 'Steps', content: null };
@@ -26,14 +30,16 @@ function renderCanvas(size: Size): ReactElement {
 }
 
 function PlaneLayout({ tabs }: LayoutProps): ReactElement {
-  return <EditorLayout renderCanvas={renderCanvas} tabs={tabs} />;
+  return <MathEditorLayout keyboardVariant="2d" renderCanvas={renderCanvas} tabs={tabs} />;
 }
 
 function PlaneEditor({ store, tabs }: EditorProps & LayoutProps): ReactElement {
   const session = useMemo(() => createPlaneSession(store), [store]);
   return (
     <PlaneSessionContext value={session}>
-      <PlaneLayout tabs={tabs} />
+      <SliderProvider store={store} overrideStore={session.overrideStore}>
+        <PlaneLayout tabs={tabs} />
+      </SliderProvider>
     </PlaneSessionContext>
   );
 }
