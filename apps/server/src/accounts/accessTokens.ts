@@ -1,0 +1,53 @@
+import { subtle } from 'node:crypto';
+import { ACCESS_TOKEN_LIFETIME_SECONDS } from '@app/core/api/limits';
+import { jwtVerify, SignJWT } from 'jose';
+import { ApiError } from '../http/apiError';
+import { SECOND_MS, type ServerClock } from '../time';
+
+/** The authenticated device, and the account that it belonged to when its token was issued. */
+export interface Session {
+  readonly accountId: string;
+  readonly deviceId: string;
+}
+
+export interface AccessTokens {
+  readonly issueToken: (session: Session) => Promise<string>;
+  /** Rejects with `invalid-token` when `accessToken` is malformed, forged or expired. */
+  readonly verifyToken: (accessToken: string) => Promise<Session>;
+}
+
+export function createInvalidTokenError(): ApiError {
+  const message = 'The bearer token is missing, expired or no longer valid';
+  return new ApiError({ code: 'invalid-token', message });
+}
+
+export async function createAccessTokens(
+  secret: string,
+  clock: ServerClock,
+): Promise<AccessTokens> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const key = await subtle.importKey('raw', Buffer.from(secret), algorithm, false, [
+    'sign',
+    'verify',
+  ]);
+
+  return {
+    issueToken: ({ accountId, deviceId }) =>
+      new SignJWT({ accountId, deviceId })
+        .setProtectedHeader({ alg: 'HS256' })
+        .setExpirationTime(new Date(clock.getTimeMs() + ACCESS_TOKEN_LIFETIME_SECONDS * SECOND_MS))
+        .sign(key),
+
+    async verifyToken(accessToken) {
+      try {
+        const { payload } = await jwtVerify<Session>(accessToken, key, {
+          algorithms: ['HS256'],
+          currentDate: new Date(clock.getTimeMs()),
+        });
+        return { accountId: payload.accountId, deviceId: payload.deviceId };
+      } catch {
+        throw createInvalidTokenError();
+      }
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { lockAccounts } from '../accounts/accountAccess';
+import type { Database, DatabaseTransaction } from '../database/tables';
+import type { ServerDependencies } from '../dependencies';
+import { schedulePurchaseJobs, schedulePurge } from './billingSchedule';
+import { loadEntitlement } from './entitlements';
+import type { StorePurchase } from './storeVerifier';
+
+/**
+ * A purchase stays with the account that holds it or the purchase that it replaces, so that
+ * subscribing again leads back to the same library. A new one goes to its billing token's account.
+ */
+export async function findPurchaseOwner(
+  database: Database,
+  { store, purchaseId, replacedPurchaseId, billingToken }: StorePurchase,
+): Promise<string | undefined> {
+  for (const candidateId of [purchaseId, replacedPurchaseId]) {
+    if (candidateId === undefined) continue;
+    const storedPurchase = await database
+      .selectFrom('purchases')
+      .select('accountId')
+      .where('store', '=', store)
+      .where('purchaseId', '=', candidateId)
+      .executeTakeFirst();
+    if (storedPurchase) return storedPurchase.accountId;
+  }
+
+  const parsedToken = z.uuid().safeParse(billingToken);
+  if (!parsedToken.success) return undefined;
+  const account = await database
+    .selectFrom('accounts')
+    .select('id')
+    .where('billingToken', '=', parsedToken.data)
+    .executeTakeFirst();
+  return account?.id;
+}
+
+/** Stores the state that a store query started at `checkedAt` returned, unless it is stale. */
+export function recordPurchase(
+  { database, clock }: ServerDependencies,
+  accountId: string,
+  purchase: StorePurchase,
+  checkedAt: Date,
+): Promise<void> {
+  const { store, purchaseId, replacedPurchaseId, productId, isTrial, expiresAt, isFinal } =
+    purchase;
+  const state = { productId, isTrial, expiresAt, isFinal, checkedAt };
+  const nowMs = clock.getTimeMs();
+  return database.transaction().execute(async (transaction) => {
+    await lockAccounts(transaction, [accountId]);
+    const previousEntitlement = await loadEntitlement(transaction, accountId, nowMs);
+    const storedPurchase = await transaction
+      .insertInto('purchases')
+      .values({ store, purchaseId, accountId, ...state })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['store', 'purchaseId'])
+          .doUpdateSet(state)
+          .where('purchases.isFinal', '=', false)
+          .where('purchases.checkedAt', '<=', checkedAt),
+      )
+      .returning('accountId')
+      .executeTakeFirst();
+    if (!storedPurchase) return;
+
+    if (replacedPurchaseId !== undefined) {
+      await transaction
+        .updateTable('purchases')
+        .set({ expiresAt: checkedAt, isFinal: true })
+        .where('store', '=', store)
+        .where('purchaseId', '=', replacedPurchaseId)
+        .where('isFinal', '=', false)
+        .execute();
+    }
+    await schedulePurchaseJobs(transaction, purchase, nowMs);
+    // The purge itself refreshes purchases, so an unchanged entitlement must not schedule another.
+    const entitlement = await loadEntitlement(transaction, accountId, nowMs);
+    if (entitlement.expiresAt !== previousEntitlement.expiresAt) {
+      await schedulePurge(transaction, accountId, nowMs);
+    }
+  });
+}
+
+/** The caller holds both account locks. The source keeps its cloud copies for the retention period. */
+export async function movePurchases(
+  transaction: DatabaseTransaction,
+  sourceAccountId: string,
+  targetAccountId: string,
+  nowMs: number,
+): Promise<void> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('purchases')
+    .set({ accountId: targetAccountId })
+    .where('accountId', '=', sourceAccountId)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) return;
+  await schedulePurge(transaction, sourceAccountId, nowMs);
+  await schedulePurge(transaction, targetAccountId, nowMs);
+}
