@@ -10,10 +10,12 @@ interface AppVariant {
   readonly assetDirectory: string;
 }
 
-/** Libraries and Expo's template declare these. The app uses only system pickers and its cache. */
+/**
+ * Libraries and Expo's template declare these, but the app reads only through system pickers.
+ * WRITE_EXTERNAL_STORAGE stays: up to Android 9, expo-image-picker needs it to open the camera.
+ */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
 ];
 
@@ -70,7 +72,7 @@ export function createAppConfig({
         'expo-image-picker',
         {
           photosPermission: 'Choose a picture to put on your whiteboard.',
-          cameraPermission: false,
+          cameraPermission: 'Take a picture of an exercise for your whiteboard.',
           microphonePermission: false,
         },
       ],

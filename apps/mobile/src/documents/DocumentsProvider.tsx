@@ -1,10 +1,13 @@
 import { createTaskQueue } from '@app/core/common/taskQueue';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useStorage } from '../storage/StorageProvider';
 import { DOCUMENTS_QUERY_KEY } from './documentQueries';
 import { ImageRenderer } from './ImageRenderer';
 import { ThumbnailQueueContext } from './useThumbnail';
+
+// The default, `setTimeout`, would delay each query result by a frame.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

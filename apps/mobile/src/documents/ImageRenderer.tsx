@@ -1,4 +1,4 @@
-import type { Scene } from '@app/core/scene/sceneNode';
+import type { Scene, SceneNode } from '@app/core/scene/sceneNode';
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -14,18 +14,13 @@ const CAPTURE_TIMEOUT_MS = 20_000;
 /** The view is only a host: the capture draws the scene again at the requested size. */
 const HOST_VIEW_WIDTH = 240;
 
-interface PngOptions {
-  /** Image pixels per scene pixel. */
-  readonly pixelScale: number;
-  readonly hasImages: boolean;
-}
+/** Resolves to a PNG file in base64, with `pixelScale` image pixels per scene pixel. */
+type RenderPng = (scene: Scene, pixelScale: number) => Promise<string>;
 
-/** Resolves to a PNG file in base64. */
-export type RenderPng = (scene: Scene, options: PngOptions) => Promise<string>;
-
-interface CaptureJob extends PngOptions {
+interface CaptureJob {
   readonly id: number;
   readonly scene: Scene;
+  readonly pixelScale: number;
   readonly resolve: (base64: string) => void;
   readonly reject: (error: unknown) => void;
 }
@@ -33,6 +28,10 @@ interface CaptureJob extends PngOptions {
 const [RenderPngContext, useRenderPng] = createRequiredContext<RenderPng>('RenderPngContext');
 
 export { useRenderPng };
+
+function containsImage(node: SceneNode): boolean {
+  return node.kind === 'group' ? node.children.some(containsImage) : node.kind === 'image';
+}
 
 function captureSvg(svg: Svg | null, { scene, pixelScale }: CaptureJob): Promise<string> {
   // `toDataURL` takes points on iOS and pixels on Android.
@@ -55,7 +54,9 @@ function CaptureView({ job }: { readonly job: CaptureJob }): ReactElement {
   useEffect(() => {
     const cancelCapture = clock.startTimer(
       () => void captureSvg(svgRef.current, job).then(job.resolve, job.reject),
-      job.hasImages ? IMAGE_DECODE_DELAY_MS : MOUNT_DELAY_MS,
+      job.scene.layers.some(({ nodes }) => nodes.some(containsImage))
+        ? IMAGE_DECODE_DELAY_MS
+        : MOUNT_DELAY_MS,
     );
     const cancelTimeout = clock.startTimer(
       () => job.reject(new Error(`toDataURL timed out after ${CAPTURE_TIMEOUT_MS} ms`)),
@@ -92,11 +93,11 @@ export function ImageRenderer({ children }: { readonly children: ReactNode }): R
   const [jobs, setJobs] = useState<readonly CaptureJob[]>([]);
   const nextJobId = useRef(0);
 
-  const renderPng = useCallback<RenderPng>((scene, options) => {
+  const renderPng = useCallback<RenderPng>((scene, pixelScale) => {
     const id = nextJobId.current;
     nextJobId.current += 1;
     return new Promise<string>((resolve, reject) => {
-      setJobs((currentJobs) => [...currentJobs, { ...options, id, scene, resolve, reject }]);
+      setJobs((currentJobs) => [...currentJobs, { id, scene, pixelScale, resolve, reject }]);
     }).finally(() => setJobs((currentJobs) => currentJobs.filter((job) => job.id !== id)));
   }, []);
 

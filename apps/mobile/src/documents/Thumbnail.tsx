@@ -1,9 +1,9 @@
 import type { DocumentSummary } from '@app/core/document/documentSummary';
+import { THUMBNAIL_SIZE } from '@app/core/document/pictureFrame';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../theme/useTheme';
 import { Icon } from '../ui/Icon';
-import { THUMBNAIL_SIZE } from './documentScenes';
 import { DOCUMENT_TYPE_ICONS } from './documentTypeIcons';
 import { useThumbnail } from './useThumbnail';
 

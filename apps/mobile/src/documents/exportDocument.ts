@@ -6,6 +6,7 @@ import { toFileName } from '@app/core/document/documentTitle';
 import type { DocumentFailure } from '@app/core/document/migrateBody';
 import { parseDocument } from '@app/core/document/parseDocument';
 import { createPrintPage } from '@app/core/document/printPage';
+import type { Size } from '@app/core/math/viewport';
 import { LIGHT_SCENE_THEME } from '@app/core/scene/sceneTheme';
 import { serializeSvg } from '@app/core/scene/serializeSvg';
 import type { SharedFile } from '../services/fileSharer';
@@ -27,6 +28,8 @@ interface ExportRequest {
   readonly title: string;
   readonly bodyText: string;
   readonly format: ExportFormat;
+  /** Known only while the document is open. */
+  readonly canvasSize?: Size;
 }
 
 interface ExportDependencies {
@@ -37,11 +40,11 @@ interface ExportDependencies {
 
 async function encodePicture(
   body: DocumentBody,
-  { title, format }: ExportRequest,
+  { title, format, canvasSize }: ExportRequest,
   { pdfPrinter, pictureRenderer }: ExportDependencies,
 ): Promise<string> {
   // Pictures end up on paper and in worksheets, so they use the light theme.
-  const request = { body, purpose: 'export', theme: LIGHT_SCENE_THEME } as const;
+  const request = { body, canvasSize, purpose: 'export', theme: LIGHT_SCENE_THEME } as const;
   if (format === 'png') return pictureRenderer.renderPng(request);
 
   const scene = await pictureRenderer.buildScene(request);

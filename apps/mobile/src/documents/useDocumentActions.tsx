@@ -14,16 +14,16 @@ import { RenameDialog } from './RenameDialog';
 import { ShareFormatMenu } from './ShareFormatMenu';
 import { deleteThumbnails } from './thumbnailCache';
 import { useCreateDocument } from './useCreateDocument';
-import { useShareDocument, type ShareSource } from './useShareDocument';
+import { useShareDocument, type BodySource, type ShareSource } from './useShareDocument';
 import { useStorageAction } from './useStorageAction';
 
 type ActionName = 'rename' | 'duplicate' | 'shareImage' | 'shareFile' | 'delete';
 
 interface DocumentActions {
-  /** `readBodyText` defaults to reading storage. */
+  /** `bodySource` defaults to storage. */
   readonly getMenuItems: (
     document: DocumentSummary,
-    readBodyText?: ShareSource['readBodyText'],
+    bodySource?: BodySource,
   ) => Readonly<Record<ActionName, MenuItem>>;
   /** The dialog or progress of the current action. Render it last in the screen. */
   readonly overlay: ReactNode;
@@ -75,8 +75,11 @@ export function useDocumentActions(): DocumentActions {
 
   return {
     overlay: isPreparing ? <ProgressOverlay label="Preparing to share…" /> : dialog,
-    getMenuItems: (document, readBodyText = () => documents.readBodyText(document.id)) => {
-      const source = { title: document.title, readBodyText };
+    getMenuItems: (
+      document,
+      bodySource = { readBodyText: () => documents.readBodyText(document.id) },
+    ) => {
+      const source = { ...bodySource, title: document.title };
       return {
         rename: {
           label: 'Rename',

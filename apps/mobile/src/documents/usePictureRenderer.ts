@@ -1,19 +1,90 @@
+import { getDataUriBase64 } from '@app/core/document/dataUri';
+import type { DocumentBody } from '@app/core/document/documentBody';
+import {
+  estimateCanvasSize,
+  getPictureSize,
+  getPlanePictureViewport,
+  type PictureFrame,
+} from '@app/core/document/pictureFrame';
+import type { Size } from '@app/core/math/viewport';
+import { buildPlaneScene, listPlaneLatex } from '@app/core/plane/buildPlaneScene';
+import { evaluatePlane } from '@app/core/plane/evaluatePlane';
 import type { Scene } from '@app/core/scene/sceneNode';
-import { useBuildDocumentScene, type PictureRequest } from './documentScenes';
+import type { SceneTheme } from '@app/core/scene/sceneTheme';
+import { buildWhiteboardScene } from '@app/core/whiteboard/scene/whiteboardScene';
+import { listAssetHashes, listWhiteboardLatex } from '@app/core/whiteboard/whiteboardContent';
+import { Dimensions } from 'react-native';
+import { useFormulaTypesetter } from '../formula/FormulaTypesetterProvider';
+import { useStorage } from '../storage/StorageProvider';
 import { useRenderPng } from './ImageRenderer';
 
+const PNG_LONGER_SIDE_PX = { thumbnail: 480, export: 2400 } as const;
+
+interface PictureRequest {
+  readonly body: DocumentBody;
+  readonly purpose: PictureFrame['purpose'];
+  readonly theme: SceneTheme;
+  /** Known only while the document is open. */
+  readonly canvasSize?: Size;
+}
+
 export interface PictureRenderer {
+  /** Waits for every formula and image of the document. */
   readonly buildScene: (request: PictureRequest) => Promise<Scene>;
   /** Resolves to a PNG file in base64. */
   readonly renderPng: (request: PictureRequest) => Promise<string>;
 }
 
+function getPictureFrame({ purpose, canvasSize }: PictureRequest): PictureFrame {
+  return { purpose, canvasSize: canvasSize ?? estimateCanvasSize(Dimensions.get('window')) };
+}
+
+function getPixelScale({ width, height }: Size, { purpose }: PictureRequest): number {
+  return PNG_LONGER_SIDE_PX[purpose] / Math.max(width, height);
+}
+
+/** Draws a document of any type, whether or not its editor is open. */
 export function usePictureRenderer(): PictureRenderer {
-  const buildScene = useBuildDocumentScene();
+  const { assets } = useStorage();
+  const { typesetFormulas } = useFormulaTypesetter();
   const renderScenePng = useRenderPng();
-  return {
-    buildScene,
-    renderPng: async (request) =>
-      renderScenePng(await buildScene(request), { pixelScale: 2, hasImages: false }),
-  };
+
+  function renderSnapshot(body: DocumentBody<'3d'>, request: PictureRequest): Promise<string> {
+    return Promise.reject(new Error('PENDING-3D'));
+  }
+
+  async function buildScene(request: PictureRequest): Promise<Scene> {
+    const { body, theme } = request;
+    const frame = getPictureFrame(request);
+    const size = getPictureSize(body, frame);
+    switch (body.type) {
+      case 'graph':
+      case 'geometry': {
+        const formulaLayouts = await typesetFormulas(listPlaneLatex(body.content));
+        const evaluation = evaluatePlane(body.content);
+        const viewport = getPlanePictureViewport(body, evaluation, frame);
+        return buildPlaneScene(evaluation, { viewport, theme, formulaLayouts, quality: 'rest' });
+      }
+      case 'whiteboard': {
+        const formulaLayouts = await typesetFormulas(listWhiteboardLatex(body.content));
+        const assetUris = await assets.readAssets(listAssetHashes(body.content));
+        return buildWhiteboardScene(body.content, size, { theme, formulaLayouts, assetUris });
+      }
+      case '3d': {
+        const uri = await renderSnapshot(body, request);
+        const nodes = [{ kind: 'image', id: 'snapshot', uri, x: 0, y: 0, ...size }] as const;
+        return { ...size, backgroundColor: theme.background, layers: [{ id: 'plot', nodes }] };
+      }
+    }
+  }
+
+  async function renderPng(request: PictureRequest): Promise<string> {
+    const { body } = request;
+    if (body.type === '3d') return getDataUriBase64(await renderSnapshot(body, request));
+
+    const scene = await buildScene(request);
+    return renderScenePng(scene, getPixelScale(scene, request));
+  }
+
+  return { buildScene, renderPng };
 }

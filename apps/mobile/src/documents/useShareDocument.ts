@@ -1,3 +1,4 @@
+import type { Size } from '@app/core/math/viewport';
 import { useState } from 'react';
 import { useServices } from '../services/appServices';
 import { useStorage } from '../storage/StorageProvider';
@@ -5,10 +6,14 @@ import { useToast } from '../ui/Toast';
 import { exportDocument, type ExportFormat } from './exportDocument';
 import { usePictureRenderer } from './usePictureRenderer';
 
-export interface ShareSource {
-  readonly title: string;
-  /** Reads storage, or the state of an open editor, which may be newer. */
+/** Storage, or an open editor, whose state may be newer. */
+export interface BodySource {
   readonly readBodyText: () => Promise<string> | string;
+  readonly canvasSize?: Size;
+}
+
+export interface ShareSource extends BodySource {
+  readonly title: string;
 }
 
 interface DocumentSharing {
@@ -26,7 +31,8 @@ export function useShareDocument(): DocumentSharing {
 
   async function exportAndShare(source: ShareSource, format: ExportFormat): Promise<void> {
     setIsPreparing(true);
-    const request = { title: source.title, bodyText: await source.readBodyText(), format };
+    const { title, canvasSize, readBodyText } = source;
+    const request = { title, canvasSize, format, bodyText: await readBodyText() };
     const file = await exportDocument(request, { assets, pdfPrinter, pictureRenderer });
     setIsPreparing(false);
     if (file.ok) await fileSharer.shareFile(file.value);

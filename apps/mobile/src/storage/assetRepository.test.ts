@@ -8,12 +8,12 @@ async function createReferencedAsset() {
   return { ...storage, assetHash, documentId };
 }
 
-test('the key of an asset is the SHA-256 of its base64 text', async () => {
+test('the key of an asset is the SHA-256 of its data URI', async () => {
   const { assets } = await createTestStorage();
 
-  const hash = await assets.saveAsset('data:image/png;base64,abc');
+  const hash = await assets.saveAsset(PNG_URI);
 
-  expect(hash).toBe('ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad');
+  expect(hash).toBe('763b16475bf5f6c9bd2c79335ec790cd368103c61e6f4f21db6d1125d27a57d3');
 });
 
 test('saving an asset again returns the same hash', async () => {

@@ -1,10 +1,9 @@
-import { getDataUriBase64 } from '@app/core/document/dataUri';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** Resolves to the SHA-256 digest of `text` in UTF-8, as lower-case hexadecimal. */
 export type ComputeSha256 = (text: string) => Promise<string>;
 
-/** Immutable images. An asset is a `data:` URI, keyed by the SHA-256 hash of its base64 text. */
+/** Immutable images. An asset is a `data:` URI, keyed by the SHA-256 hash of that text. */
 export interface AssetRepository {
   /** Resolves to the hash, which content stores in a property named `assetHash`. */
   readonly saveAsset: (dataUri: string) => Promise<string>;
@@ -20,7 +19,7 @@ export function createAssetRepository(
 ): AssetRepository {
   return {
     saveAsset: async (dataUri) => {
-      const hash = await computeSha256(getDataUriBase64(dataUri));
+      const hash = await computeSha256(dataUri);
       await database.runStatement('INSERT OR IGNORE INTO assets (hash, data_uri) VALUES (?, ?)', [
         hash,
         dataUri,
@@ -28,6 +27,8 @@ export function createAssetRepository(
       return hash;
     },
     readAssets: async (hashes) => {
+      if (hashes.length === 0) return new Map();
+
       const rows = await database.queryRows<{ hash: string; dataUri: string }>(
         `SELECT hash, data_uri AS dataUri
          FROM assets WHERE hash IN (SELECT value FROM json_each(?))`,

@@ -1,16 +1,18 @@
 import type { DocumentType } from '@app/core/document/documentType';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import type { DocumentSession, DocumentStore } from '../../documents/documentSession';
+import { GeometryEditor, GraphEditor } from '../../editors/plane/PlaneEditor';
+import { WhiteboardEditor } from '../../editors/whiteboard/WhiteboardEditor';
 
 type EditorComponent<Type extends DocumentType> = ComponentType<{
   readonly store: DocumentStore<Type>;
 }>;
 
 const EDITORS: { readonly [Type in DocumentType]: EditorComponent<Type> } = {
-  graph: () => null,
-  geometry: () => null,
+  graph: GraphEditor,
+  geometry: GeometryEditor,
   '3d': () => null,
-  whiteboard: () => null,
+  whiteboard: WhiteboardEditor,
 };
 
 function renderEditor<Type extends DocumentType>({

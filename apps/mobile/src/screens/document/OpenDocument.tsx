@@ -1,8 +1,10 @@
 import type { DocumentSummary } from '@app/core/document/documentSummary';
-import type { ReactElement } from 'react';
+import type { Size } from '@app/core/math/viewport';
+import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { DocumentSession } from '../../documents/documentSession';
 import { useDocumentActions } from '../../documents/useDocumentActions';
+import { CanvasSizeListenerContext } from '../../editors/common/canvasSizeContext';
 import { EditorFrame } from '../../editors/common/EditorFrame';
 import { useAppNavigation } from '../../navigation/routes';
 import { DocumentEditor } from './DocumentEditor';
@@ -16,11 +18,12 @@ interface OpenDocumentProps {
 
 export function OpenDocument({ document, session }: OpenDocumentProps): ReactElement {
   const navigation = useAppNavigation();
+  const [canvasSize, setCanvasSize] = useState<Size>();
   const { getMenuItems, overlay } = useDocumentActions();
-  const { rename, duplicate, shareImage, shareFile } = getMenuItems(
-    document,
-    session.serializeBody,
-  );
+  const { rename, duplicate, shareImage, shareFile } = getMenuItems(document, {
+    readBodyText: session.serializeBody,
+    canvasSize,
+  });
 
   return (
     <>
@@ -35,7 +38,9 @@ export function OpenDocument({ document, session }: OpenDocumentProps): ReactEle
             <EditorFailure store={session.store} onRetry={resetErrorBoundary} />
           )}
         >
-          <DocumentEditor session={session} />
+          <CanvasSizeListenerContext value={setCanvasSize}>
+            <DocumentEditor session={session} />
+          </CanvasSizeListenerContext>
         </ErrorBoundary>
       </EditorFrame>
       <SaveGuard store={session.store} onShareCopy={shareFile.onPress} />

@@ -4,6 +4,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayoutMode } from '../../editors/common/useLayoutMode';
 import { useAppNavigation } from '../../navigation/routes';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/theme';
 import { AppText } from '../../ui/AppText';
@@ -30,6 +31,7 @@ export function LibraryHeader({
   onImport,
 }: LibraryHeaderProps): ReactElement {
   const navigation = useAppNavigation();
+  const isWide = useLayoutMode() !== 'portraitPhone';
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
@@ -49,18 +51,20 @@ export function LibraryHeader({
         />
       </View>
       {filter && (
-        <>
-          <SearchField
-            value={filter.searchText}
-            onChange={(searchText) => onFilterChange({ ...filter, searchText })}
-          />
+        <View style={isWide ? styles.filterRow : styles.filterColumn}>
+          <View style={styles.search}>
+            <SearchField
+              value={filter.searchText}
+              onChange={(searchText) => onFilterChange({ ...filter, searchText })}
+            />
+          </View>
           <ChipGroup
             label="Document type"
             options={TYPE_OPTIONS}
             value={filter.type}
             onChange={(type) => onFilterChange({ ...filter, type })}
           />
-        </>
+        </View>
       )}
     </View>
   );
@@ -70,4 +74,7 @@ const styles = StyleSheet.create({
   header: { gap: 8, paddingTop: 12, paddingBottom: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 8 },
   title: { flex: 1 },
+  filterColumn: { gap: 8 },
+  filterRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  search: { flexGrow: 1, minWidth: 240 },
 });

@@ -1,5 +1,4 @@
 import { getRemainingDayCount, type DeletedDocument } from '@app/core/document/deletedDocument';
-import { DOCUMENT_TYPE_NAMES } from '@app/core/document/documentType';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -34,7 +33,7 @@ export function DeletedDocumentRow({
       <ListRow
         icon={DOCUMENT_TYPE_ICONS[type]}
         label={title}
-        description={`${DOCUMENT_TYPE_NAMES[type]} · ${remainingTime}`}
+        description={remainingTime}
         accessory={
           <View style={styles.buttons}>
             <Touchable aria-label={`Restore ${title}`} onPress={onRestore}>

@@ -51,12 +51,9 @@ export function RecentlyDeletedScreen(): ReactElement {
   }
 
   const listHeader = (
-    <View style={styles.listHeader}>
-      <AppText variant="caption" color="secondaryText" style={styles.retentionMessage}>
-        {RETENTION_MESSAGE}
-      </AppText>
-      <Button label="Delete all" variant="plain" onPress={confirmPurgeAll} />
-    </View>
+    <AppText variant="caption" color="secondaryText">
+      {RETENTION_MESSAGE}
+    </AppText>
   );
   const emptyState = isError ? (
     <LoadFailure title="Can’t load Recently Deleted" onRetry={() => void refetch()} />
@@ -78,6 +75,11 @@ export function RecentlyDeletedScreen(): ReactElement {
           />
         )}
         ListHeaderComponent={documents.length > 0 ? listHeader : null}
+        ListFooterComponent={
+          documents.length > 0 ? (
+            <Button label="Delete all" variant="plain" onPress={confirmPurgeAll} />
+          ) : null
+        }
         ListEmptyComponent={isPending ? null : emptyState}
         style={{ marginLeft: left, marginRight: right }}
         contentContainerStyle={[styles.list, { paddingBottom: bottom + 16 }]}
@@ -101,6 +103,4 @@ export function RecentlyDeletedScreen(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   list: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 640, gap: 8, padding: 16 },
-  listHeader: { flexDirection: 'row', alignItems: 'center' },
-  retentionMessage: { flex: 1 },
 }));
