@@ -2,6 +2,8 @@ import { interpolatePoints, type Point } from '@app/core/math/vector';
 import type { Page } from '@playwright/test';
 
 const STEPS_PER_SEGMENT = 6;
+/** A finger that lifts sooner starts a fling, and Chromium spends the next tap on stopping it. */
+const FLING_TIMEOUT_MS = 100;
 
 export function waitForFrame(page: Page) {
   return page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
@@ -40,6 +42,7 @@ export async function createTouchscreen(page: Page) {
         paths.map((path) => path[index]),
       );
     }
+    if (paths[0].length > 0) await page.waitForTimeout(FLING_TIMEOUT_MS);
     await sendTouches('touchEnd', []);
     await waitForFrame(page);
   }

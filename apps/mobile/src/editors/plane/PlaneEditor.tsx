@@ -1,5 +1,7 @@
 import type { Size } from '@app/core/math/viewport';
 import { useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { SliderList } from '../../expression/sliders/SliderList';
 import { SliderProvider } from '../../expression/sliders/SliderProvider';
 import type { EditorTab } from '../common/EditorLayout';
 import { MathEditorLayout } from '../common/MathEditorLayout';
@@ -29,8 +31,20 @@ function renderCanvas(size: Size): ReactElement {
   return <PlaneCanvas size={size} />;
 }
 
+function PlaneSliders(): ReactElement {
+  const parameters = useStore(usePlaneSession().store, ({ content }) => content.parameters);
+  return <SliderList parameters={parameters} />;
+}
+
 function PlaneLayout({ tabs }: LayoutProps): ReactElement {
-  return <MathEditorLayout keyboardVariant="2d" renderCanvas={renderCanvas} tabs={tabs} />;
+  return (
+    <MathEditorLayout
+      keyboardVariant="2d"
+      renderCanvas={renderCanvas}
+      sliders={<PlaneSliders />}
+      tabs={tabs}
+    />
+  );
 }
 
 function PlaneEditor({ store, tabs }: EditorProps & LayoutProps): ReactElement {
