@@ -22,16 +22,17 @@ export function findSignChange(evaluate: RealFunction, start: number, end: numbe
   return start;
 }
 
-/** Returns the last position at which `evaluate` is finite, from `definedX` toward `undefinedX`. */
-export function findDomainEnd(
-  evaluate: RealFunction,
-  definedX: number,
-  undefinedX: number,
+/** Returns the last position at which `isValid` holds, from `validX` toward `invalidX`. */
+export function findBoundary(
+  isValid: (x: number) => boolean,
+  validX: number,
+  invalidX: number,
+  bisectionCount = MAX_BISECTION_COUNT,
 ): number {
-  for (let bisection = 0; bisection < MAX_BISECTION_COUNT; bisection++) {
-    const middle = (definedX + undefinedX) / 2;
-    if (Number.isFinite(evaluate(middle))) definedX = middle;
-    else undefinedX = middle;
+  for (let bisection = 0; bisection < bisectionCount; bisection++) {
+    const middle = (validX + invalidX) / 2;
+    if (isValid(middle)) validX = middle;
+    else invalidX = middle;
   }
-  return definedX;
+  return validX;
 }

@@ -58,3 +58,28 @@ export function clipPolyline(polyline: Polyline, bounds: Bounds): Polyline[] {
   }
   return parts;
 }
+
+/** Keeps the part of `polygon` in which the linear function `getDepth` is not negative. */
+function clipToHalfPlane(polygon: Polyline, getDepth: (point: Point) => number): Polyline {
+  const vertices: Point[] = [];
+  polygon.forEach((start, index) => {
+    const end = polygon[(index + 1) % polygon.length] ?? start;
+    const startDepth = getDepth(start);
+    const endDepth = getDepth(end);
+    if (startDepth >= 0) vertices.push(start);
+    if (startDepth * endDepth < 0) {
+      vertices.push(interpolatePoints(start, end, startDepth / (startDepth - endDepth)));
+    }
+  });
+  return vertices;
+}
+
+/** Returns the polygon whose fill is the part of `polygon` that is inside `bounds`. */
+export function clipPolygon(polygon: Polyline, { xMin, xMax, yMin, yMax }: Bounds): Polyline {
+  return [
+    ({ x }: Point) => x - xMin,
+    ({ x }: Point) => xMax - x,
+    ({ y }: Point) => y - yMin,
+    ({ y }: Point) => yMax - y,
+  ].reduce(clipToHalfPlane, polygon);
+}

@@ -1,4 +1,4 @@
-import { findDomainEnd, findSignChange } from './bisection';
+import { findBoundary, findSignChange } from './bisection';
 import type { Interval, RealFunction } from './interval';
 import { findMinimum } from './minimization';
 
@@ -16,6 +16,8 @@ const ROOT_RESOLUTION = 1e-7;
 const ROUNDING_RESOLUTION = 1e-14;
 /** Irregular, so that the probes' rounding errors differ. */
 const PROBE_FRACTIONS = [0.13, 0.31, 0.57, 0.79, 1];
+/** Above this many candidates for each interval, the samples are too sparse to trust. */
+const MAX_CANDIDATE_DENSITY = 0.3;
 const NOISE_MARGIN = 4;
 const SNAPPED_DIGIT_COUNT = 3;
 
@@ -37,7 +39,7 @@ function measureVariation(evaluate: RealFunction, x: number, offset: number): nu
 }
 
 /** Whether the value at `x` is no larger than its variation, rounding included, within `radius`. */
-function isNearZero(evaluate: RealFunction, x: number, radius: number): boolean {
+export function isNearZero(evaluate: RealFunction, x: number, radius: number): boolean {
   const magnitude = Math.abs(evaluate(x));
   return (
     magnitude === 0 ||
@@ -78,33 +80,40 @@ function findRootsAtTurn(search: RootSearch, x: number, step: number): number[] 
   return [findSignChange(evaluate, min, turn), findSignChange(evaluate, turn, max)];
 }
 
-/** Returns sign changes, turns toward zero and domain ends. Not all of them are roots. */
+/** Returns where the sign or the domain ends between `start` and `end`. */
+function findSignEnd(evaluate: RealFunction, start: number, end: number): number {
+  const isDefined = (x: number): boolean => !Number.isNaN(evaluate(x));
+  if (!isDefined(end)) return findBoundary(isDefined, start, end);
+  if (!isDefined(start)) return findBoundary(isDefined, end, start);
+  return findSignChange(evaluate, start, end);
+}
+
+/** Returns sign changes, domain ends and turns toward zero. Not all of them are roots. */
 function findCandidates(search: RootSearch): number[] {
   const { evaluate, range, intervalCount } = search;
   const step = (range.max - range.min) / intervalCount;
   // An irrational offset keeps the samples off round numbers, where roots and holes tend to lie.
   const origin = range.min - step * Math.SQRT1_2;
-  const candidates: number[] = [];
+  const boundaryStarts: number[] = [];
+  const turns: number[] = [];
   let previous = evaluate(origin - step);
   let current = evaluate(origin);
   for (let index = 0; index <= intervalCount + 1; index++) {
     const x = origin + index * step;
     const next = evaluate(x + step);
-    if (previous * next > 0 && next * (previous - current) > 0 && next * (next - current) >= 0) {
-      candidates.push(...findRootsAtTurn(search, x, step));
-    }
-    if (!(current * next > 0)) {
-      if (current * next < 0) candidates.push(findSignChange(evaluate, x, x + step));
-      else if (Number.isNaN(next) && !Number.isNaN(current)) {
-        candidates.push(findDomainEnd(evaluate, x, x + step));
-      } else if (Number.isNaN(current) && !Number.isNaN(next)) {
-        candidates.push(findDomainEnd(evaluate, x + step, x));
-      }
+    if (current * next > 0) {
+      if (previous / current > 1 && next / current >= 1) turns.push(x);
+    } else if ((current || previous) * next < 0 || Number.isNaN(current) !== Number.isNaN(next)) {
+      boundaryStarts.push(x);
     }
     previous = current;
     current = next;
   }
-  return candidates;
+  if (boundaryStarts.length + turns.length > MAX_CANDIDATE_DENSITY * intervalCount) return [];
+
+  return boundaryStarts
+    .map((x) => findSignEnd(evaluate, x, x + step))
+    .concat(turns.flatMap((x) => findRootsAtTurn(search, x, step)));
 }
 
 /** Sorts `positions` and merges those that differ only by rounding error. */
@@ -121,6 +130,7 @@ export function deduplicatePositions(positions: readonly number[], range: Interv
 /**
  * Returns the isolated roots in `search.range` in ascending order, each once. Tangential roots and
  * roots at a domain end count. Poles, jumps and intervals on which the function is 0 do not.
+ * Returns none for a function that oscillates too fast for `search.intervalCount`.
  */
 export function findRoots(search: RootSearch): number[] {
   const { range } = search;

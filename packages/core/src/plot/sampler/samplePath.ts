@@ -28,6 +28,8 @@ interface SamplerSettings {
   readonly intervalCount: number;
   /** The evaluation budget for each starting interval, so that sin(1/x) terminates. */
   readonly meanProbeCount: number;
+  /** An interval that is still not straight after this many subdivisions holds a jump. */
+  readonly maxDepth: number;
   /** The distance from the chord above which an interval is subdivided. */
   readonly tolerancePx: number;
   /** The smallest deviation that is followed as the sign of a jump or a narrow peak. */
@@ -35,16 +37,26 @@ interface SamplerSettings {
 }
 
 export const SAMPLER_SETTINGS: Readonly<Record<PlotQuality, SamplerSettings>> = {
-  rest: { intervalCount: 400, meanProbeCount: 48, tolerancePx: 0.2, sensitivityPx: 1e-3 },
-  interactive: { intervalCount: 200, meanProbeCount: 10, tolerancePx: 0.5, sensitivityPx: 0.2 },
+  rest: {
+    intervalCount: 400,
+    meanProbeCount: 48,
+    maxDepth: 30,
+    tolerancePx: 0.2,
+    sensitivityPx: 1e-3,
+  },
+  interactive: {
+    intervalCount: 200,
+    meanProbeCount: 10,
+    maxDepth: 14,
+    tolerancePx: 0.5,
+    sensitivityPx: 0.2,
+  },
 };
 
 /** Off centre and irrational, so that a wave in step with the grid is not taken for a line. */
 const PROBE_FRACTION = Math.sqrt(0.2);
 /** How far a coordinate may be from linear, as a fraction of its change over the interval. */
 const MAX_RELATIVE_DEVIATION = 0.1;
-/** An interval that is still not straight at this depth holds a jump. */
-const MAX_DEPTH = 36;
 
 /** Whether a coordinate stays outside [0, `size`], even if it bends by twice `deviation`. */
 function isOutside(start: number, end: number, deviation: number, size: number): boolean {
@@ -85,12 +97,12 @@ function subdivideIntervals(
 ): void {
   let remainingProbeCount = settings.meanProbeCount * intervalStarts.length;
   let pendingStarts = intervalStarts;
-  for (let depth = 0; depth <= MAX_DEPTH && pendingStarts.length > 0; depth++) {
+  for (let depth = 0; depth <= settings.maxDepth && pendingStarts.length > 0; depth++) {
     remainingProbeCount -= pendingStarts.length;
     if (remainingProbeCount < 0) return;
 
     const nextStarts: Sample[] = [];
-    const takeProbe = depth < MAX_DEPTH ? takeSample : createUndefinedSample;
+    const takeProbe = depth < settings.maxDepth ? takeSample : createUndefinedSample;
     for (const start of pendingStarts) {
       const end = start.next ?? start;
       const probe = takeProbe(start.t + PROBE_FRACTION * (end.t - start.t));

@@ -14,57 +14,58 @@ const MIN_APPROACH_STEP_COUNT = 2;
 /** Stopping here avoids the cancellation error of (1 − cos x)/x² very near 0. */
 const CONVERGED_DISTANCE_PX = 0.1;
 /** Relative to the breakpoint, which is itself known only to rounding error. */
-const MIN_RELATIVE_OFFSET = 1e-12;
-const RATIO_TOLERANCE = 0.02;
+const MIN_RELATIVE_OFFSET = 1e-11;
+const MAX_RATIO_CHANGE = 0.005;
+/** Steps toward a logarithmic pole are equal. Steps that shrink by this ratio have a finite sum. */
+const MAX_CONVERGENT_RATIO = 0.98;
 const MAX_JOINED_GAP_PX = 1;
 
 /**
  * Continues `samples` to their limit when their distances form a geometric series. Double
  * precision stops x^(1/9) pixels short of the origin, and ln x short of the edge of a tall view.
  */
-function estimateLimitSample(samples: readonly Sample[], last: Sample): Sample {
-  const [first, second, third] = samples.slice(-3);
-  if (!first || !second || !third) return last;
+function extendToLimit(samples: Sample[]): Sample[] {
+  const [first, second, third, last] = samples.slice(-4);
+  if (!first || !second || !third || !last) return samples;
 
   const ratio = getDistance(third, last) / getDistance(second, third);
   const previousRatio = getDistance(second, third) / getDistance(first, second);
-  if (!(Math.abs(ratio - previousRatio) < RATIO_TOLERANCE * RATIO_TOLERANCE)) return last;
+  if (!(Math.abs(ratio - previousRatio) < MAX_RATIO_CHANGE)) return samples;
 
-  const fraction = ratio < 1 - RATIO_TOLERANCE ? 1 / (1 - ratio) : MAX_COORDINATE_PX;
+  const fraction = ratio < MAX_CONVERGENT_RATIO ? 1 / (1 - ratio) : MAX_COORDINATE_PX;
   const { x, y } = interpolatePoints(third, last, fraction);
-  return createClampedSample(last.t, x, y);
+  const isXFixed = Math.abs(last.x - third.x) < CONVERGED_DISTANCE_PX;
+  const isYFixed = Math.abs(last.y - third.y) < CONVERGED_DISTANCE_PX;
+  return samples.concat(createClampedSample(last.t, isXFixed ? last.x : x, isYFixed ? last.y : y));
 }
 
-/** Returns the one-sided limit at `breakpoint`, approached from `breakpoint + offset`. */
-function sampleLimit(takeSample: TakeSample, breakpoint: number, offset: number): Sample {
+/** Returns samples from `breakpoint + offset` toward `breakpoint`. The last is the limit. */
+function sampleApproach(takeSample: TakeSample, breakpoint: number, offset: number): Sample[] {
   const minOffset = MIN_RELATIVE_OFFSET * Math.max(Math.abs(breakpoint), Math.abs(offset));
-  const earlierSamples: Sample[] = [];
   let current = takeSample(breakpoint + offset);
+  const samples = [current];
   while (Math.abs(offset) > minOffset) {
     offset /= APPROACH_RATIO;
     const next = takeSample(breakpoint + offset);
-    if (!isDefined(next)) return current;
-
-    earlierSamples.push(current);
-    const hasConverged = getDistance(current, next) < CONVERGED_DISTANCE_PX;
-    if (hasConverged && earlierSamples.length >= MIN_APPROACH_STEP_COUNT) return next;
+    samples.push(next);
+    const isMoving = getDistance(current, next) > CONVERGED_DISTANCE_PX;
+    if (!isMoving && samples.length > MIN_APPROACH_STEP_COUNT) return samples;
     current = next;
   }
-  return estimateLimitSample(earlierSamples, current);
+  return extendToLimit(samples);
 }
 
-/** Returns the limits on both sides of `breakpoint`, with a break between them if they differ. */
-function sampleBreakpoint(
+/** Returns what goes between the two limits at `breakpoint`: a break, a dot, or nothing. */
+function sampleGap(
   takeSample: TakeSample,
   breakpoint: number,
-  neighborhood: Interval,
-): Sample[] {
-  const left = sampleLimit(takeSample, breakpoint, (neighborhood.min - breakpoint) / 2);
-  const right = sampleLimit(takeSample, breakpoint, (neighborhood.max - breakpoint) / 2);
-  if (getDistance(left, right) < MAX_JOINED_GAP_PX) return [left, right];
+  leftLimit: Sample,
+  rightLimit: Sample,
+): Sample | undefined {
+  if (getDistance(leftLimit, rightLimit) < MAX_JOINED_GAP_PX) return undefined;
 
-  const isIsolated = !isDefined(left) && !isDefined(right);
-  return [left, isIsolated ? takeSample(breakpoint) : createUndefinedSample(breakpoint), right];
+  const isIsolated = !isDefined(leftLimit) && !isDefined(rightLimit);
+  return isIsolated ? takeSample(breakpoint) : createUndefinedSample(breakpoint);
 }
 
 export interface SeedSamples {
@@ -86,29 +87,34 @@ export function seedSamples(
   let last = first;
   let gridIndex = 1;
 
-  function appendGridUpTo(end: Sample): void {
+  function appendSample(sample: Sample): void {
+    if (sample.t > last.t) intervalStarts.push(last);
+    last = last.next = sample;
+  }
+
+  function appendGridBefore(end: number): void {
     for (; gridIndex < intervalCount; gridIndex++) {
       const t = range.min + gridIndex * step;
-      if (t >= end.t) break;
-      if (t <= last.t) continue;
-      intervalStarts.push(last);
-      last = last.next = takeSample(t);
+      if (t >= end) return;
+      if (t > last.t) appendSample(takeSample(t));
     }
-    if (end.t > last.t) intervalStarts.push(last);
   }
 
   breakpoints.forEach((breakpoint, index) => {
-    const samples = sampleBreakpoint(takeSample, breakpoint, {
-      min: Math.max(breakpoint - step, breakpoints[index - 1] ?? range.min),
-      max: Math.min(breakpoint + step, breakpoints[index + 1] ?? range.max),
-    });
-    samples.forEach((sample, sampleIndex) => {
-      if (sampleIndex === 0) appendGridUpTo(sample);
-      last = last.next = sample;
-    });
+    const leftOffset = Math.min(step, breakpoint - (breakpoints[index - 1] ?? range.min)) / 2;
+    const rightOffset = Math.min(step, (breakpoints[index + 1] ?? range.max) - breakpoint) / 2;
+    appendGridBefore(breakpoint - leftOffset);
+    sampleApproach(takeSample, breakpoint, -leftOffset).forEach(appendSample);
+
+    const rightSamples = sampleApproach(takeSample, breakpoint, rightOffset);
+    const rightLimit = rightSamples.pop() ?? last;
+    const gapSample = sampleGap(takeSample, breakpoint, last, rightLimit);
+    // Linked directly, so that nothing is sampled between the two limits.
+    if (gapSample) last = last.next = gapSample;
+    last = last.next = rightLimit;
+    rightSamples.reverse().forEach(appendSample);
   });
-  const end = takeSample(range.max);
-  appendGridUpTo(end);
-  last.next = end;
+  appendGridBefore(range.max);
+  appendSample(takeSample(range.max));
   return { first, intervalStarts };
 }

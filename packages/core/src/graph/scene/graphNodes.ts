@@ -1,0 +1,138 @@
+import { createMemoizer } from '../../common/memoize';
+import { containsPoint } from '../../math/bounds';
+import { clipPolyline } from '../../math/clipping';
+import type { Point } from '../../math/vector';
+import { toScreenPoint } from '../../math/viewport';
+import type { Plot } from '../../plot/plotRegion';
+import { getPlotBounds } from '../../plot/screenPolyline';
+import { createStroke, LINE_WIDTHS } from '../../scene/lineStyle';
+import { formatPolygon, formatPolyline } from '../../scene/pathData';
+import type { PathNode, SceneNode } from '../../scene/sceneNode';
+import { CONTENT_COLORS, resolveContentColor, type SceneTheme } from '../../scene/sceneTheme';
+import { getTablePoints, type DataTable } from '../dataTable';
+import type { EvaluatedRow } from '../evaluateGraph';
+import type { ExpressionRow } from '../expressionRow';
+import type { GraphContent } from '../graphContent';
+import { buildDotNodes } from './dotNodes';
+import { buildMarkerNodes, type GraphSceneOptions } from './markerNodes';
+import { getRowPlot, listViewportValues } from './rowPlot';
+
+const REGION_OPACITY = 0.16;
+/** Added to the row's line width. */
+const POINT_BASE_RADIUS_PX = 3;
+const POINT_OUTLINE_WIDTH = 1.5;
+const POINT_LABEL_OFFSET_PX = 8;
+const POINT_LABEL_FONT_SIZE = 17;
+const TABLE_COLOR = CONTENT_COLORS.purple.color;
+const TABLE_POINT_RADIUS_PX = 4.5;
+
+const memoizeNodes = createMemoizer<EvaluatedRow | DataTable, readonly SceneNode[]>();
+
+function hasPathData({ pathData }: PathNode): boolean {
+  return pathData !== '';
+}
+
+function buildPlotNodes({ id, style }: ExpressionRow, plot: Plot, theme: SceneTheme): SceneNode[] {
+  const regionNode: PathNode = {
+    kind: 'path',
+    id: `${id}:region`,
+    pathData: plot.polygons.map(formatPolygon).join(''),
+    fill: {
+      color: resolveContentColor(style.color, theme),
+      opacity: REGION_OPACITY,
+      rule: 'evenodd',
+    },
+  };
+  const curveNodes = plot.curves.map(({ polylines, isExcluded }, index): PathNode => ({
+    kind: 'path',
+    id: `${id}:curve${index}`,
+    pathData: polylines.map(formatPolyline).join(''),
+    stroke: createStroke(isExcluded ? { ...style, dash: 'dashed' } : style, theme),
+  }));
+  return [regionNode].concat(curveNodes).filter(hasPathData);
+}
+
+function buildPointNodes(
+  { id, style }: ExpressionRow,
+  { point, label }: { readonly point: Point; readonly label?: string },
+  { viewport, theme }: GraphSceneOptions,
+): SceneNode[] {
+  const center = toScreenPoint(viewport, point);
+  if (!containsPoint(getPlotBounds(viewport), center)) return [];
+
+  const color = resolveContentColor(style.color, theme);
+  const dotStyle = {
+    radiusPx: POINT_BASE_RADIUS_PX + style.width,
+    fill: { color },
+    stroke: { color: theme.background, width: POINT_OUTLINE_WIDTH },
+  };
+  const nodes: SceneNode[] = buildDotNodes(`${id}:point`, [point], dotStyle, viewport);
+  if (label === undefined) return nodes;
+
+  return nodes.concat({
+    kind: 'text',
+    id: `${id}:label`,
+    text: label,
+    x: center.x + POINT_LABEL_OFFSET_PX,
+    y: center.y - POINT_LABEL_OFFSET_PX,
+    font: 'serifItalic',
+    fontSize: POINT_LABEL_FONT_SIZE,
+    color,
+    anchor: 'start',
+    haloColor: theme.background,
+  });
+}
+
+function buildRowNodes(
+  evaluatedRow: EvaluatedRow,
+  { angleUnit, isShowingMarkers }: GraphContent['settings'],
+  options: GraphSceneOptions,
+): readonly SceneNode[] {
+  const { row, result } = evaluatedRow;
+  const { viewport, quality, theme } = options;
+  const plot = getRowPlot(result, viewport, quality);
+  const dependencies = [plot, theme, isShowingMarkers, ...listViewportValues(viewport)];
+  return memoizeNodes(evaluatedRow, dependencies, () => {
+    if (result.kind === 'point') return buildPointNodes(row, result, options);
+
+    const plotNodes = buildPlotNodes(row, plot, theme);
+    if (!isShowingMarkers || result.kind !== 'curve' || result.curve.kind !== 'explicit') {
+      return plotNodes;
+    }
+    const color = resolveContentColor(row.style.color, theme);
+    return plotNodes.concat(
+      buildMarkerNodes({ id: row.id, curve: result.curve, color }, angleUnit, options),
+    );
+  });
+}
+
+function buildTableNodes(table: DataTable, { viewport, theme }: GraphSceneOptions): SceneNode[] {
+  if (!table.isPlotted) return [];
+
+  const color = resolveContentColor(TABLE_COLOR, theme);
+  const points = getTablePoints(table);
+  const linePoints = table.isConnected ? points.map((point) => toScreenPoint(viewport, point)) : [];
+  const lineNode: PathNode = {
+    kind: 'path',
+    id: 'table:line',
+    pathData: clipPolyline(linePoints, getPlotBounds(viewport)).map(formatPolyline).join(''),
+    stroke: { color, width: LINE_WIDTHS.thin },
+  };
+  const dotStyle = { radiusPx: TABLE_POINT_RADIUS_PX, fill: { color } };
+  return [lineNode]
+    .filter(hasPathData)
+    .concat(buildDotNodes('table:points', points, dotStyle, viewport));
+}
+
+/** Returns the nodes of the visible rows and the table. Those of an unchanged row are reused. */
+export function buildGraphNodes(
+  { table, settings }: Pick<GraphContent, 'table' | 'settings'>,
+  rows: readonly EvaluatedRow[],
+  options: GraphSceneOptions,
+): SceneNode[] {
+  const tableDependencies = [options.theme, ...listViewportValues(options.viewport)];
+  return rows
+    .filter(({ row }) => !row.isHidden)
+    .flatMap((row) => buildRowNodes(row, settings, options))
+    .concat(memoizeNodes(table, tableDependencies, () => buildTableNodes(table, options)));
+}

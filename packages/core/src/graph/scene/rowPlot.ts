@@ -1,0 +1,34 @@
+import { createMemoizer } from '../../common/memoize';
+import type { Viewport } from '../../math/viewport';
+import { plotCurve } from '../../plot/plotCurve';
+import type { PlotQuality } from '../../plot/plotQuality';
+import { plotRegion, type Plot } from '../../plot/plotRegion';
+import type { RowResult } from '../evaluateGraph';
+
+const EMPTY_PLOT: Plot = { polygons: [], curves: [] };
+
+const memoizePlots = createMemoizer<RowResult, Partial<Record<PlotQuality, Plot>>>();
+
+/** Callers create viewports freely, so caches compare these values and not the identity. */
+export function listViewportValues(viewport: Viewport): number[] {
+  const { centerX, centerY, scaleX, scaleY, width, height } = viewport;
+  return [centerX, centerY, scaleX, scaleY, width, height];
+}
+
+function plotResult(result: RowResult, viewport: Viewport, quality: PlotQuality): Plot {
+  if (result.kind === 'region') return plotRegion(result.region, viewport, quality);
+  if (result.kind !== 'curve') return EMPTY_PLOT;
+
+  const { curve } = result;
+  const polylines = plotCurve(curve, viewport, quality);
+  return { polygons: [], curves: [{ curve, polylines, isExcluded: false }] };
+}
+
+/**
+ * Returns the plot that drawing and hit testing share. A row that has not changed keeps its
+ * `rest` plot while other rows animate.
+ */
+export function getRowPlot(result: RowResult, viewport: Viewport, quality: PlotQuality): Plot {
+  const plots = memoizePlots(result, listViewportValues(viewport), () => ({}));
+  return plots.rest ?? (plots[quality] ??= plotResult(result, viewport, quality));
+}

@@ -1,0 +1,114 @@
+import { addNodes, ONE, subtractNodes } from '../expression/arithmetic';
+import {
+  createBinary,
+  createCall,
+  createNumber,
+  type BinaryCallNode,
+  type BinaryNode,
+  type CallNode,
+  type ExpressionNode,
+} from '../expression/syntaxTree';
+import { hasVariable, visitNodes } from '../expression/traverse';
+import { findExpressionRoots, type ScanDomain } from './expressionRoots';
+
+/** Each guard costs a scan. Subdivision still finds the plain jumps and poles of the others. */
+const MAX_GUARD_COUNT = 32;
+
+function createHalfTurns(node: ExpressionNode): ExpressionNode {
+  return createBinary('*', createNumber(Math.PI), node);
+}
+
+function listCallGuards({ name, operand }: CallNode): ExpressionNode[] {
+  switch (name) {
+    case 'tan':
+    case 'sec':
+      return [createCall('cos', operand)];
+    case 'cot':
+    case 'csc':
+      return [createCall('sin', operand)];
+    case 'asin':
+    case 'acos':
+    case 'asec':
+    case 'acsc':
+    case 'acosh':
+    case 'atanh':
+      return [subtractNodes(operand, ONE), addNodes(operand, ONE)];
+    case 'floor':
+    case 'ceil':
+    case 'factorial':
+      return [createCall('sin', createHalfTurns(operand))];
+    case 'round':
+      return [createCall('cos', createHalfTurns(operand))];
+    case 'ln':
+    case 'log':
+    case 'exp':
+    case 'sqrt':
+    case 'cbrt':
+    case 'abs':
+    case 'sign':
+    case 'csch':
+    case 'coth':
+      return [operand];
+    default:
+      return [];
+  }
+}
+
+function listBinaryCallGuards({ name, left, right }: BinaryCallNode): ExpressionNode[] {
+  switch (name) {
+    case 'logBase':
+      return [left, subtractNodes(left, ONE), right];
+    case 'mod':
+      return [createCall('sin', createHalfTurns(createBinary('/', left, right))), right];
+    case 'min':
+    case 'max':
+      return [subtractNodes(left, right)];
+  }
+}
+
+function listOperatorGuards({ operator, left, right }: BinaryNode): ExpressionNode[] {
+  if (operator === '/') return [right];
+
+  const isWholeNumber =
+    right.kind === 'number' && Number.isInteger(right.value) && right.value >= 0;
+  return operator === '^' && !isWholeNumber ? [left, right] : [];
+}
+
+/**
+ * A guard is a tree that is 0 where the operation at `node` is not smooth, such as a denominator.
+ * An exponent is one too, because a narrow bell curve peaks at its root.
+ */
+function listGuards(node: ExpressionNode): ExpressionNode[] {
+  switch (node.kind) {
+    case 'binary':
+      return listOperatorGuards(node);
+    case 'call':
+      return listCallGuards(node);
+    case 'binaryCall':
+      return listBinaryCallGuards(node);
+    case 'piecewise':
+      return node.branches.flatMap(({ condition }) =>
+        condition.map(({ left, right }) => subtractNodes(left, right)),
+      );
+    default:
+      return [];
+  }
+}
+
+/**
+ * Returns, in ascending order, where one of the closed `trees` may have a pole, a hole, a jump,
+ * a corner or a domain end. Sampling alone misses those that are narrower than its step.
+ */
+export function findBreakpoints(trees: readonly ExpressionNode[], domain: ScanDomain): number[] {
+  const guards = new Set<ExpressionNode>();
+  for (const tree of trees) {
+    visitNodes(tree, (node) => {
+      for (const guard of listGuards(node)) {
+        if (guards.size < MAX_GUARD_COUNT && hasVariable(guard, domain.variableName)) {
+          guards.add(guard);
+        }
+      }
+    });
+  }
+  return findExpressionRoots(Array.from(guards), domain);
+}

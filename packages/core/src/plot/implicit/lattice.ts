@@ -1,0 +1,94 @@
+import type { CompiledFunction } from '../../expression/compile';
+import type { ExpressionNode } from '../../expression/syntaxTree';
+import { visitNodes } from '../../expression/traverse';
+import { getModulo } from '../../math/scalar';
+import { ORIGIN, type Point } from '../../math/vector';
+import { toScreenPoint, toWorldPoint, type Viewport } from '../../math/viewport';
+import type { PlotQuality } from '../plotQuality';
+
+/** A function of the plane, in lattice coordinates: one unit is one coarse cell. */
+export type Field = (x: number, y: number) => number;
+
+interface LatticeSettings {
+  readonly cellSizePx: number;
+  /** Near the curve, each side of a coarse cell is divided into up to this many fine cells. */
+  readonly maxDivisionCount: number;
+  /** The budget in fine cells. A curve that would exceed it gets larger fine cells. */
+  readonly maxFineCellCount: number;
+  /** The number of local minima of |f| that are searched for small loops and isolated points. */
+  readonly maxMinimumCount: number;
+}
+
+/** A grid of coarse cells that covers the canvas. */
+export interface Lattice extends LatticeSettings {
+  readonly viewport: Viewport;
+  readonly screenOrigin: Point;
+  readonly columnCount: number;
+  readonly rowCount: number;
+}
+
+/** `intricate` replaces `rest` for a curve with detail all over the canvas. */
+type LatticeQuality = PlotQuality | 'intricate';
+
+const LATTICE_SETTINGS: Readonly<Record<LatticeQuality, LatticeSettings>> = {
+  intricate: {
+    cellSizePx: 4,
+    maxDivisionCount: 4,
+    maxFineCellCount: 32_000,
+    maxMinimumCount: 1000,
+  },
+  rest: { cellSizePx: 8, maxDivisionCount: 8, maxFineCellCount: 32_000, maxMinimumCount: 1000 },
+  interactive: { cellSizePx: 16, maxDivisionCount: 4, maxFineCellCount: 2000, maxMinimumCount: 64 },
+};
+
+/** A larger tree gets larger cells, so that the cost of the coarse grid stays bounded. */
+const MAX_FULL_RESOLUTION_NODE_COUNT = 150;
+
+/** Keeps nodes off the axes and diagonals, where many functions are exactly 0 or undefined. */
+const NODE_OFFSET_PX: Point = { x: 0.0137, y: 0.0291 };
+
+function countNodes(tree: ExpressionNode): number {
+  let nodeCount = 0;
+  visitNodes(tree, () => nodeCount++);
+  return nodeCount;
+}
+
+/** The lattice is fixed to the world, so that a pan does not shimmer. */
+export function createLattice(
+  tree: ExpressionNode,
+  viewport: Viewport,
+  quality: LatticeQuality,
+): Lattice {
+  const settings = LATTICE_SETTINGS[quality];
+  const costRatio = Math.max(1, countNodes(tree) / MAX_FULL_RESOLUTION_NODE_COUNT);
+  const cellSizePx = settings.cellSizePx * Math.sqrt(costRatio);
+  const anchor = toScreenPoint(viewport, ORIGIN);
+  const screenOrigin = {
+    x: getModulo(anchor.x % cellSizePx, cellSizePx) - cellSizePx - NODE_OFFSET_PX.x,
+    y: getModulo(anchor.y % cellSizePx, cellSizePx) - cellSizePx - NODE_OFFSET_PX.y,
+  };
+  return {
+    cellSizePx,
+    maxDivisionCount: settings.maxDivisionCount,
+    maxFineCellCount: settings.maxFineCellCount / costRatio,
+    maxMinimumCount: settings.maxMinimumCount / costRatio,
+    viewport,
+    screenOrigin,
+    columnCount: Math.ceil((viewport.width - screenOrigin.x) / cellSizePx),
+    rowCount: Math.ceil((viewport.height - screenOrigin.y) / cellSizePx),
+  };
+}
+
+export function createField(evaluate: CompiledFunction, lattice: Lattice): Field {
+  const { viewport, cellSizePx } = lattice;
+  const { x: left, y: top } = toWorldPoint(viewport, lattice.screenOrigin);
+  const cellWidth = cellSizePx / viewport.scaleX;
+  const cellHeight = cellSizePx / viewport.scaleY;
+  return (x, y) => evaluate(left + x * cellWidth, top - y * cellHeight);
+}
+
+export function toScreenPolyline(latticePoints: readonly Point[], lattice: Lattice): Point[] {
+  const { cellSizePx } = lattice;
+  const { x: left, y: top } = lattice.screenOrigin;
+  return latticePoints.map(({ x, y }) => ({ x: left + x * cellSizePx, y: top + y * cellSizePx }));
+}

@@ -1,0 +1,59 @@
+import { createMemoizer } from '../../common/memoize';
+import type { Point } from '../../math/vector';
+import type { Viewport } from '../../math/viewport';
+import {
+  getOtherCoordinateName,
+  type CoordinateName,
+  type ExplicitCurve,
+} from '../curveDefinition';
+import { getAxisDomain } from '../plotCurve';
+import type { PlotQuality } from '../plotQuality';
+import { findDiscontinuities } from './discontinuities';
+import { findEndAsymptotes, type EndAsymptote } from './endAsymptotes';
+
+/** The line on which the coordinate `subject` is `slope` times the other, plus `intercept`. */
+export interface Asymptote extends EndAsymptote {
+  readonly subject: CoordinateName;
+}
+
+/** In world coordinates. */
+export interface CurveMarkers {
+  /** Holes, and the excluded ends of pieces. */
+  readonly openPoints: readonly Point[];
+  /** The values at jumps, and the included ends of pieces. */
+  readonly closedPoints: readonly Point[];
+  readonly asymptotes: readonly Asymptote[];
+}
+
+const memoizeEndAsymptotes = createMemoizer<ExplicitCurve, Asymptote[]>();
+
+export function findCurveMarkers(
+  curve: ExplicitCurve,
+  viewport: Viewport,
+  quality: PlotQuality,
+): CurveMarkers {
+  const { variableName, expression } = curve;
+  const createPoint = (position: number, value: number): Point =>
+    variableName === 'x' ? { x: position, y: value } : { x: value, y: position };
+
+  const domain = getAxisDomain(variableName, viewport, quality);
+  const discontinuities = findDiscontinuities(expression, domain);
+  const endAsymptotes = memoizeEndAsymptotes(curve, [], () =>
+    findEndAsymptotes(curve).map((line) => ({
+      ...line,
+      subject: getOtherCoordinateName(variableName),
+    })),
+  );
+  return {
+    openPoints: discontinuities.flatMap(({ position, openValues }) =>
+      openValues.map((value) => createPoint(position, value)),
+    ),
+    closedPoints: discontinuities
+      .filter(({ closedValue }) => Number.isFinite(closedValue))
+      .map(({ position, closedValue }) => createPoint(position, closedValue)),
+    asymptotes: discontinuities
+      .filter(({ isPole }) => isPole)
+      .map(({ position }): Asymptote => ({ subject: variableName, slope: 0, intercept: position }))
+      .concat(endAsymptotes),
+  };
+}

@@ -1,0 +1,86 @@
+import { compileExpression } from '../../expression/compile';
+import type { RealFunction } from '../../math/interval';
+import { estimateLimit } from '../../math/limit';
+import type { ExplicitCurve } from '../curveDefinition';
+import { hasPieces } from './discontinuities';
+
+/** The line that a function approaches as its variable tends to +∞ or −∞. */
+export interface EndAsymptote {
+  readonly slope: number;
+  readonly intercept: number;
+}
+
+/** Irrational, so that no sample is in step with a periodic function. */
+const START_DISTANCE = Math.E;
+const NEAR_DISTANCE = 1e3 * START_DISTANCE;
+const FAR_DISTANCE = 1e8 * START_DISTANCE;
+const MAX_BEND_RATIO = 0.1;
+const ROUNDING_TOLERANCE = 1e-12;
+const EQUALITY_TOLERANCE = 1e-9;
+/** The gap to a true asymptote fades to below this fraction of its peak before it rounds to 0. */
+const MAX_FADED_GAP_RATIO = 1e-3;
+const MIN_GAP_DISTANCE = 1e-3;
+
+/** Returns how far the function is from straight around `x`, or 0 if that is rounding error. */
+function measureBend(evaluate: RealFunction, x: number): number {
+  const middle = evaluate(2 * x);
+  const bend = Math.abs(evaluate(x) - 2 * middle + evaluate(3 * x));
+  return bend <= ROUNDING_TOLERANCE * Math.abs(middle) ? 0 : bend;
+}
+
+/** Returns the vertical distance to the line, or 0 if that is rounding error. */
+function measureGap(evaluate: RealFunction, { slope, intercept }: EndAsymptote, x: number): number {
+  const gap = Math.abs(evaluate(x) - slope * x - intercept);
+  return gap <= EQUALITY_TOLERANCE * (Math.abs(slope * x) + Math.abs(intercept)) ? 0 : gap;
+}
+
+/** Whether the gap fades gradually. It is false for |x| and sign x, which lie on their lines. */
+function isApproaching(evaluate: RealFunction, line: EndAsymptote, direction: number): boolean {
+  let maxGap = 0;
+  let lastGap = 0;
+  for (let distance = MIN_GAP_DISTANCE; distance < FAR_DISTANCE; distance *= Math.SQRT2) {
+    const gap = measureGap(evaluate, line, direction * distance);
+    if (gap > 0) lastGap = gap;
+    if (gap > maxGap) maxGap = gap;
+  }
+  return lastGap < MAX_FADED_GAP_RATIO * maxGap;
+}
+
+function findEndAsymptote(evaluate: RealFunction, direction: number): EndAsymptote | undefined {
+  // Six evaluations rule out most functions, such as polynomials and waves.
+  const farBend = measureBend(evaluate, direction * FAR_DISTANCE);
+  if (farBend > MAX_BEND_RATIO * measureBend(evaluate, direction * NEAR_DISTANCE)) return undefined;
+
+  const initialReciprocal = direction / START_DISTANCE;
+  const slope = estimateLimit(
+    (reciprocal) => evaluate(1 / reciprocal) * reciprocal,
+    initialReciprocal,
+  );
+  if (!Number.isFinite(slope)) return undefined;
+
+  const intercept = estimateLimit(
+    (reciprocal) => evaluate(1 / reciprocal) - slope / reciprocal,
+    initialReciprocal,
+  );
+  const line = { slope, intercept };
+  return Number.isFinite(intercept) && isApproaching(evaluate, line, direction) ? line : undefined;
+}
+
+function areSameLine(a: EndAsymptote, b: EndAsymptote): boolean {
+  return [0, 1].every(
+    (x) => measureGap((position) => a.slope * position + a.intercept, b, x) === 0,
+  );
+}
+
+/** Returns the horizontal and oblique asymptotes of `curve`, each once. */
+export function findEndAsymptotes({ expression, variableName }: ExplicitCurve): EndAsymptote[] {
+  const evaluate = compileExpression(expression, [variableName]);
+  const [left, right] = [-1, 1].map((direction) => {
+    // Far away, NaN means a restricted domain in a piecewise function, and overflow in eˣ/(1 + eˣ).
+    const farValue = evaluate(direction * FAR_DISTANCE);
+    const isDefined = Number.isNaN(farValue) ? !hasPieces(expression) : Number.isFinite(farValue);
+    return isDefined ? findEndAsymptote(evaluate, direction) : undefined;
+  });
+  if (left && right && areSameLine(left, right)) return [right];
+  return [left, right].filter((line) => line !== undefined);
+}
