@@ -53,6 +53,7 @@ export function FormulaField({
           <MathInput
             label={label}
             value={text}
+            isInitiallySelected
             onChangeText={handleChangeText}
             onSubmit={() => setIsEditing(errorMessage !== undefined)}
             onClose={() => setIsEditing(false)}

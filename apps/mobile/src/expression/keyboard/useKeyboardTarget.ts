@@ -13,6 +13,8 @@ import { applyKeyAction, type KeyAction, type TextSelection } from './textEditin
 
 export interface KeyboardTargetOptions {
   readonly value: string;
+  /** Selects the text on opening, so that typing replaces it. */
+  readonly isInitiallySelected?: boolean;
   readonly onChangeText: (text: string) => void;
   /** Called for the Enter key. */
   readonly onSubmit: () => void;
@@ -23,15 +25,15 @@ export interface KeyboardTargetOptions {
 /** Connects a `TextInput` to the math keyboard while it is mounted, and returns its props. */
 export function useKeyboardTarget(
   inputRef: RefObject<TextInput | null>,
-  { value, onChangeText, onSubmit, onClose }: KeyboardTargetOptions,
+  { value, isInitiallySelected = false, onChangeText, onSubmit, onClose }: KeyboardTargetOptions,
 ): TextInputProps {
   const keyboardStore = useKeyboardStore();
   const isSystemKeyboard = useStore(keyboardStore, (state) => state.isSystemKeyboard);
-  const endSelection = { start: value.length, end: value.length };
-  const selectionRef = useRef<TextSelection>(endSelection);
+  const initialSelection = { start: isInitiallySelected ? 0 : value.length, end: value.length };
+  const selectionRef = useRef<TextSelection>(initialSelection);
   // A selection that is always controlled races with native typing, so this is soon cleared.
   const [requestedSelection, setRequestedSelection] = useState<TextSelection | undefined>(
-    endSelection,
+    initialSelection,
   );
 
   const handleAction = useEffectEvent((action: KeyAction) => {

@@ -1,3 +1,4 @@
+import { createMemoizer } from '../../common/memoize';
 import type { AngleUnit } from '../angleUnit';
 import { evaluateExpression } from '../compile';
 import { isCoordinateName } from '../coordinates';
@@ -28,6 +29,8 @@ export interface ListRules<Content> {
   readonly hasDependents?: (content: Content, rowId: string) => boolean;
 }
 
+const memoizeMentionedNames = createMemoizer<SourceRow, readonly string[]>();
+
 export function resolveListRows<Content extends ListContent>(
   content: Content,
   rules: ListRules<Content>,
@@ -46,12 +49,19 @@ export function listUsedParameterNames<Content extends ListContent>(
     .filter((name) => !definedNames.includes(name) && !isCoordinateName(name));
 }
 
+function listMentionedNames(row: SourceRow): readonly string[] {
+  return memoizeMentionedNames(row, [], () =>
+    tokenizeSource(row.source, {}).flatMap((token) =>
+      token.kind === 'variable' ? token.name : [],
+    ),
+  );
+}
+
 /** A row that does not parse creates no slider, but keeps those that it mentions. */
 function listUnparsedNames({ rows }: ResolvedRows<SourceRow>): string[] {
   return rows
     .filter(({ resolved }) => resolved.latex === undefined)
-    .flatMap(({ row }) => tokenizeSource(row.source, {}))
-    .flatMap((token) => (token.kind === 'variable' ? token.name : []));
+    .flatMap(({ row }) => listMentionedNames(row));
 }
 
 /** Adds a slider for each name in use, and removes unused sliders that the user never adjusted. */

@@ -53,6 +53,7 @@ export function TableCellInput({
       <MathInput
         label={label}
         value={text}
+        isInitiallySelected
         onChangeText={handleChangeText}
         onSubmit={() => {
           if (parsed.ok) onSubmit();
