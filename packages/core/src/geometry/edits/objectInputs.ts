@@ -8,20 +8,26 @@ import { formatFormula } from '../formulas/formatFormula';
 import type { GeometryContent } from '../model/geometryContent';
 import type { GeometryFormula } from '../model/geometryFormula';
 import type { Construction, GeometryObject, ObjectKind } from '../model/geometryObject';
-import { readFormulaInputs, type EvaluateContent, type FieldError } from './formulaInputs';
+import { readFormulaInputs, type EvaluateContent } from './formulaInputs';
 import { updateObject } from './updateObjects';
 
-const COORDINATE_DIGIT_COUNT = 8;
+const DISPLAYED_DIGIT_COUNT = 6;
+/** Enough for a coordinate to be read back unchanged. */
+const EXACT_DIGIT_COUNT = 17;
 
 /** The numeric inputs that can be typed for a kind. Those of a free point are its coordinates. */
 export function listInputFields(kind: ObjectKind): readonly FormulaField[] {
   return KIND_DEFINITIONS[kind === 'point' ? 'coordinatePoint' : kind].formulaFields ?? [];
 }
 
-export function listInputTexts(figure: Figure, object: GeometryObject): string[] {
+export function listInputTexts(
+  figure: Figure,
+  object: GeometryObject,
+  digitCount = DISPLAYED_DIGIT_COUNT,
+): string[] {
   if (object.kind === 'point') {
     const { x, y } = object.position;
-    return [x, y].map((coordinate) => formatComputedNumber(coordinate, COORDINATE_DIGIT_COUNT));
+    return [x, y].map((coordinate) => formatComputedNumber(coordinate, digitCount));
   }
   return (object.formulas ?? []).map((formula) => formatFormula(figure, formula));
 }
@@ -36,25 +42,32 @@ export function createTypedPoint(
     : { kind: 'coordinatePoint', parentIds: [], formulas };
 }
 
-export function setObjectInputs<Content extends GeometryContent>(
+/** Replaces one of the inputs that `listInputFields` lists for the object. */
+export function setObjectInput<Content extends GeometryContent>(
   content: Content,
   evaluateContent: EvaluateContent<Content>,
-  target: GeometryObject,
-  texts: readonly string[],
-): Result<Content, FieldError> {
+  id: string,
+  inputIndex: number,
+  text: string,
+): Result<Content> {
+  const objectIndex = content.objects.findIndex((candidate) => candidate.id === id);
+  const object = content.objects[objectIndex];
+  if (object === undefined) return { ok: true, value: content };
+
+  const { kind, label, style } = object;
+  const texts = listInputTexts(evaluateContent(content), object, EXACT_DIGIT_COUNT);
+  texts[inputIndex] = text;
   const inputs = readFormulaInputs(content, evaluateContent, {
-    fields: listInputFields(target.kind),
+    fields: listInputFields(kind),
     texts,
-    objectIndex: content.objects.findIndex(({ id }) => id === target.id),
+    objectIndex,
   });
-  if (!inputs.ok) return inputs;
+  if (!inputs.ok) return { ok: false, error: inputs.error.message };
 
   const { formulas, values } = inputs.value;
-  const value = updateObject(inputs.value.content, target.id, (object) => {
-    const { id, kind, label, style } = object;
-    return kind === 'point' || kind === 'coordinatePoint'
+  const updatedObject =
+    kind === 'point' || kind === 'coordinatePoint'
       ? { id, label, style, ...createTypedPoint(formulas, values) }
       : { ...object, formulas };
-  });
-  return { ok: true, value };
+  return { ok: true, value: updateObject(inputs.value.content, id, () => updatedObject) };
 }

@@ -51,7 +51,8 @@ function solveFigure({ objects, settings, graph }: FigureInputs, previous?: Figu
   return isUnchanged ? { ...figure, values: reusable.values } : figure;
 }
 
-function applyOverrides(
+/** Gives each point on a path the parameter that `overrides` holds under its id, if any. */
+export function applyOverrides(
   objects: readonly GeometryObject[],
   overrides: ParameterValues,
 ): readonly GeometryObject[] {

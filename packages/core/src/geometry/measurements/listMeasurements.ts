@@ -3,7 +3,7 @@ import { findValue, findValueType, type Figure } from '../evaluation/figure';
 import { formatFormula, formatReference } from '../formulas/formatFormula';
 import type { Measure } from '../model/geometryFormula';
 import type { GeometryObject } from '../model/geometryObject';
-import { findLabel, getDisplayName } from '../naming/objectNames';
+import { findLabel, getDisplayName, listSidePointIds } from '../naming/objectNames';
 import type { LinearValue, PolygonValue, ValueType } from '../values/geometryValue';
 import { listInteriorAngles, listSides } from '../values/polygons';
 import { findTriangleAngles, sumAngles } from './angleSums';
@@ -92,9 +92,8 @@ function listSideLengths(
     return lengths.slice(0, 1).map((valueText) => ({ caption: 'Side', name, valueText }));
   }
 
-  const vertexIds = [...object.parentIds, ...object.parentIds];
   return lengths.map((valueText, sideIndex) => {
-    const objectIds = vertexIds.slice(sideIndex, sideIndex + 2);
+    const objectIds = listSidePointIds(object, sideIndex);
     const hasLabels = objectIds.every((id) => findLabel(figure, id));
     return {
       name: objectIds.map((id) => getDisplayName(figure, id)).join(''),

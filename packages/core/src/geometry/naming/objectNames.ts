@@ -1,5 +1,6 @@
 import { getModulo } from '../../math/scalar';
 import { findObject, type Figure } from '../evaluation/figure';
+import type { ObjectPart } from '../evaluation/objectPart';
 import { findRow, listLabeledRows } from '../evaluation/rowValues';
 import type { GeometryObject } from '../model/geometryObject';
 import { formatLabel } from './labels';
@@ -52,4 +53,19 @@ export function getName(figure: Figure, id: string): string {
 export function getDisplayName(figure: Figure, id: string): string {
   const name = getName(figure, id);
   return findLabel(figure, id) === undefined ? name : formatLabel(name);
+}
+
+/** The two points that a side joins, or none when the polygon's vertices are computed. */
+export function listSidePointIds(polygon: GeometryObject | undefined, sideIndex: number): string[] {
+  if (polygon?.kind !== 'polygon') return [];
+  return [...polygon.parentIds, ...polygon.parentIds].slice(sideIndex, sideIndex + 2);
+}
+
+export function getPartName(figure: Figure, { id, sideIndex }: ObjectPart): string {
+  const name = getDisplayName(figure, id);
+  if (sideIndex === undefined) return name;
+
+  const pointIds = listSidePointIds(findObject(figure, id), sideIndex);
+  if (pointIds.length === 0) return `side ${sideIndex + 1} of ${name}`;
+  return pointIds.map((pointId) => getDisplayName(figure, pointId)).join('');
 }

@@ -1,7 +1,7 @@
 import { least } from 'd3-array';
-import { findObject, type Figure } from '../evaluation/figure';
+import type { Figure } from '../evaluation/figure';
 import { findPartValue, type ObjectPart } from '../evaluation/objectPart';
-import { getDisplayName } from '../naming/objectNames';
+import { getPartName } from '../naming/objectNames';
 import { hasValueType, LINEAR_TYPES, type ValueType } from '../values/geometryValue';
 import type { Claim } from './checkClaim';
 import { RELATION_ERRORS, type Relation } from './relationErrors';
@@ -58,18 +58,6 @@ export function listClaims(figure: Figure, selection: readonly ObjectPart[]): Cl
   ).map(({ relation }) => ({ relation, operands: selection }));
   const midpointClaim = findMidpointClaim(figure, selection);
   return midpointClaim ? [...claims, midpointClaim] : claims;
-}
-
-export function getPartName(figure: Figure, { id, sideIndex }: ObjectPart): string {
-  const name = getDisplayName(figure, id);
-  if (sideIndex === undefined) return name;
-
-  const polygon = findObject(figure, id);
-  if (polygon?.kind !== 'polygon') return `side ${sideIndex + 1} of ${name}`;
-  return [...polygon.parentIds, ...polygon.parentIds]
-    .slice(sideIndex, sideIndex + 2)
-    .map((vertexId) => getDisplayName(figure, vertexId))
-    .join('');
 }
 
 /** States the claim in the words of a textbook. */

@@ -49,8 +49,8 @@ export interface GeometryController {
   readonly selectTool: (toolId: ToolId) => void;
   /** Switches to the Drag tool, with the object selected. */
   readonly selectObject: (id: string) => void;
-  /** Shows what `finishTool` would construct, or returns the error that it would report. */
-  readonly previewForm: (input: FormInput) => FieldError | undefined;
+  /** Shows what `finishTool` would construct, if `input` is valid. */
+  readonly previewForm: (input: FormInput) => void;
   /** Ends a tool that has a form, or that takes a variable number of parents. */
   readonly finishTool: (input?: FormInput) => FieldError | undefined;
   /** Adds a text or a formula at the position that the Text or Formula tool chose. */
@@ -159,14 +159,17 @@ export function createGeometryController<Content extends GeometryContent, View>(
     };
   }
 
-  function handleForm(
-    input: FormInput,
-    handleOutcome: (outcome: Outcome) => void,
-  ): FieldError | undefined {
+  function previewForm(input: FormInput): void {
     const outcome = getFinishOutcome(input);
-    if (outcome.ok) handleOutcome(outcome.value);
+    if (outcome.ok) previewOutcome(outcome.value);
     else store.cancelPreview();
-    return outcome.ok ? undefined : outcome.error;
+  }
+
+  function finishTool(input: FormInput = { texts: [] }): FieldError | undefined {
+    const outcome = getFinishOutcome(input);
+    if (!outcome.ok) return outcome.error;
+    commitOutcome(outcome.value);
+    return undefined;
   }
 
   function insertText(text: string, format: 'plain' | 'latex'): void {
@@ -190,8 +193,8 @@ export function createGeometryController<Content extends GeometryContent, View>(
     handlePointerEvent,
     selectTool: (toolId) => resetState({ toolId, picks: [] }),
     selectObject: (id) => resetState({ ...IDLE_STATE, picks: [{ id }] }),
-    previewForm: (input) => handleForm(input, previewOutcome),
-    finishTool: (input = { texts: [] }) => handleForm(input, commitOutcome),
+    previewForm,
+    finishTool,
     insertText,
   };
 }

@@ -154,3 +154,9 @@ export function addSnappedPoint(builder: FigureBuilder, snap: Snap): string {
     }
   }
 }
+
+/** Identifies what a point has snapped to, so that each new target can give one haptic tick. */
+export function getSnapKey(snap: Snap | undefined): string | undefined {
+  if (snap === undefined || snap.type === 'none') return undefined;
+  return snap.type === 'path' ? snap.id : `${snap.position.x} ${snap.position.y}`;
+}

@@ -52,14 +52,16 @@ export function isPlacingPoint(figure: Figure, { toolId, picks }: ToolProgress):
   return tool !== undefined && listPendingSteps(figure, tool, picks).some(canCreatePoint);
 }
 
-/** Names the next step. Returns undefined when the tool expects no tap in particular. */
+/** Names the next step. The Drag tool has none. */
 export function getToolHint(figure: Figure, { toolId, picks }: ToolProgress): ToolHint | undefined {
   const fixedPrompt = FIXED_PROMPTS[toolId];
   if (fixedPrompt !== undefined) return { prompt: fixedPrompt };
 
   const tool = findConstructionTool(toolId);
-  const step = tool && listPendingSteps(figure, tool, picks)[0];
-  if (tool === undefined || step === undefined) return undefined;
+  if (tool === undefined) return undefined;
+
+  const [step] = listPendingSteps(figure, tool, picks);
+  if (step === undefined) return { prompt: 'Type, then tap ✓' };
 
   const hasCounter = tool.steps.length > 1 && tool.variableCount === undefined;
   return {

@@ -1,0 +1,85 @@
+import { findObject, findValue } from '@app/core/geometry/evaluation/figure';
+import type { GeometryObject } from '@app/core/geometry/model/geometryObject';
+import { describeObject } from '@app/core/geometry/naming/describeObject';
+import { getDisplayName } from '@app/core/geometry/naming/objectNames';
+import { UNDEFINED_TEXT } from '@app/core/math/formatNumber';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useKeyboardStore } from '../../../../expression/keyboard/keyboardStore';
+import { AppText } from '../../../../ui/AppText';
+import { Button } from '../../../../ui/Button';
+import { IconButton } from '../../../../ui/IconButton';
+import { useCommittedFigure, useGeometrySession } from '../geometrySession';
+import { DeleteButton } from './DeleteButton';
+import { KindOptions } from './KindOptions';
+import { ObjectFields } from './ObjectFields';
+import { StyleOptions } from './StyleOptions';
+import { VisibilityButton } from './VisibilityButton';
+
+/** The style and label sheet of the selected object. */
+export function ObjectInspector({ object }: { readonly object: GeometryObject }): ReactElement {
+  const { controller } = useGeometrySession();
+  const figure = useCommittedFigure();
+  // Above a keyboard the sheet has room for the fields only.
+  const isTyping = useStore(useKeyboardStore(), ({ target }) => target !== undefined);
+  const name = getDisplayName(figure, object.id);
+  const description = describeObject(figure, object);
+  const parents = [...new Set(object.parentIds)].flatMap((id) => findObject(figure, id) ?? []);
+
+  return (
+    <>
+      {!isTyping && (
+        <View style={styles.header}>
+          <AppText role="heading" variant="math" numberOfLines={1} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={2}
+            style={styles.description}
+          >
+            {findValue(figure, object.id) ? description : `${UNDEFINED_TEXT} · ${description}`}
+          </AppText>
+          <VisibilityButton objectId={object.id} name={name} isHidden={object.style.isHidden} />
+          <DeleteButton objectId={object.id} />
+          <IconButton
+            icon={X}
+            label="Close style sheet"
+            onPress={() => controller.selectTool('drag')}
+          />
+        </View>
+      )}
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
+        {object.kind !== 'text' && <ObjectFields object={object} />}
+        <KindOptions object={object} />
+        <StyleOptions object={object} />
+        {parents.length > 0 && (
+          <View style={styles.parents}>
+            <AppText variant="caption" color="secondaryText">
+              Built from
+            </AppText>
+            {parents.map(({ id }) => (
+              <Button
+                key={id}
+                label={getDisplayName(figure, id)}
+                variant="plain"
+                onPress={() => controller.selectObject(id)}
+              />
+            ))}
+          </View>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4 },
+  name: { maxWidth: '30%', paddingRight: 12 },
+  description: { flex: 1 },
+  content: { gap: 8, paddingHorizontal: 16, paddingBottom: 16 },
+  parents: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

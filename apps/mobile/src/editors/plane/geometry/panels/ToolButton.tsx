@@ -1,0 +1,67 @@
+import { getToolName, type ToolId } from '@app/core/geometry/tools/catalog/toolCatalog';
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { MAX_CONTROL_FONT_SCALE, RADII } from '../../../../theme/theme';
+import { createThemedStyles, useTheme } from '../../../../theme/useTheme';
+import { AppText } from '../../../../ui/AppText';
+import { Touchable } from '../../../../ui/Touchable';
+import { useGeometrySession, useToolState } from '../geometrySession';
+import { TOOL_GLYPHS } from './toolGlyphs';
+
+const ICON_SIZE = 28;
+
+export const ToolButton = memo(function ToolButton({ toolId }: { readonly toolId: ToolId }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { controller } = useGeometrySession();
+  const isSelected = useToolState((state) => state.toolId === toolId);
+  const { lines, dashedLines, dots } = TOOL_GLYPHS[toolId];
+  const name = getToolName(toolId);
+  const color = isSelected ? 'accent' : 'text';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={() => controller.selectTool(toolId)}
+      style={[styles.button, isSelected && styles.selectedButton]}
+    >
+      <View aria-hidden>
+        <Svg
+          width={ICON_SIZE}
+          height={ICON_SIZE}
+          viewBox="0 0 24 24"
+          fill="none"
+          stroke={colors[color]}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          {lines !== undefined && <Path d={lines} strokeWidth={1.6} />}
+          {dashedLines !== undefined && (
+            <Path d={dashedLines} strokeWidth={1.4} strokeDasharray={[1.5, 3]} />
+          )}
+          {dots !== undefined && <Path d={dots} strokeWidth={4.8} />}
+        </Svg>
+      </View>
+      <AppText color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.label}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    width: '20%',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingVertical: 8,
+    borderRadius: RADII.control,
+  },
+  selectedButton: { backgroundColor: colors.accentBackground },
+  // Wider than the button, so that "Perpendicular" is not broken on a small phone.
+  label: { width: '124%', fontSize: 11.5, textAlign: 'center' },
+}));
