@@ -71,6 +71,7 @@ export function createViewFromBounds(worldBounds: Bounds, size: Size): View2d {
 
 /** Shows the same world area on a canvas `factor` times smaller, to be enlarged when drawn. */
 export function scaleDownViewport(viewport: Viewport, factor: number): Viewport {
+  if (factor === 1) return viewport;
   return {
     centerX: viewport.centerX,
     centerY: viewport.centerY,

@@ -6,12 +6,17 @@ import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Canvas } from '../../canvas/Canvas';
 import { CanvasControls } from '../../canvas/CanvasControls';
+import { GeometryControls } from './geometry/canvas/GeometryControls';
+import { GeometryLayer } from './geometry/canvas/GeometryLayer';
+import { GeometryOverlay } from './geometry/canvas/GeometryOverlay';
+import { useGeometrySession } from './geometry/geometrySession';
 import { PlaneScene } from './PlaneScene';
 import { usePlaneSession } from './planeSession';
 import { ViewControls } from './view/ViewControls';
 
 export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
   const { store, canvasStore } = usePlaneSession();
+  const { controller } = useGeometrySession();
   const view = useStore(store, (state) => state.view);
   const viewport = useMemo(() => ({ ...view, ...size }), [view, size]);
   // The committed content, so that the description is not rebuilt on each frame of a drag.
@@ -26,12 +31,16 @@ export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
         scaleLimits={getPlaneScaleLimits(view)}
         redrawMode="continuous"
         description={description}
+        onPointerEvent={controller.handlePointerEvent}
         onViewChange={store.setView}
         onNavigatingChange={(isNavigating) => canvasStore.setState({ isNavigating })}
       >
         <PlaneScene viewport={viewport} />
+        <GeometryLayer viewport={viewport} />
       </Canvas>
+      <GeometryOverlay viewport={viewport} />
       <CanvasControls>
+        <GeometryControls />
         <ViewControls />
       </CanvasControls>
     </>

@@ -5,19 +5,28 @@ import { SliderList } from '../../expression/sliders/SliderList';
 import { SliderProvider } from '../../expression/sliders/SliderProvider';
 import type { EditorTab } from '../common/EditorLayout';
 import { MathEditorLayout } from '../common/MathEditorLayout';
+import { GeometryProvider } from './geometry/GeometryProvider';
+import { useGeometryInspector } from './geometry/useGeometryInspector';
+import { MeasurementsTab } from './geometry/panels/MeasurementsTab';
+import { StepsTab } from './geometry/panels/StepsTab';
+import { ToolsTab } from './geometry/panels/ToolsTab';
 import { ExpressionsTab } from './graph/ExpressionsTab';
 import { TableTab } from './graph/TableTab';
 import { PlaneCanvas } from './PlaneCanvas';
 import { createPlaneSession, PlaneSessionContext, type PlaneStore } from './planeSession';
 
-const EXPRESSIONS_TAB: EditorTab = { label: 'Expressions', content: <ExpressionsTab /> };
-const TABLE_TAB: EditorTab = { label: 'Table', content: <TableTab /> };
-const TOOLS_TAB: EditorTab = { label: 'Tools', content: null };
-const MEASUREMENTS_TAB: EditorTab = { label: 'Measurements', content: null };
-const STEPS_TAB: EditorTab = { label: 'Steps', content: null };
+const GRAPH_TABS: readonly EditorTab[] = [
+  { label: 'Expressions', content: <ExpressionsTab /> },
+  { label: 'Table', content: <TableTab /> },
+  { label: 'Tools', content: <ToolsTab includesLists /> },
+];
 
-const GRAPH_TABS = [EXPRESSIONS_TAB, TABLE_TAB, TOOLS_TAB];
-const GEOMETRY_TABS = [TOOLS_TAB, MEASUREMENTS_TAB, STEPS_TAB, EXPRESSIONS_TAB];
+const GEOMETRY_TABS: readonly EditorTab[] = [
+  { label: 'Tools', content: <ToolsTab /> },
+  { label: 'Measurements', content: <MeasurementsTab /> },
+  { label: 'Steps', content: <StepsTab /> },
+  { label: 'Expressions', content: <ExpressionsTab /> },
+];
 
 interface EditorProps {
   readonly store: PlaneStore;
@@ -41,6 +50,7 @@ function PlaneLayout({ tabs }: LayoutProps): ReactElement {
     <MathEditorLayout
       keyboardVariant="2d"
       renderCanvas={renderCanvas}
+      inspector={useGeometryInspector()}
       sliders={<PlaneSliders />}
       tabs={tabs}
     />
@@ -52,7 +62,9 @@ function PlaneEditor({ store, tabs }: EditorProps & LayoutProps): ReactElement {
   return (
     <PlaneSessionContext value={session}>
       <SliderProvider store={store} overrideStore={session.overrideStore}>
-        <PlaneLayout tabs={tabs} />
+        <GeometryProvider>
+          <PlaneLayout tabs={tabs} />
+        </GeometryProvider>
       </SliderProvider>
     </PlaneSessionContext>
   );
