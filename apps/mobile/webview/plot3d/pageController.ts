@@ -16,8 +16,8 @@ export interface RenderRequest {
 
 export interface FigureRenderer {
   readonly drawFigure: (request: RenderRequest) => void;
-  /** Returns a PNG data URI. */
-  readonly captureFigure: (request: RenderRequest) => string;
+  /** Returns a PNG data URI, or undefined when the WebGL context is lost. */
+  readonly captureFigure: (request: RenderRequest) => string | undefined;
 }
 
 /** What the page needs from the browser. */
@@ -80,13 +80,15 @@ export function createPageController(host: PageHost): PageController {
     host.renderer?.drawFigure({ figure, camera, theme: appearance.theme, size });
   }
 
-  function sendSnapshot(requestId: string, request: SnapshotRequest): void {
+  function sendSnapshot(requestId: number, request: SnapshotRequest): void {
     if (!host.renderer) return;
     const dataUri = host.renderer.captureFigure({
       ...request,
       figure: buildFigure(request.content, {}).figure,
     });
-    host.sendMessage({ type: 'snapshotRendered', requestId, dataUri });
+    host.sendMessage(
+      dataUri ? { type: 'snapshotRendered', requestId, dataUri } : { type: 'contextLost' },
+    );
   }
 
   function handleMessage(message: AppMessage): void {

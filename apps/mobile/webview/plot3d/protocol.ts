@@ -31,7 +31,7 @@ export type AppMessage =
   | { readonly type: 'setCamera'; readonly camera: Camera }
   | ({ readonly type: 'setAppearance' } & Appearance)
   | { readonly type: 'setAutoRotation'; readonly isEnabled: boolean }
-  | ({ readonly type: 'requestSnapshot'; readonly requestId: string } & SnapshotRequest);
+  | ({ readonly type: 'requestSnapshot'; readonly requestId: number } & SnapshotRequest);
 
 export const pageMessageSchema = z.discriminatedUnion('type', [
   /** A gesture or auto-rotation ended. */
@@ -39,7 +39,7 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('measurementsChanged'), measurements: measurementsSchema }),
   z.strictObject({
     type: z.literal('snapshotRendered'),
-    requestId: z.string(),
+    requestId: z.number(),
     dataUri: z.string().startsWith('data:image/png;base64,'),
   }),
   z.strictObject({ type: z.literal('webGlUnavailable') }),

@@ -60,14 +60,14 @@ export function createWebGlRenderer(
   };
 
   // The WebGL bitmap can be read only in the task that drew it.
-  const captureFigure = (request: RenderRequest): string => {
+  const captureFigure = (request: RenderRequest): string | undefined => {
     drawFigure(request);
     context.save();
     context.resetTransform();
     context.globalCompositeOperation = 'destination-over';
     context.drawImage(webGlCanvas, 0, 0);
     context.restore();
-    return markerCanvas.toDataURL('image/png');
+    return webGlContext.isContextLost() ? undefined : markerCanvas.toDataURL('image/png');
   };
 
   return { drawFigure, captureFigure };

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { createMemoizer } from '../common/memoize';
 import { parametersSchema } from '../expression/parameter';
-import type { ResolvedRow } from '../expression/rows/resolvedRow';
 import { resolveListRows, type ListRules } from '../expression/rows/rowEdits';
 import { MAX_ROW_COUNT } from '../expression/rows/sourceRow';
-import { classifyRow3d, listBoundNames3d, type RowForm3d } from './rows/classifyRow3d';
-import { listRowRangeNames, plot3dRowSchema, type Plot3dRow } from './rows/plot3dRow';
+import { listBoundNames3d } from './rows/classifyRow3d';
+import { listRowRangeNames, plot3dRowSchema } from './rows/plot3dRow';
 import { DEFAULT_PLOT3D_SETTINGS, plot3dSettingsSchema } from './plot3dSettings';
 import { MAX_SOLID_COUNT, solidSchema } from './solids/solid';
 import { listSolidVariableNames } from './solids/solidFormulas';
@@ -37,9 +35,3 @@ export const PLOT3D_LIST_RULES: ListRules<Plot3dContent> = {
     ];
   },
 };
-
-const memoizeForm = createMemoizer<ResolvedRow, RowForm3d>();
-
-export function getRowForm(row: Plot3dRow, resolved: ResolvedRow): RowForm3d {
-  return memoizeForm(resolved, [], () => classifyRow3d(resolved.content, row.source));
-}

@@ -1,5 +1,5 @@
 import { findParameter, updateParameter } from '../expression/parameterEdits';
-import { resolveListRows, syncParameters } from '../expression/rows/rowEdits';
+import { addRow, resolveListRows, syncParameters } from '../expression/rows/rowEdits';
 import { truncateSource } from '../expression/rows/sourceRow';
 import { getLeastUsedCurveColor } from '../scene/curveColor';
 import { PLOT3D_LIST_RULES, type Plot3dContent } from './plot3dContent';
@@ -79,16 +79,27 @@ export function deleteSolid(content: Plot3dContent, solidId: string): Plot3dCont
   return setSolids(content, solids);
 }
 
+function findUnusedName(content: Plot3dContent, letter: string): string {
+  const { definedNames } = resolveListRows(content, PLOT3D_LIST_RULES);
+  let name = letter;
+  for (let index = 2; findParameter(content, name) || definedNames.includes(name); index++) {
+    name = `${letter}_${index}`;
+  }
+  return name;
+}
+
 /** Makes the sweep of a solid of revolution a new slider from 0° to 360°. */
 export function addSweepSlider(content: Plot3dContent, solidId: string): Plot3dContent {
-  const { definedNames } = resolveListRows(content, PLOT3D_LIST_RULES);
-  let name = 'α';
-  for (let index = 2; findParameter(content, name) || definedNames.includes(name); index++) {
-    name = `α_${index}`;
-  }
+  const name = findUnusedName(content, 'α');
   return updateParameter(
     setSolidFormula(content, solidId, 'sweepDegrees', name),
     name,
     SWEEP_SLIDER,
   );
+}
+
+/** Adds a horizontal plane with a new slider for its height. */
+export function addCuttingPlane(content: Plot3dContent, rowId: string): Plot3dContent {
+  const row = createPlot3dRow(content, rowId, `z=${findUnusedName(content, 'k')}`);
+  return addRow(content, row, PLOT3D_LIST_RULES);
 }

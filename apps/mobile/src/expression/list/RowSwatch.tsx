@@ -1,6 +1,6 @@
 import { resolveContentColor } from '@app/core/scene/sceneTheme';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
@@ -8,8 +8,9 @@ import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 
 interface RowSwatchProps {
-  readonly rowNumber: number;
+  readonly name: string;
   readonly color: string | undefined;
+  readonly fill: ReactNode;
   readonly isHidden: boolean;
   readonly hasError: boolean;
   readonly onPress: () => void;
@@ -17,8 +18,9 @@ interface RowSwatchProps {
 
 /** A disc in the row's colour, which hides and shows it. A hidden row has an empty ring. */
 export function RowSwatch({
-  rowNumber,
+  name,
   color,
+  fill,
   isHidden,
   hasError,
   onPress,
@@ -34,7 +36,7 @@ export function RowSwatch({
   return (
     <Touchable
       role="switch"
-      aria-label={`Show expression ${rowNumber}`}
+      aria-label={`Show ${name}`}
       aria-checked={!isHidden}
       onPress={() => onPress()}
       style={styles.target}
@@ -45,7 +47,9 @@ export function RowSwatch({
           { borderColor: drawnColor },
           !isHidden && { backgroundColor: drawnColor },
         ]}
-      />
+      >
+        {!isHidden && fill}
+      </View>
     </Touchable>
   );
 }
@@ -57,5 +61,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disc: { width: 24, height: 24, borderRadius: 12, borderWidth: 2 },
+  disc: {
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -2,6 +2,7 @@ import type { DocumentType } from '@app/core/document/documentType';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import type { DocumentSession, DocumentStore } from '../../documents/documentSession';
 import { GeometryEditor, GraphEditor } from '../../editors/plane/PlaneEditor';
+import { Plot3dEditor } from '../../editors/plot3d/Plot3dEditor';
 import { WhiteboardEditor } from '../../editors/whiteboard/WhiteboardEditor';
 
 type EditorComponent<Type extends DocumentType> = ComponentType<{
@@ -11,7 +12,7 @@ type EditorComponent<Type extends DocumentType> = ComponentType<{
 const EDITORS: { readonly [Type in DocumentType]: EditorComponent<Type> } = {
   graph: GraphEditor,
   geometry: GeometryEditor,
-  '3d': () => null,
+  '3d': Plot3dEditor,
   whiteboard: WhiteboardEditor,
 };
 

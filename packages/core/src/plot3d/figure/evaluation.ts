@@ -1,10 +1,12 @@
+import { createMemoizer } from '../../common/memoize';
 import type { FunctionTable } from '../../expression/functionTable';
 import { getParameterValues } from '../../expression/parameter';
+import type { ResolvedRow } from '../../expression/rows/resolvedRow';
 import { addConstantsToScope } from '../../expression/rows/resolveRows';
 import { resolveListRows } from '../../expression/rows/rowEdits';
 import type { ParameterValues, Scope } from '../../expression/scope';
-import { getRowForm, PLOT3D_LIST_RULES, type Plot3dContent } from '../plot3dContent';
-import type { RowForm3d } from '../rows/classifyRow3d';
+import { PLOT3D_LIST_RULES, type Plot3dContent } from '../plot3dContent';
+import { classifyRow3d, type RowForm3d } from '../rows/classifyRow3d';
 import { listRowRangeNames, type Plot3dRow } from '../rows/plot3dRow';
 import type { Solid } from '../solids/solid';
 
@@ -21,6 +23,21 @@ export interface Plot3dEvaluation {
   readonly solids: readonly Solid[];
   readonly functions: FunctionTable;
   readonly scope: Scope;
+}
+
+const EMPTY_FORM: RowForm3d = { kind: 'empty' };
+const memoizeForm = createMemoizer<ResolvedRow, RowForm3d>();
+
+function getRowForm(row: Plot3dRow, resolved: ResolvedRow): RowForm3d {
+  return memoizeForm(resolved, [], () => classifyRow3d(resolved.content, row.source));
+}
+
+/** The result keeps its identity until the row, or a definition that it uses, changes. */
+export function findRowForm(content: Plot3dContent, rowId: string): RowForm3d {
+  const entry = resolveListRows(content, PLOT3D_LIST_RULES).rows.find(
+    ({ row }) => row.id === rowId,
+  );
+  return entry ? getRowForm(entry.row, entry.resolved) : EMPTY_FORM;
 }
 
 export function evaluatePlot3d(

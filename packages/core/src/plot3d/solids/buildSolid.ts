@@ -6,10 +6,10 @@ import { clampNumber } from '../../math/scalar';
 import { MAX_COORDINATE } from '../plot3dSettings';
 import { FULL_TURN } from './lathe';
 import { createCuboid, createPrism, createPyramid, createRegularBase } from './polyhedra';
-import { createRevolvedSolid } from './revolution';
+import { createRevolvedSolid } from './revolvedSolid';
 import { createCone, createCylinder, createSphere } from './roundSolids';
 import type { Solid, SolidFieldName, SolidKind } from './solid';
-import { listSolidFieldNames, SOLID_FIELD_LABELS } from './solidDefinitions';
+import { getSolidFieldLabel, listSolidFieldNames } from './solidDefinitions';
 import { parseSolidFormula } from './solidFormulas';
 import type { SolidGeometry } from './solidGeometry';
 
@@ -41,7 +41,7 @@ function findViolatedRule(fieldName: SolidFieldName, value: number): string | un
 function evaluateFields(solid: Solid, functions: FunctionTable, scope: Scope): Result<FieldValues> {
   const values: FieldValues = {};
   for (const fieldName of listSolidFieldNames(solid.kind).filter((name) => name !== 'curve')) {
-    const label = SOLID_FIELD_LABELS[fieldName];
+    const label = getSolidFieldLabel(solid.kind, fieldName);
     const formula = parseSolidFormula(fieldName, solid.formulas[fieldName] ?? '', functions);
     if (!formula.ok) return { ok: false, error: `${label}: ${formula.error.message}` };
 

@@ -1,9 +1,6 @@
 import type { Solid, SolidFieldName, SolidKind } from './solid';
 
-export const SOLID_FIELD_LABELS: Readonly<Record<SolidFieldName, string>> = {
-  x: 'x',
-  y: 'y',
-  z: 'z',
+const DIMENSION_LABELS: Readonly<Partial<Record<SolidFieldName, string>>> = {
   length: 'Length',
   width: 'Width',
   height: 'Height',
@@ -16,7 +13,7 @@ export const SOLID_FIELD_LABELS: Readonly<Record<SolidFieldName, string>> = {
   sweepDegrees: 'Sweep (°)',
 };
 
-export interface SolidDefinition {
+interface SolidDefinition {
   readonly name: string;
   /** The point that the fields x, y and z position. A solid of revolution has none. */
   readonly positionLabel?: string;
@@ -69,6 +66,10 @@ export const SOLID_DEFINITIONS: Readonly<Record<SolidKind, SolidDefinition>> = {
     defaultFormulas: { curve: 'y=sqrt(x)', rangeStart: '0', rangeEnd: '3', sweepDegrees: '360' },
   },
 };
+
+export function getSolidFieldLabel(kind: SolidKind, fieldName: SolidFieldName): string {
+  return DIMENSION_LABELS[fieldName] ?? `${SOLID_DEFINITIONS[kind].positionLabel} ${fieldName}`;
+}
 
 export function listSolidFieldNames(kind: SolidKind): SolidFieldName[] {
   return Object.keys(SOLID_DEFINITIONS[kind].defaultFormulas) as SolidFieldName[];

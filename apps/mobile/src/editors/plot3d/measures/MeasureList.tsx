@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../ui/AppText';
+
+/** The height does not depend on the values, so a slider below stays under the finger. */
+export function MeasureList({
+  textsByLabel,
+}: {
+  readonly textsByLabel: Readonly<Record<string, string>>;
+}): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Object.entries(textsByLabel).map(([label, text]) => (
+        <View key={label} accessible aria-label={`${label}: ${text}`} style={styles.measure}>
+          <AppText variant="caption" color="secondaryText">
+            {label}
+          </AppText>
+          <AppText variant="number" numberOfLines={1} adjustsFontSizeToFit>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8, marginBottom: 6 },
+  measure: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { parseNumberInput } from '@app/core/expression/numberInput';
+import { MINUS_SIGN } from '@app/core/math/formatNumber';
+import type { Interval } from '@app/core/math/interval';
+import { updateSettings } from '@app/core/plot3d/plot3dEdits';
+import { validateAxisRange } from '@app/core/plot3d/plot3dSettings';
+import type { AxisName } from '@app/core/plot3d/space/vector3';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
+import { ErrorMessage } from '../../../expression/ErrorMessage';
+import { FormulaField } from '../../../expression/FormulaField';
+import { usePlot3dSession } from '../plot3dSession';
+
+const DIGIT_COUNT = 7;
+
+type Bound = keyof Interval;
+
+/** What the user has typed. It is discarded when the range becomes other than `storedRange`. */
+interface Draft {
+  readonly storedRange: Interval;
+  readonly typedRange: Interval;
+  readonly texts: Partial<Record<Bound, string>>;
+}
+
+function formatBound(value: number): string {
+  return String(Number(value.toPrecision(DIGIT_COUNT))).replace('-', MINUS_SIGN);
+}
+
+function validateBound(text: string): string | undefined {
+  const parsed = parseNumberInput(text);
+  return parsed.ok ? undefined : parsed.error;
+}
+
+/** The range in use: the stored one, or for an automatic z range the one that the page found. */
+export function useAxisRange(axis: AxisName): Interval {
+  const { store, viewportStore } = usePlot3dSession();
+  const settings = useStore(store, ({ content }) => content.settings);
+  const automaticRange = useStore(
+    viewportStore,
+    useShallow(({ measurements }) => measurements?.zRange),
+  );
+  return settings[`${axis}Range`] ?? automaticRange ?? settings.xRange;
+}
+
+export function AxisRangeRow({ axis }: { readonly axis: AxisName }): ReactElement {
+  const { store } = usePlot3dSession();
+  const range = useAxisRange(axis);
+  const [draft, setDraft] = useState<Draft>();
+  const { typedRange = range, texts = {} } =
+    draft && shallow(draft.storedRange, range) ? draft : {};
+  const errorMessage = validateAxisRange(typedRange);
+
+  function changeBound(bound: Bound, text: string): void {
+    const parsed = parseNumberInput(text);
+    if (!parsed.ok) return;
+
+    const newRange = { ...typedRange, [bound]: parsed.value };
+    const isValid = validateAxisRange(newRange) === undefined;
+    setDraft({
+      storedRange: isValid ? newRange : range,
+      typedRange: newRange,
+      texts: { ...texts, [bound]: text },
+    });
+    if (!isValid) return;
+
+    const key = `${axis}Range`;
+    store.commitEdit((content) => updateSettings(content, { [key]: newRange }), { mergeKey: key });
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        {(['min', 'max'] as const).map((bound) => (
+          <FormulaField
+            key={bound}
+            label={`${axis} ${bound}`}
+            value={texts[bound] ?? formatBound(range[bound])}
+            validateText={validateBound}
+            onChange={(text) => changeBound(bound, text)}
+          />
+        ))}
+      </View>
+      {errorMessage !== undefined && <ErrorMessage message={errorMessage} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 } });
