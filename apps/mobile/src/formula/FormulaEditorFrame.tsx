@@ -29,7 +29,7 @@ export function FormulaEditorFrame({ isCard, children }: FormulaEditorFrameProps
 }
 
 const useStyles = createThemedStyles(({ colors, shadow }) => ({
-  screen: { flex: 1, backgroundColor: colors.fill },
+  screen: { flex: 1, backgroundColor: colors.background },
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   card: {
     width: 660,

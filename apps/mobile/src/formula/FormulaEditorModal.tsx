@@ -113,7 +113,7 @@ export function FormulaEditorModal({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4, paddingRight: 8 },
-  headerCenter: { flex: 1 },
+  headerCenter: { flex: 1, marginRight: 8 },
   title: { textAlign: 'center' },
   editor: { flex: 1.2, minHeight: 128, maxHeight: 300, gap: 8, paddingHorizontal: 8 },
   landscapeEditor: { flex: 1, flexDirection: 'row-reverse', minHeight: MIN_TARGET_SIZE },

@@ -75,8 +75,9 @@ export function FormulaPreview({ latex }: { readonly latex: string }): ReactElem
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const availableSize = { width: size.width - 2 * PADDING, height: size.height - 2 * PADDING };
   return (
-    <View style={styles.card} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View style={styles.card}>
       <ScrollView
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
@@ -98,6 +99,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1.4,
     minHeight: MIN_TARGET_SIZE,
     borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   content: { flexGrow: 1, justifyContent: 'center', padding: PADDING },

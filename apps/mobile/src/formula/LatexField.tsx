@@ -32,24 +32,20 @@ export function LatexField({ input }: { readonly input: LatexInput }): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: {
+  field: { flex: 1, minHeight: MIN_TARGET_SIZE },
+  input: {
     flex: 1,
-    flexDirection: 'row',
-    minHeight: MIN_TARGET_SIZE,
+    paddingLeft: 12,
+    paddingRight: MIN_TARGET_SIZE,
+    paddingVertical: 8,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.accent,
     backgroundColor: colors.surface,
-  },
-  input: {
-    flex: 1,
-    paddingLeft: 12,
-    paddingVertical: 8,
-    borderRadius: RADII.control,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
     fontSize: 15,
     textAlignVertical: 'top',
     color: colors.text,
   },
-  action: { justifyContent: 'center' },
+  action: { position: 'absolute', right: 0, bottom: 0 },
 }));

@@ -91,6 +91,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: KEY_HEIGHT,
     alignItems: 'center',
     borderRadius: 8,
-    backgroundColor: colors.raisedFill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
 }));
