@@ -34,7 +34,7 @@ const LATTICE_SETTINGS: Readonly<Record<LatticeQuality, LatticeSettings>> = {
   intricate: {
     cellSizePx: 4,
     maxDivisionCount: 4,
-    maxFineCellCount: 32_000,
+    maxFineCellCount: 80_000,
     maxMinimumCount: 1000,
   },
   rest: { cellSizePx: 8, maxDivisionCount: 8, maxFineCellCount: 32_000, maxMinimumCount: 1000 },
