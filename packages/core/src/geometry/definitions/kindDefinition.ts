@@ -33,8 +33,8 @@ interface KindTraits<Parents extends TypeLists, Formulas extends Fields> {
 /** Inputs are the parents followed by the formulas: as values to evaluate, as text to describe. */
 interface KindFunctions<Values, Texts, Instance> {
   /**
-   * Called only when every input is defined. Absent for a locus, which is not a function of its
-   * parents' current values: see `createLocus`.
+   * Called only when every input is defined. The `inputs` array is reused after the call.
+   * Absent for a locus, which is not a function of its parents' current values: see `createLocus`.
    */
   readonly evaluate?: (
     inputs: Values,

@@ -15,7 +15,7 @@ export const SHAPE_KINDS = {
     valueType: 'polygon',
     parentTypes: [POINT_TYPES, POINT_TYPES, POINT_TYPES],
     isVariadic: true,
-    evaluate: (vertices) => ({ type: 'polygon', vertices }),
+    evaluate: (vertices) => ({ type: 'polygon', vertices: vertices.slice() }),
     describe: (vertices) =>
       `${POLYGON_NAMES[vertices.length] ?? 'Polygon'} with vertices ${vertices.join(', ')}`,
   }),

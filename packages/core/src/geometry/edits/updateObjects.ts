@@ -7,13 +7,13 @@ export function updateObject<Content extends GeometryContent>(
   id: string,
   getUpdatedObject: (object: GeometryObject) => GeometryObject,
 ): Content {
-  if (!content.objects.some((object) => object.id === id)) return content;
-  return {
-    ...content,
-    objects: content.objects.map((object) =>
-      object.id === id ? getUpdatedObject(object) : object,
-    ),
-  };
+  const index = content.objects.findIndex((candidate) => candidate.id === id);
+  const object = content.objects[index];
+  if (object === undefined) return content;
+
+  const objects = content.objects.slice();
+  objects[index] = getUpdatedObject(object);
+  return { ...content, objects };
 }
 
 /** `target` only identifies the object and its kind: its other fields may be out of date. */

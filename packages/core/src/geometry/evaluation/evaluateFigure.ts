@@ -15,37 +15,48 @@ function hasChangedParameter(object: GeometryObject, a: FigureInputs, b: FigureI
   );
 }
 
-/** Keeps the value from `previous` of each object whose inputs have not changed. */
+function hasAnyFlag(flags: Uint8Array, indices: readonly number[]): boolean {
+  for (let position = 0; position < indices.length; position++) {
+    if (flags[indices[position]!] === 1) return true;
+  }
+  return false;
+}
+
+/**
+ * Keeps the value from `previous` of each object whose inputs have not changed. The solver uses
+ * indexed loops, which run several times faster than array methods on Hermes.
+ */
 function solveFigure({ objects, settings, graph }: FigureInputs, previous?: Figure): Figure {
   const structure =
     previous && hasSameStructure(previous.objects, objects)
       ? previous.structure
       : createFigureStructure(objects);
-  const valueCount = objects.length + structure.rowIds.length;
-  const values = new Array<GeometryValue | undefined>(valueCount);
+  const { nodes, rowIds } = structure;
+  const values = new Array<GeometryValue | undefined>(nodes.length + rowIds.length);
+  const changedFlags = new Uint8Array(values.length);
   const figure: Figure = { objects, settings, graph, structure, values };
   const reusable = previous?.settings === settings ? previous : undefined;
 
-  const changedFlags = new Uint8Array(valueCount);
-  const hasChanged = (index: number): boolean => changedFlags[index] === 1;
-  structure.rowIds.forEach((rowId, offset) => {
+  rowIds.forEach((rowId, offset) => {
     const value = findRowValue(graph, rowId);
-    values[objects.length + offset] = value;
-    if (reusable && findValue(reusable, rowId) !== value) changedFlags[objects.length + offset] = 1;
+    values[nodes.length + offset] = value;
+    if (reusable && findValue(reusable, rowId) !== value) changedFlags[nodes.length + offset] = 1;
   });
 
-  objects.forEach((object, index) => {
+  for (let index = 0; index < nodes.length; index++) {
+    const object = objects[index]!;
+    const node = nodes[index]!;
     if (
       object === reusable?.objects[index] &&
-      !structure.nodes[index]?.dependencyIndices.some(hasChanged) &&
+      !hasAnyFlag(changedFlags, node.dependencyIndices) &&
       !(object.formulas && hasChangedParameter(object, reusable, figure))
     ) {
       values[index] = reusable.values[index];
     } else {
-      values[index] = evaluateObject(figure, index);
+      values[index] = evaluateObject(figure, object, node);
       changedFlags[index] = 1;
     }
-  });
+  }
 
   const isUnchanged = structure === reusable?.structure && !changedFlags.includes(1);
   return isUnchanged ? { ...figure, values: reusable.values } : figure;

@@ -1,5 +1,7 @@
 import type { Point } from '../../math/vector';
 import { evaluateFormula } from '../formulas/evaluateFormula';
+import type { GeometryFormula } from '../model/geometryFormula';
+import type { GeometryObject } from '../model/geometryObject';
 import {
   hasValueType,
   PATH_TYPES,
@@ -45,42 +47,54 @@ function createLocus(figure: Figure, { parentIndices }: DependencyNode): CurveVa
   const movingIndices = listIndicesBetween(nodes, driverIndex, tracedIndex);
   const values = figure.values.slice();
   const scratchFigure = { ...figure, values };
-  const updateValue = (index: number): void => {
-    values[index] = evaluateObject(scratchFigure, index);
-  };
   return {
     type: 'locus',
     range: getParameterRange(path),
     getPoint: (parameter) => {
       values[driverIndex] = toPointValue(getPathPoint(path, parameter));
-      movingIndices.forEach(updateValue);
+      for (let position = 0; position < movingIndices.length; position++) {
+        const index = movingIndices[position]!;
+        values[index] = evaluateObject(scratchFigure, figure.objects[index]!, nodes[index]!);
+      }
       const tracedPoint = values[tracedIndex];
       return tracedPoint?.type === 'point' ? tracedPoint : UNDEFINED_POINT;
     },
   };
 }
 
-/** Computes the value at `index` from the values of its dependencies, which must be current. */
-export function evaluateObject(figure: Figure, index: number): GeometryValue | undefined {
-  const object = figure.objects[index];
-  const node = figure.structure.nodes[index];
-  if (object === undefined || node === undefined) return undefined;
+/** Writes the values of `formulas` after the parents' values. Returns whether all are finite. */
+function fillFormulaInputs(
+  figure: Figure,
+  formulas: readonly GeometryFormula[],
+  { inputBuffer, parentIndices }: DependencyNode,
+): boolean {
+  return formulas.every((formula, offset) => {
+    const value = evaluateFormula(figure, formula);
+    inputBuffer[parentIndices.length + offset] = value;
+    return Number.isFinite(value);
+  });
+}
 
-  const { definition, parentIndices } = node;
-  if (definition.evaluate === undefined) return createLocus(figure, node);
+/** Computes the value of `object` from the values of its dependencies, which must be current. */
+export function evaluateObject(
+  figure: Figure,
+  object: GeometryObject,
+  node: DependencyNode,
+): GeometryValue | undefined {
+  const { definition, parentIndices, inputBuffer } = node;
+  const { evaluate, parentTypes } = definition;
+  if (evaluate === undefined) return createLocus(figure, node);
 
-  const inputs: (GeometryValue | number)[] = [];
-  for (let position = 0; position < parentIndices.length; position++) {
-    const parent = figure.values[parentIndices[position] ?? -1];
-    const types = definition.parentTypes[position] ?? definition.parentTypes[0];
+  const { values } = figure;
+  for (let position = parentIndices.length - 1; position >= 0; position--) {
+    const parent = values[parentIndices[position]!];
+    if (parent === undefined) return undefined;
+
     // A row can change type as it is edited, from a point to a curve for example.
-    if (parent === undefined || !types?.includes(parent.type)) return undefined;
-    inputs[position] = parent;
+    const types = parentTypes[position] ?? parentTypes[0]!;
+    if (parent.type !== types[0] && !types.includes(parent.type)) return undefined;
+    inputBuffer[position] = parent;
   }
-  if (object.formulas !== undefined) {
-    const numbers = object.formulas.map((formula) => evaluateFormula(figure, formula));
-    if (!numbers.every(Number.isFinite)) return undefined;
-    inputs.push(...numbers);
-  }
-  return definition.evaluate(inputs, object, figure.settings);
+  if (object.formulas && !fillFormulaInputs(figure, object.formulas, node)) return undefined;
+  return evaluate(inputBuffer, object, figure.settings);
 }

@@ -1,6 +1,7 @@
 import type { KindDefinition } from '../definitions/kindDefinition';
 import { KIND_DEFINITIONS } from '../definitions/kindDefinitions';
 import type { GeometryObject } from '../model/geometryObject';
+import type { GeometryValue } from '../values/geometryValue';
 import { listDependencyIds } from './dependencies';
 
 export interface DependencyNode {
@@ -8,6 +9,8 @@ export interface DependencyNode {
   readonly parentIndices: readonly number[];
   /** The parents, and the objects that the formulas measure. */
   readonly dependencyIndices: readonly number[];
+  /** Holds the inputs during one call of `definition.evaluate`, so that solving allocates less. */
+  readonly inputBuffer: (GeometryValue | number)[];
 }
 
 /** The dependency graph with ids resolved to indices. A drag reuses it and looks up no id. */
@@ -37,8 +40,15 @@ export function createFigureStructure(objects: readonly GeometryObject[]): Figur
     definition: KIND_DEFINITIONS[object.kind],
     parentIndices: object.parentIds.map(resolveIndex),
     dependencyIndices: listDependencyIds(object).map(resolveIndex),
+    inputBuffer: [],
   }));
   return { nodes, rowIds, indexById };
+}
+
+function hasSameDependencies(a: GeometryObject, b: GeometryObject): boolean {
+  return (
+    a.id === b.id && a.kind === b.kind && a.parentIds === b.parentIds && a.formulas === b.formulas
+  );
 }
 
 /** Compares dependencies by identity, so it may report a difference where there is none. */
@@ -46,18 +56,9 @@ export function hasSameStructure(
   a: readonly GeometryObject[],
   b: readonly GeometryObject[],
 ): boolean {
-  if (a === b) return true;
-  return (
-    a.length === b.length &&
-    a.every((object, index) => {
-      const other = b[index];
-      return (
-        object === other ||
-        (object.id === other?.id &&
-          object.kind === other.kind &&
-          object.parentIds === other.parentIds &&
-          object.formulas === other.formulas)
-      );
-    })
-  );
+  if (a.length !== b.length) return false;
+  for (let index = a.length - 1; index >= 0; index--) {
+    if (a[index] !== b[index] && !hasSameDependencies(a[index]!, b[index]!)) return false;
+  }
+  return true;
 }

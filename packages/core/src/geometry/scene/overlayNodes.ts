@@ -2,11 +2,12 @@ import { cross, range } from 'd3-array';
 import { containsPoint, expandBounds } from '../../math/bounds';
 import type { Point, Vector } from '../../math/vector';
 import { getScreenBounds, getWorldBounds, toScreenPoint, type Viewport } from '../../math/viewport';
+import { LINE_WIDTHS } from '../../scene/lineStyle';
 import { formatCircle, formatPolygon, formatPolyline } from '../../scene/pathData';
 import type { PathNode, Stroke } from '../../scene/sceneNode';
-import { findObject, type Figure } from '../evaluation/figure';
+import { findObject, findTypedValue, type Figure } from '../evaluation/figure';
 import { findPartValue, type ObjectPart } from '../evaluation/objectPart';
-import { hasValueType, PATH_TYPES } from '../values/geometryValue';
+import { hasValueType, PATH_TYPES, POINT_TYPES } from '../values/geometryValue';
 import type { FigureSceneOptions } from './buildFigureNodes';
 import { formatOutline } from './pathOutline';
 import { getAngleOutline } from './screenShapes';
@@ -49,6 +50,19 @@ export function buildHighlightNode(
     pathData: parts.map((part) => formatHighlight(figure, part, options)).join(''),
     stroke: { color: options.theme.accent, width: HIGHLIGHT_WIDTH_PX, opacity: 0.3 },
   };
+}
+
+/** The sides of a polygon whose vertices are still being chosen. */
+export function buildOpenPolygonNode(
+  figure: Figure,
+  vertices: readonly ObjectPart[],
+  { viewport, theme }: FigureSceneOptions,
+): PathNode {
+  const screenPoints = vertices
+    .flatMap(({ id }) => findTypedValue(figure, id, POINT_TYPES) ?? [])
+    .map((point) => toScreenPoint(viewport, point));
+  const stroke = { color: theme.accent, width: LINE_WIDTHS.medium };
+  return { kind: 'path', id: 'open-polygon', pathData: formatPolyline(screenPoints), stroke };
 }
 
 /** Draws each world point as a dot whose diameter is the stroke's width. */

@@ -26,7 +26,7 @@ export interface ToolHint {
 const FIXED_PROMPTS: Partial<Record<ToolId, string>> = {
   text: 'Tap where it goes',
   formula: 'Tap where it goes',
-  relation: 'Tap objects to compare',
+  relation: 'Tap the objects',
 };
 
 /** Undo can remove a picked object. The picks before it remain valid. */
@@ -66,7 +66,7 @@ export function getToolHint(figure: Figure, { toolId, picks }: ToolProgress): To
   const hasCounter = tool.steps.length > 1 && tool.variableCount === undefined;
   return {
     prompt: hasCounter
-      ? `${step.prompt} (${picks.length + 1} of ${tool.steps.length})`
+      ? `${step.prompt} (${picks.length + 1}\u00A0of\u00A0${tool.steps.length})`
       : step.prompt,
     finishLabel: canFinish(tool, picks) ? tool.variableCount?.finishLabel : undefined,
   };

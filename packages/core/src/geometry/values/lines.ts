@@ -23,8 +23,8 @@ export function normalizeVector(vector: Vector): Vector {
   return scaleVector(vector, 1 / getVectorLength(vector));
 }
 
-export function hasDirection(vector: Vector): boolean {
-  return Math.abs(vector.x) + Math.abs(vector.y) > COINCIDENCE_TOLERANCE;
+export function hasDirection({ x, y }: Vector): boolean {
+  return x * x + y * y > COINCIDENCE_TOLERANCE * COINCIDENCE_TOLERANCE;
 }
 
 export function createLine(
@@ -45,8 +45,8 @@ export function getLinePoint({ origin, direction }: LinearValue, t: number): Poi
 
 /** Returns the `t` of the point on the infinite line that is nearest to `point`. */
 export function getLineParameter({ origin, direction }: LinearValue, point: Point): number {
-  const offset = subtractVectors(point, origin);
-  return getDotProduct(offset, direction) / getDotProduct(direction, direction);
+  const { x, y } = direction;
+  return ((point.x - origin.x) * x + (point.y - origin.y) * y) / (x * x + y * y);
 }
 
 export function projectOntoLine(line: LinearValue, point: Point): Point {

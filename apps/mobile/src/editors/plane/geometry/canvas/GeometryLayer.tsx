@@ -1,6 +1,8 @@
+import type { FigureSceneOptions } from '@app/core/geometry/scene/buildFigureNodes';
 import {
   buildDotsNode,
   buildHighlightNode,
+  buildOpenPolygonNode,
   listGridPoints,
 } from '@app/core/geometry/scene/overlayNodes';
 import { isPlacingPoint } from '@app/core/geometry/tools/toolState';
@@ -56,13 +58,16 @@ const Traces = memo(function Traces({ viewport }: LayerProps) {
 
 function Highlight({ viewport }: LayerProps): ReactElement {
   const figure = useLiveFigure();
-  const node = buildHighlightNode(figure, useToolProgress(figure).picks, {
+  const { toolId, picks } = useToolProgress(figure);
+  const options: FigureSceneOptions = {
     viewport,
     theme: useTheme().scene,
     formulaLayouts: useStore(useGeometrySession().displayStore, (state) => state.formulaLayouts),
     quality: 'interactive',
-  });
-  return <SceneLayerView nodes={[node]} width={viewport.width} height={viewport.height} />;
+  };
+  const nodes = [buildHighlightNode(figure, picks, options)];
+  if (toolId === 'polygon') nodes.push(buildOpenPolygonNode(figure, picks, options));
+  return <SceneLayerView nodes={nodes} width={viewport.width} height={viewport.height} />;
 }
 
 /** What the editor draws over the figure, and leaves out of exports. */

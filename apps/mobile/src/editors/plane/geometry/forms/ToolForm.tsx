@@ -84,5 +84,5 @@ export function ToolForm({ tool }: { readonly tool: ConstructionTool }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  form: { paddingHorizontal: 16, paddingBottom: 8 },
+  form: { paddingHorizontal: 16, paddingVertical: 8 },
 });

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4 },
   name: { maxWidth: '30%', paddingRight: 12 },
   description: { flex: 1 },
-  content: { gap: 8, paddingHorizontal: 16, paddingBottom: 16 },
+  content: { gap: 8, padding: 16, paddingTop: 4 },
   parents: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -46,7 +46,7 @@ export const ToolButton = memo(function ToolButton({ toolId }: { readonly toolId
         </Svg>
       </View>
       <AppText color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.label}>
-        {name}
+        {name.replace(' ', '\n')}
       </AppText>
     </Touchable>
   );

@@ -8,6 +8,7 @@ import { useLayoutMode } from '../../../common/useLayoutMode';
 import { useGeometrySession, type ToolsPage } from '../geometrySession';
 import { ForceSettings } from './ForceSettings';
 import { MeasurementsTab } from './MeasurementsTab';
+import { StarterFigures } from './StarterFigures';
 import { StepsTab } from './StepsTab';
 import { ToolButton } from './ToolButton';
 
@@ -22,6 +23,7 @@ function ToolGroupPage({ group }: { readonly group: ToolGroup }): ReactElement {
           <ToolButton key={toolId} toolId={toolId} />
         ))}
       </View>
+      {group === 'Draw' && <StarterFigures />}
       {group === 'Forces' && <ForceSettings />}
     </>
   );
