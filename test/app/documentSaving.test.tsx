@@ -18,7 +18,7 @@ async function drawUnsavedStroke() {
   return device;
 }
 
-async function leaveWithFailingStorage() {
+async function pressBackWithFailingStorage() {
   const device = await drawUnsavedStroke();
   device.faults.injectFaults(0, Infinity);
   await pressControl('Back');
@@ -59,7 +59,7 @@ test('moving the app to the background saves at once', async () => {
 
 describe('when the save on leaving fails', () => {
   test('Try again saves and leaves', async () => {
-    const { storage, faults } = await leaveWithFailingStorage();
+    const { storage, faults } = await pressBackWithFailingStorage();
     faults.clearFaults();
 
     await pressControl('Try again', 'menuitem');
@@ -69,7 +69,7 @@ describe('when the save on leaving fails', () => {
   });
 
   test('Share a copy shares the unsaved edit', async () => {
-    const { fileSharer } = await leaveWithFailingStorage();
+    const { fileSharer } = await pressBackWithFailingStorage();
 
     await pressControl('Share a copy', 'menuitem');
     await pressControl('Editable file', 'menuitem');
@@ -78,7 +78,7 @@ describe('when the save on leaving fails', () => {
   });
 
   test('Leave without saving keeps the stored document', async () => {
-    const { storage, faults } = await leaveWithFailingStorage();
+    const { storage, faults } = await pressBackWithFailingStorage();
     faults.clearFaults();
 
     await pressControl('Leave without saving', 'menuitem');

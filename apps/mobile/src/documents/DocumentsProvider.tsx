@@ -1,6 +1,7 @@
 import { createTaskQueue } from '@app/core/common/taskQueue';
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { SnapshotRenderer } from '../editors/plot3d/SnapshotRenderer';
 import { useStorage } from '../storage/StorageProvider';
 import { DOCUMENTS_QUERY_KEY } from './documentQueries';
 import { ImageRenderer } from './ImageRenderer';
@@ -19,7 +20,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Keeps the document queries current, and hosts the view that draws PNG images. */
+/** Keeps the document queries current, and hosts the views that draw PNG images. */
 export function DocumentsProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const { documents } = useStorage();
   const [queryClient] = useState(createQueryClient);
@@ -36,7 +37,9 @@ export function DocumentsProvider({ children }: { readonly children: ReactNode }
   return (
     <QueryClientProvider client={queryClient}>
       <ThumbnailQueueContext value={thumbnailQueue}>
-        <ImageRenderer>{children}</ImageRenderer>
+        <SnapshotRenderer>
+          <ImageRenderer>{children}</ImageRenderer>
+        </SnapshotRenderer>
       </ThumbnailQueueContext>
     </QueryClientProvider>
   );

@@ -1,11 +1,13 @@
 import type { Scene, SceneNode } from '@app/core/scene/sceneNode';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { PixelRatio, Platform, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { renderSceneNodes } from '../canvas/SceneNodeView';
 import { useServices } from '../services/appServices';
 import { createThemedStyles } from '../theme/useTheme';
 import { createRequiredContext } from '../ui/createRequiredContext';
+import { usePendingJobs, type PendingJob } from '../ui/usePendingJobs';
 
 const MOUNT_DELAY_MS = 30;
 /** react-native-svg decodes an `Image` in the background, and draws nothing until it is done. */
@@ -14,16 +16,14 @@ const CAPTURE_TIMEOUT_MS = 20_000;
 /** The view is only a host: the capture draws the scene again at the requested size. */
 const HOST_VIEW_WIDTH = 240;
 
-/** Resolves to a PNG file in base64, with `pixelScale` image pixels per scene pixel. */
-type RenderPng = (scene: Scene, pixelScale: number) => Promise<string>;
-
-interface CaptureJob {
-  readonly id: number;
+interface PngRequest {
   readonly scene: Scene;
+  /** Image pixels per scene pixel. */
   readonly pixelScale: number;
-  readonly resolve: (base64: string) => void;
-  readonly reject: (error: unknown) => void;
 }
+
+/** Resolves to a PNG file in base64. */
+type RenderPng = (request: PngRequest) => Promise<string>;
 
 const [RenderPngContext, useRenderPng] = createRequiredContext<RenderPng>('RenderPngContext');
 
@@ -33,7 +33,7 @@ function containsImage(node: SceneNode): boolean {
   return node.kind === 'group' ? node.children.some(containsImage) : node.kind === 'image';
 }
 
-function captureSvg(svg: Svg | null, { scene, pixelScale }: CaptureJob): Promise<string> {
+function captureSvg(svg: Svg | null, { scene, pixelScale }: PngRequest): Promise<string> {
   // `toDataURL` takes points on iOS and pixels on Android.
   const scale = Platform.OS === 'ios' ? pixelScale / PixelRatio.get() : pixelScale;
   const size = { width: Math.round(scene.width * scale), height: Math.round(scene.height * scale) };
@@ -45,16 +45,16 @@ function captureSvg(svg: Svg | null, { scene, pixelScale }: CaptureJob): Promise
   });
 }
 
-function CaptureView({ job }: { readonly job: CaptureJob }): ReactElement {
+function CaptureView({ job }: { readonly job: PendingJob<PngRequest, string> }): ReactElement {
   const styles = useStyles();
   const { clock } = useServices();
   const svgRef = useRef<Svg>(null);
-  const { width, height, backgroundColor, layers } = job.scene;
+  const { width, height, backgroundColor, layers } = job.input.scene;
 
   useEffect(() => {
     const cancelCapture = clock.startTimer(
-      () => void captureSvg(svgRef.current, job).then(job.resolve, job.reject),
-      job.scene.layers.some(({ nodes }) => nodes.some(containsImage))
+      () => void captureSvg(svgRef.current, job.input).then(job.resolve, job.reject),
+      job.input.scene.layers.some(({ nodes }) => nodes.some(containsImage))
         ? IMAGE_DECODE_DELAY_MS
         : MOUNT_DELAY_MS,
     );
@@ -90,21 +90,14 @@ function CaptureView({ job }: { readonly job: CaptureJob }): ReactElement {
  */
 export function ImageRenderer({ children }: { readonly children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const [jobs, setJobs] = useState<readonly CaptureJob[]>([]);
-  const nextJobId = useRef(0);
-
-  const renderPng = useCallback<RenderPng>((scene, pixelScale) => {
-    const id = nextJobId.current;
-    nextJobId.current += 1;
-    return new Promise<string>((resolve, reject) => {
-      setJobs((currentJobs) => [...currentJobs, { id, scene, pixelScale, resolve, reject }]);
-    }).finally(() => setJobs((currentJobs) => currentJobs.filter((job) => job.id !== id)));
-  }, []);
+  const { jobs, submitJob } = usePendingJobs<PngRequest, string>();
 
   return (
-    <RenderPngContext value={renderPng}>
+    <RenderPngContext value={submitJob}>
       {jobs.map((job) => (
-        <CaptureView key={job.id} job={job} />
+        <ErrorBoundary key={job.id} fallback={null} onError={job.reject}>
+          <CaptureView job={job} />
+        </ErrorBoundary>
       ))}
       <View style={styles.cover}>{children}</View>
     </RenderPngContext>

@@ -14,11 +14,12 @@ import type { SceneTheme } from '@app/core/scene/sceneTheme';
 import { buildWhiteboardScene } from '@app/core/whiteboard/scene/whiteboardScene';
 import { listAssetHashes, listWhiteboardLatex } from '@app/core/whiteboard/whiteboardContent';
 import { Dimensions } from 'react-native';
+import { useRenderSnapshot } from '../editors/plot3d/SnapshotRenderer';
 import { useFormulaTypesetter } from '../formula/FormulaTypesetterProvider';
 import { useStorage } from '../storage/StorageProvider';
 import { useRenderPng } from './ImageRenderer';
 
-const PNG_LONGER_SIDE_PX = { thumbnail: 480, export: 2400 } as const;
+const PNG_LONGER_SIDE_PX = { thumbnail: 480, export: 2048 } as const;
 
 interface PictureRequest {
   readonly body: DocumentBody;
@@ -48,9 +49,16 @@ export function usePictureRenderer(): PictureRenderer {
   const { assets } = useStorage();
   const { typesetFormulas } = useFormulaTypesetter();
   const renderScenePng = useRenderPng();
+  const renderPlot3dSnapshot = useRenderSnapshot();
 
   function renderSnapshot(body: DocumentBody<'3d'>, request: PictureRequest): Promise<string> {
-    return Promise.reject(new Error('PENDING-3D'));
+    const size = getPictureSize(body, getPictureFrame(request));
+    return renderPlot3dSnapshot({
+      content: body.content,
+      camera: body.view,
+      theme: request.theme,
+      size: { ...size, pixelRatio: getPixelScale(size, request) },
+    });
   }
 
   async function buildScene(request: PictureRequest): Promise<Scene> {
@@ -83,7 +91,7 @@ export function usePictureRenderer(): PictureRenderer {
     if (body.type === '3d') return getDataUriBase64(await renderSnapshot(body, request));
 
     const scene = await buildScene(request);
-    return renderScenePng(scene, getPixelScale(scene, request));
+    return renderScenePng({ scene, pixelScale: getPixelScale(scene, request) });
   }
 
   return { buildScene, renderPng };

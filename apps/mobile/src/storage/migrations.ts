@@ -9,7 +9,7 @@ export const MIGRATIONS: Readonly<Record<DatabaseName, readonly string[]>> = {
   documents: [
     `CREATE TABLE documents (
        id TEXT PRIMARY KEY,
-       type TEXT NOT NULL,
+       type TEXT NOT NULL CHECK (type IN ('graph', 'geometry', '3d', 'whiteboard')),
        title TEXT NOT NULL,
        created_at_ms INTEGER NOT NULL,
        updated_at_ms INTEGER NOT NULL,
@@ -28,7 +28,7 @@ export const MIGRATIONS: Readonly<Record<DatabaseName, readonly string[]>> = {
      );
      CREATE TABLE deleted_documents (
        id INTEGER PRIMARY KEY AUTOINCREMENT,
-       type TEXT NOT NULL,
+       type TEXT NOT NULL CHECK (type IN ('graph', 'geometry', '3d', 'whiteboard')),
        title TEXT NOT NULL,
        deleted_at_ms INTEGER NOT NULL,
        asset_hashes TEXT NOT NULL,

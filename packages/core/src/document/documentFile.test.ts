@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createTestEditor } from '../geometry/test/testEditor';
 import { documentBodySchema, EMPTY_BODIES, type DocumentBody } from './documentBody';
 import { parseDocumentFile, serializeDocumentFile } from './documentFile';
 import { serializeDocument } from './serializeDocument';
@@ -33,6 +34,24 @@ test.each(documentBodySchema.options.map((schema) => [schema.shape.type.value, s
     );
   },
 );
+
+// Random fields rarely form valid dependencies, so constructions are made with the tools.
+test('export then import gives an equal construction', () => {
+  const tapArbitrary = fc.tuple(fc.nat(4), fc.nat(4));
+  const toolArbitrary = fc.constantFrom('segment', 'line', 'circle', 'midpoint', 'vector');
+  const stepsArbitrary = fc.array(fc.tuple(toolArbitrary, tapArbitrary, tapArbitrary));
+
+  fc.assert(
+    fc.property(stepsArbitrary, (steps) => {
+      const editor = createTestEditor();
+      steps.forEach((step) => editor.applyTool(...step));
+      const body = { ...EMPTY_BODIES.geometry, content: editor.getContent() };
+
+      expectImportedBody(exportBody(body), body);
+    }),
+    { numRuns: 20 },
+  );
+});
 
 test.each([
   ['a byte order mark', `\uFEFF${FILE_TEXT}`],

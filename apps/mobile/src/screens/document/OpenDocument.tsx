@@ -6,6 +6,8 @@ import type { DocumentSession } from '../../documents/documentSession';
 import { useDocumentActions } from '../../documents/useDocumentActions';
 import { CanvasSizeListenerContext } from '../../editors/common/canvasSizeContext';
 import { EditorFrame } from '../../editors/common/EditorFrame';
+import { FigureEditorHost } from '../../editors/whiteboard/figures/FigureEditorHost';
+import { useAddToWhiteboard } from '../../editors/whiteboard/figures/useAddToWhiteboard';
 import { useAppNavigation } from '../../navigation/routes';
 import { DocumentEditor } from './DocumentEditor';
 import { EditorFailure } from './EditorFailure';
@@ -24,26 +26,31 @@ export function OpenDocument({ document, session }: OpenDocumentProps): ReactEle
     readBodyText: session.serializeBody,
     canvasSize,
   });
+  const addToWhiteboard = useAddToWhiteboard(document.title, session.serializeBody);
+  const figureItems = session.type === 'whiteboard' ? [] : [addToWhiteboard.menuItem];
 
   return (
     <>
-      <EditorFrame
-        store={session.store}
-        title={document.title}
-        menuItems={[rename, duplicate, shareImage, shareFile]}
-        onBack={() => navigation.goBack()}
-      >
-        <ErrorBoundary
-          fallbackRender={({ resetErrorBoundary }) => (
-            <EditorFailure store={session.store} onRetry={resetErrorBoundary} />
-          )}
+      <FigureEditorHost>
+        <EditorFrame
+          store={session.store}
+          title={document.title}
+          menuItems={[...figureItems, rename, duplicate, shareImage, shareFile]}
+          onBack={() => navigation.goBack()}
         >
-          <CanvasSizeListenerContext value={setCanvasSize}>
-            <DocumentEditor session={session} />
-          </CanvasSizeListenerContext>
-        </ErrorBoundary>
-      </EditorFrame>
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => (
+              <EditorFailure store={session.store} onRetry={resetErrorBoundary} />
+            )}
+          >
+            <CanvasSizeListenerContext value={setCanvasSize}>
+              <DocumentEditor session={session} />
+            </CanvasSizeListenerContext>
+          </ErrorBoundary>
+        </EditorFrame>
+      </FigureEditorHost>
       <SaveGuard store={session.store} onShareCopy={shareFile.onPress} />
+      {addToWhiteboard.dialog}
       {overlay}
     </>
   );

@@ -50,6 +50,12 @@ function createShapeArbitrary(schema: z.ZodType): fc.Arbitrary<unknown> {
       Object.fromEntries(fields.map(([name, field]) => [name, createSchemaArbitrary(field)])),
     );
   }
+  if (schema instanceof z.ZodRecord) {
+    return fc.dictionary(
+      createSchemaArbitrary(schema.keyType),
+      createSchemaArbitrary(schema.valueType),
+    );
+  }
   throw new TypeError(`schema type (${schema.type}) has no arbitrary`);
 }
 
