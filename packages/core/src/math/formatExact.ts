@@ -1,20 +1,15 @@
 import { formatComputedNumber, MINUS_SIGN } from './formatNumber';
+import { findFraction, type Fraction } from './fraction';
 import { clampNumber } from './scalar';
 
 const RELATIVE_TOLERANCE = 1e-12;
 const MIN_DIGIT_COUNT = 6;
 const MAX_DIGIT_COUNT = 10;
-// With these limits, fewer than one arbitrary value in a million matches a form by chance.
-const MAX_NUMERATOR = 10_000;
-const MAX_DENOMINATOR = 100;
+// These limits keep the forms few enough that an arbitrary value does not match one by chance.
+const MAX_LOGARITHM_ARGUMENT = 100;
 const MAX_SURD_OFFSET = 20;
 const MAX_SURD_DENOMINATOR = 6;
 const MAX_RADICAND = 1000;
-
-interface Fraction {
-  readonly numerator: number;
-  readonly denominator: number;
-}
 
 const POWERS_OF_E: readonly (readonly [exponent: number, text: string])[] = [
   [1, 'e'],
@@ -28,14 +23,8 @@ function areClose(a: number, b: number): boolean {
   return Math.abs(a - b) <= RELATIVE_TOLERANCE * Math.abs(a);
 }
 
-/** Returns the fraction in lowest terms that equals the positive `value`. */
-function findFraction(value: number): Fraction | undefined {
-  for (let denominator = 1; denominator <= MAX_DENOMINATOR; denominator++) {
-    const numerator = Math.round(value * denominator);
-    if (numerator > MAX_NUMERATOR) break;
-    if (areClose(value, numerator / denominator)) return { numerator, denominator };
-  }
-  return undefined;
+function matchFraction(value: number): Fraction | undefined {
+  return findFraction(value, RELATIVE_TOLERANCE * value);
 }
 
 function formatMultiple({ numerator, denominator }: Fraction, symbol: string): string {
@@ -44,13 +33,13 @@ function formatMultiple({ numerator, denominator }: Fraction, symbol: string): s
 }
 
 function matchMultiple(value: number, unit: number, symbol: string): string | undefined {
-  const fraction = findFraction(value / unit);
+  const fraction = matchFraction(value / unit);
   return fraction && formatMultiple(fraction, symbol);
 }
 
 /** Matches a√b/c. */
 function matchSquareRoot(value: number): string | undefined {
-  const square = findFraction(value * value);
+  const square = matchFraction(value * value);
   if (square === undefined) return undefined;
 
   let radicand = square.numerator * square.denominator;
@@ -79,7 +68,7 @@ function matchQuadraticSurd(value: number): string | undefined {
 
 function matchLogarithm(value: number): string | undefined {
   const argument = Math.round(Math.exp(value));
-  return argument <= MAX_DENOMINATOR && areClose(value, Math.log(argument))
+  return argument <= MAX_LOGARITHM_ARGUMENT && areClose(value, Math.log(argument))
     ? `ln ${argument}`
     : undefined;
 }

@@ -1,3 +1,4 @@
+import { findFraction } from './fraction';
 import type { RealFunction } from './interval';
 
 const HALVING_COUNT = 36;
@@ -18,6 +19,12 @@ function snapToZero(estimate: number, error: number): number {
   return Math.abs(estimate) <= error ? 0 : estimate;
 }
 
+/** Replaces an estimate by a simple fraction within `error`, so that it can be shown exactly. */
+export function snapToFraction(estimate: number, error: number): number {
+  const fraction = findFraction(estimate, error);
+  return snapToZero(fraction ? fraction.numerator / fraction.denominator : estimate, error);
+}
+
 function getSpread(values: readonly number[]): number {
   return Math.max(...values) - Math.min(...values);
 }
@@ -26,7 +33,7 @@ function getSpread(values: readonly number[]): number {
 function estimateSmoothLimit(values: readonly number[]): number | undefined {
   const estimates = new Array<number>(MAX_EXTRAPOLATION_ORDER).fill(NaN);
   const changes = estimates.slice();
-  let best: { limit: number; error: number } | undefined;
+  let best: { limit: number; error: number; tolerance: number } | undefined;
   for (const value of values) {
     const tolerance = CONVERGENCE_TOLERANCE * Math.abs(value);
     const previousBest = best;
@@ -37,7 +44,7 @@ function estimateSmoothLimit(values: readonly number[]): number | undefined {
         // Two successive changes, because one can be small by chance.
         const error = Math.abs(change) + Math.abs(changes[order] ?? NaN);
         if (error <= tolerance && error < (best?.error ?? Infinity)) {
-          best = { limit: snapToZero(estimate, tolerance), error };
+          best = { limit: estimate, error, tolerance };
         }
       }
       estimates[order] = estimate;
@@ -46,7 +53,7 @@ function estimateSmoothLimit(values: readonly number[]): number | undefined {
     }
     if (best && best === previousBest) break;
   }
-  return best?.limit;
+  return best && snapToFraction(best.limit, best.tolerance);
 }
 
 /** Recognizes convergence like that of √h, whose steps shrink by a constant ratio. */

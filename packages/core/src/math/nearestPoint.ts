@@ -18,3 +18,9 @@ export function findNearestPoint(polylines: readonly Polyline[], target: Point):
   }
   return nearestPoint;
 }
+
+/** Returns Infinity when `polylines` is empty. */
+export function getDistanceToPolylines(polylines: readonly Polyline[], target: Point): number {
+  const nearestPoint = findNearestPoint(polylines, target);
+  return nearestPoint ? getDistance(nearestPoint, target) : Infinity;
+}

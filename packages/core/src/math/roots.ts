@@ -19,6 +19,7 @@ const PROBE_FRACTIONS = [0.13, 0.31, 0.57, 0.79, 1];
 /** Above this many candidates for each interval, the samples are too sparse to trust. */
 const MAX_CANDIDATE_DENSITY = 0.3;
 const NOISE_MARGIN = 4;
+const ISOLATION_RADIUS_RATIO = 1e-3;
 const SNAPPED_DIGIT_COUNT = 3;
 
 /** Returns the magnitude to which tolerances on a position near `x` in `range` are relative. */
@@ -50,6 +51,13 @@ export function isNearZero(evaluate: RealFunction, x: number, radius: number): b
 
 function isRoot({ evaluate, range }: RootSearch, x: number): boolean {
   return isNearZero(evaluate, x, ROOT_RESOLUTION * getPositionScale(x, range));
+}
+
+/** Rejects the sign changes of rounding noise, as in the difference of two coincident curves. */
+function isIsolated({ evaluate, range, intervalCount }: RootSearch, x: number): boolean {
+  const offset = (range.max - range.min) / intervalCount / Math.E;
+  const radius = ISOLATION_RADIUS_RATIO * offset;
+  return !isNearZero(evaluate, x - offset, radius) && !isNearZero(evaluate, x + offset, radius);
 }
 
 /** Prefers a nearby short decimal that is as good a root: a triple root is found only to 1e-5. */
@@ -137,6 +145,7 @@ export function findRoots(search: RootSearch): number[] {
   const margin = ROUNDING_RESOLUTION * Math.max(Math.abs(range.min), Math.abs(range.max));
   const roots = findCandidates(search)
     .map((candidate) => snapRoot(search, candidate))
-    .filter((x) => x >= range.min - margin && x <= range.max + margin && isRoot(search, x));
+    .filter((x) => x >= range.min - margin && x <= range.max + margin)
+    .filter((x) => isRoot(search, x) && isIsolated(search, x));
   return deduplicatePositions(roots, range);
 }

@@ -14,7 +14,13 @@ export interface ScanDomain {
   readonly intervalCount: number;
 }
 
-/** Differentiates on the first call, which many searches never make. NaN if the tree is too large. */
+/** Returns a tree that is undefined everywhere when the derivative is too large to evaluate. */
+export function createDerivative(node: ExpressionNode, variableName: string): ExpressionNode {
+  const derivative = differentiateExpression(node, variableName);
+  return isTreeTooLarge(derivative) ? createNumber(NaN) : derivative;
+}
+
+/** Differentiates on the first call, which many searches never make. */
 export function compileDerivative(
   node: ExpressionNode,
   variableName: string,
@@ -22,10 +28,7 @@ export function compileDerivative(
 ): CompiledFunction {
   let evaluate: CompiledFunction | undefined;
   return (x, y) => {
-    if (evaluate === undefined) {
-      const tree = differentiateExpression(node, variableName);
-      evaluate = compileExpression(isTreeTooLarge(tree) ? createNumber(NaN) : tree, variableNames);
-    }
+    evaluate ??= compileExpression(createDerivative(node, variableName), variableNames);
     return evaluate(x, y);
   };
 }

@@ -14,6 +14,14 @@ import type { PlotQuality } from './plotQuality';
 import { samplePath, SAMPLER_SETTINGS, type ParametricPath } from './sampler/samplePath';
 import { PLOT_MARGIN_PX } from './screenPolyline';
 
+export interface PlottedCurve {
+  readonly curve: CurveDefinition;
+  /** The result of `plotCurve`. */
+  readonly polylines: readonly Polyline[];
+  /** Set on a boundary that is outside its region, as for < and >. */
+  readonly isExcluded?: boolean;
+}
+
 /** Covers an axis of the canvas in steps fixed to the world, so that a pan does not shimmer. */
 export function getAxisDomain(
   variableName: CoordinateName,

@@ -18,17 +18,10 @@ import { findOutlineCrossing } from './implicit/crossing';
 import { createField, createLattice, toScreenPolyline, type Field } from './implicit/lattice';
 import { traceContours } from './implicit/traceContours';
 import { getLinearCoefficient } from './linearForm';
-import { createExplicitPath, plotCurve } from './plotCurve';
+import { createExplicitPath, plotCurve, type PlottedCurve } from './plotCurve';
 import type { PlotQuality } from './plotQuality';
 import { sampleBranches } from './sampler/samplePath';
 import { getPlotBounds, removeCollinearPoints, trimPolylines } from './screenPolyline';
-
-export interface PlottedCurve {
-  readonly curve: CurveDefinition;
-  readonly polylines: readonly Polyline[];
-  /** Whether this is a boundary that is outside its region, as for < and >. */
-  readonly isExcluded: boolean;
-}
 
 /** What a row draws, in screen pixels. */
 export interface Plot {

@@ -1,7 +1,7 @@
 import { expandBounds, type Bounds } from '../math/bounds';
 import { clipPolyline, type Polyline } from '../math/clipping';
 import type { Point } from '../math/vector';
-import { getScreenBounds, type Size } from '../math/viewport';
+import { getScreenBounds, type Size, type Viewport } from '../math/viewport';
 
 /** Keeps the round cap of the thickest stroke off screen. */
 export const PLOT_MARGIN_PX = 10;
@@ -11,6 +11,11 @@ const MAX_TANGENT_DISTANCE_PX = 0.4;
 
 export function getPlotBounds(size: Size): Bounds {
   return expandBounds(getScreenBounds(size), PLOT_MARGIN_PX);
+}
+
+/** Returns the distance in pixels between the world points `a` and `b`. */
+export function getScreenDistance({ scaleX, scaleY }: Viewport, a: Point, b: Point): number {
+  return Math.hypot((a.x - b.x) * scaleX, (a.y - b.y) * scaleY);
 }
 
 /**

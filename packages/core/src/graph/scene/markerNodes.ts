@@ -11,7 +11,7 @@ import { formatSegment } from '../../scene/pathData';
 import type { SceneNode, TextNode } from '../../scene/sceneNode';
 import type { SceneTheme } from '../../scene/sceneTheme';
 import { estimateTextWidth } from '../../scene/textWidth';
-import { formatAsymptote, getUnitSymbol } from '../analysis/coordinateText';
+import { formatAsymptote, getUnitSymbol } from './coordinateText';
 import { buildDotNodes } from './dotNodes';
 
 export interface GraphSceneOptions {
@@ -86,7 +86,7 @@ export function buildMarkerNodes(
   options: GraphSceneOptions,
 ): SceneNode[] {
   const { viewport, quality, theme } = options;
-  const { asymptotes, openPoints, closedPoints } = findCurveMarkers(curve, viewport, quality);
+  const { asymptotes, holes, openEnds, closedPoints } = findCurveMarkers(curve, viewport, quality);
   const segments = asymptotes.flatMap((asymptote) => {
     const [start, end] = clipAsymptote(asymptote, viewport);
     const unitSymbol = getUnitSymbol(curve, asymptote.subject, angleUnit);
@@ -104,7 +104,7 @@ export function buildMarkerNodes(
   const lineNodes: SceneNode[] = segments.length > 0 ? [lineNode] : [];
   return lineNodes.concat(
     buildEquationNodes(id, segments, color, options),
-    buildDotNodes(`${id}:openPoints`, openPoints, openStyle, viewport),
+    buildDotNodes(`${id}:openPoints`, holes.concat(openEnds), openStyle, viewport),
     buildDotNodes(`${id}:closedPoints`, closedPoints, closedStyle, viewport),
   );
 }

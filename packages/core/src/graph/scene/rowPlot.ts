@@ -21,7 +21,7 @@ function plotResult(result: RowResult, viewport: Viewport, quality: PlotQuality)
 
   const { curve } = result;
   const polylines = plotCurve(curve, viewport, quality);
-  return { polygons: [], curves: [{ curve, polylines, isExcluded: false }] };
+  return { polygons: [], curves: [{ curve, polylines }] };
 }
 
 /**

@@ -8,7 +8,7 @@ import {
 } from '../curveDefinition';
 import { getAxisDomain } from '../plotCurve';
 import type { PlotQuality } from '../plotQuality';
-import { findDiscontinuities } from './discontinuities';
+import { findDiscontinuities, type Discontinuity } from './discontinuities';
 import { findEndAsymptotes, type EndAsymptote } from './endAsymptotes';
 
 /** The line on which the coordinate `subject` is `slope` times the other, plus `intercept`. */
@@ -18,8 +18,9 @@ export interface Asymptote extends EndAsymptote {
 
 /** In world coordinates. */
 export interface CurveMarkers {
-  /** Holes, and the excluded ends of pieces. */
-  readonly openPoints: readonly Point[];
+  readonly holes: readonly Point[];
+  /** The excluded ends of pieces. */
+  readonly openEnds: readonly Point[];
   /** The values at jumps, and the included ends of pieces. */
   readonly closedPoints: readonly Point[];
   readonly asymptotes: readonly Asymptote[];
@@ -36,6 +37,9 @@ export function findCurveMarkers(
   const createPoint = (position: number, value: number): Point =>
     variableName === 'x' ? { x: position, y: value } : { x: value, y: position };
 
+  const listOpenPoints = ({ position, openValues }: Discontinuity): Point[] =>
+    openValues.map((value) => createPoint(position, value));
+
   const domain = getAxisDomain(variableName, viewport, quality);
   const discontinuities = findDiscontinuities(expression, domain);
   const endAsymptotes = memoizeEndAsymptotes(curve, [], () =>
@@ -45,9 +49,8 @@ export function findCurveMarkers(
     })),
   );
   return {
-    openPoints: discontinuities.flatMap(({ position, openValues }) =>
-      openValues.map((value) => createPoint(position, value)),
-    ),
+    holes: discontinuities.filter(({ isRemovable }) => isRemovable).flatMap(listOpenPoints),
+    openEnds: discontinuities.filter(({ isRemovable }) => !isRemovable).flatMap(listOpenPoints),
     closedPoints: discontinuities
       .filter(({ closedValue }) => Number.isFinite(closedValue))
       .map(({ position, closedValue }) => createPoint(position, closedValue)),

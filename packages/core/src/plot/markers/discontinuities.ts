@@ -1,8 +1,8 @@
 import { compileExpression } from '../../expression/compile';
 import type { ExpressionNode } from '../../expression/syntaxTree';
-import { getChildren } from '../../expression/traverse';
+import { containsNode } from '../../expression/traverse';
+import type { Interval } from '../../math/interval';
 import { estimateLimit } from '../../math/limit';
-import { getPositionScale } from '../../math/roots';
 import { clampNumber } from '../../math/scalar';
 import { findBreakpoints } from '../breakpoints';
 import type { ScanDomain } from '../expressionRoots';
@@ -13,6 +13,8 @@ export interface Discontinuity {
   readonly position: number;
   /** Whether the function tends to infinity on at least one side. */
   readonly isPole: boolean;
+  /** Whether both sides have the same finite limit. */
+  readonly isRemovable: boolean;
   /** The finite limits that the function does not attain there. */
   readonly openValues: readonly number[];
   /** NaN when the function has no value there. */
@@ -23,27 +25,49 @@ export interface Discontinuity {
 const MAX_BREAKPOINT_COUNT = 40;
 /** As a fraction of the position's scale. Irrational, so that no sample is on a round number. */
 const INITIAL_OFFSET_RATIO = Math.SQRT2 / 10;
+const MIN_RANGE_TO_MARGIN_RATIO = 3;
 const VALUE_TOLERANCE = 1e-7;
 
-export function hasPieces(node: ExpressionNode): boolean {
-  return node.kind === 'piecewise' || getChildren(node).some(hasPieces);
+export function hasPieces(tree: ExpressionNode): boolean {
+  return containsNode(tree, ({ kind }) => kind === 'piecewise');
 }
 
 function areEqualValues(a: number, b: number): boolean {
-  return Math.abs(a - b) <= VALUE_TOLERANCE * Math.min(Math.abs(a), Math.abs(b));
+  return Number.isFinite(a - b) && Math.abs(a - b) <= VALUE_TOLERANCE * Math.abs(a);
+}
+
+/**
+ * Widens the range of a zoomed-in view as far as the next breakpoints. A limit that starts too
+ * near sees only cancellation error: (1 − cos x)/x² evaluates to 0 for |x| < 1e-8.
+ */
+function extendRange(tree: ExpressionNode, domain: ScanDomain): Interval {
+  const { min, max } = domain.range;
+  const margin = 2 * INITIAL_OFFSET_RATIO * Math.max(1, Math.abs(min), Math.abs(max));
+  if (max - min > MIN_RANGE_TO_MARGIN_RATIO * margin) return domain.range;
+
+  const range = { min: min - margin, max: max + margin };
+  const breakpoints = findBreakpoints([tree], { ...domain, range });
+  return {
+    min: Math.max(range.min, ...breakpoints.filter((position) => position < min)),
+    max: Math.min(range.max, ...breakpoints.filter((position) => position > max)),
+  };
 }
 
 /** Classifies each breakpoint of the closed `tree` by its value and its one-sided limits. */
 export function findDiscontinuities(tree: ExpressionNode, domain: ScanDomain): Discontinuity[] {
-  const { variableName, range } = domain;
+  const { variableName } = domain;
   const breakpoints = findBreakpoints([tree], domain);
   if (breakpoints.length === 0 || breakpoints.length > MAX_BREAKPOINT_COUNT) return [];
 
   const evaluate = compileExpression(tree, [variableName]);
+  const smoothRange = extendRange(tree, domain);
   const isPiecewise = hasPieces(tree);
   return breakpoints.flatMap((position, index) => {
-    const maxOffset = INITIAL_OFFSET_RATIO * getPositionScale(position, range);
-    const neighbors = [breakpoints[index - 1] ?? range.min, breakpoints[index + 1] ?? range.max];
+    const maxOffset = INITIAL_OFFSET_RATIO * Math.max(1, Math.abs(position));
+    const neighbors = [
+      breakpoints[index - 1] ?? smoothRange.min,
+      breakpoints[index + 1] ?? smoothRange.max,
+    ];
     const limits = neighbors
       .map((neighbor) => clampNumber((neighbor - position) / 2, -maxOffset, maxOffset))
       .map((initialOffset) => estimateLimit((offset) => evaluate(position + offset), initialOffset))
@@ -52,12 +76,13 @@ export function findDiscontinuities(tree: ExpressionNode, domain: ScanDomain): D
     const closedValue = evaluateExactly(tree, variableName, position);
     const isPole = !limits.every(Number.isFinite);
     const [firstLimit = NaN, secondLimit = NaN] = limits;
-    const openValues = (areEqualValues(firstLimit, secondLimit) ? [firstLimit] : limits).filter(
+    const isRemovable = areEqualValues(firstLimit, secondLimit);
+    const openValues = (isRemovable ? [firstLimit] : limits).filter(
       (limit) => Number.isFinite(limit) && !areEqualValues(limit, closedValue),
     );
     // A closed end is marked where a restriction puts it, but not on a curve such as √x.
     const isClosedEnd = isPiecewise && limits.length === 1 && Number.isFinite(closedValue);
     const isMarked = isPole || openValues.length > 0 || isClosedEnd;
-    return isMarked ? [{ position, isPole, openValues, closedValue }] : [];
+    return isMarked ? [{ position, isPole, isRemovable, openValues, closedValue }] : [];
   });
 }

@@ -1,7 +1,9 @@
 import { compileExpression } from '../../expression/compile';
 import type { RealFunction } from '../../math/interval';
-import { estimateLimit } from '../../math/limit';
+import { estimateLimit, snapToFraction } from '../../math/limit';
+import { findBreakpoints } from '../breakpoints';
 import type { ExplicitCurve } from '../curveDefinition';
+import { getLinearCoefficient } from '../linearForm';
 import { hasPieces } from './discontinuities';
 
 /** The line that a function approaches as its variable tends to +∞ or −∞. */
@@ -14,6 +16,10 @@ export interface EndAsymptote {
 const START_DISTANCE = Math.E;
 const NEAR_DISTANCE = 1e3 * START_DISTANCE;
 const FAR_DISTANCE = 1e8 * START_DISTANCE;
+const INTERCEPT_SHIFT_RATIO = 4 * Math.E;
+/** Wider than the period of tan x. */
+const REPETITION_SEARCH_RADIUS = 2;
+const REPETITION_INTERVAL_COUNT = 24;
 const MAX_BEND_RATIO = 0.1;
 const ROUNDING_TOLERANCE = 1e-12;
 const EQUALITY_TOLERANCE = 1e-9;
@@ -58,10 +64,13 @@ function findEndAsymptote(evaluate: RealFunction, direction: number): EndAsympto
   );
   if (!Number.isFinite(slope)) return undefined;
 
-  const intercept = estimateLimit(
-    (reciprocal) => evaluate(1 / reciprocal) - slope / reciprocal,
+  // The subtraction's rounding error grows with the slope. The shift makes the tolerance grow too.
+  const shift = INTERCEPT_SHIFT_RATIO * slope;
+  const shiftedIntercept = estimateLimit(
+    (reciprocal) => evaluate(1 / reciprocal) - slope / reciprocal + shift,
     initialReciprocal,
   );
+  const intercept = snapToFraction(shiftedIntercept - shift, EQUALITY_TOLERANCE * Math.abs(shift));
   const line = { slope, intercept };
   return Number.isFinite(intercept) && isApproaching(evaluate, line, direction) ? line : undefined;
 }
@@ -72,14 +81,29 @@ function areSameLine(a: EndAsymptote, b: EndAsymptote): boolean {
   );
 }
 
+/** The poles of x! go on for ever, although its values between them underflow to 0. */
+function hasRepeatingBreakpoints(
+  { expression, variableName }: ExplicitCurve,
+  direction: number,
+): boolean {
+  const center = direction * NEAR_DISTANCE;
+  const range = { min: center - REPETITION_SEARCH_RADIUS, max: center + REPETITION_SEARCH_RADIUS };
+  const domain = { variableName, range, intervalCount: REPETITION_INTERVAL_COUNT };
+  return findBreakpoints([expression], domain).length > 0;
+}
+
 /** Returns the horizontal and oblique asymptotes of `curve`, each once. */
-export function findEndAsymptotes({ expression, variableName }: ExplicitCurve): EndAsymptote[] {
+export function findEndAsymptotes(curve: ExplicitCurve): EndAsymptote[] {
+  const { expression, variableName } = curve;
+  if (Number.isFinite(getLinearCoefficient(expression, variableName))) return [];
+
   const evaluate = compileExpression(expression, [variableName]);
   const [left, right] = [-1, 1].map((direction) => {
     // Far away, NaN means a restricted domain in a piecewise function, and overflow in eˣ/(1 + eˣ).
     const farValue = evaluate(direction * FAR_DISTANCE);
     const isDefined = Number.isNaN(farValue) ? !hasPieces(expression) : Number.isFinite(farValue);
-    return isDefined ? findEndAsymptote(evaluate, direction) : undefined;
+    const line = isDefined ? findEndAsymptote(evaluate, direction) : undefined;
+    return line && !hasRepeatingBreakpoints(curve, direction) ? line : undefined;
   });
   if (left && right && areSameLine(left, right)) return [right];
   return [left, right].filter((line) => line !== undefined);

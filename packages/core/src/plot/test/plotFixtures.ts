@@ -1,7 +1,7 @@
 import type { Bounds } from '../../math/bounds';
 import type { Polyline } from '../../math/clipping';
-import { findNearestPoint } from '../../math/nearestPoint';
-import { getDistance, type Point } from '../../math/vector';
+import { getDistanceToPolylines } from '../../math/nearestPoint';
+import type { Point } from '../../math/vector';
 import { createViewFromBounds, toScreenPoint, type Viewport } from '../../math/viewport';
 
 const CANVAS_SIZE = { width: 400, height: 400 };
@@ -17,7 +17,5 @@ export function getDistanceToPlotPx(
   screenPolylines: readonly Polyline[],
   viewport: Viewport,
 ): number {
-  const screenPoint = toScreenPoint(viewport, worldPoint);
-  const nearestPoint = findNearestPoint(screenPolylines, screenPoint);
-  return nearestPoint ? getDistance(nearestPoint, screenPoint) : Infinity;
+  return getDistanceToPolylines(screenPolylines, toScreenPoint(viewport, worldPoint));
 }

@@ -1,20 +1,25 @@
 import type { AngleUnit } from '../../expression/angleUnit';
 import { isTrigonometric } from '../../expression/builtInFunctions';
 import type { ExpressionNode } from '../../expression/syntaxTree';
-import { getChildren, hasVariable } from '../../expression/traverse';
+import { containsNode, hasVariable } from '../../expression/traverse';
 import { formatExactNumber } from '../../math/formatExact';
 import { formatComputedNumber, MINUS_SIGN } from '../../math/formatNumber';
-import type { CoordinateName, CurveDefinition } from '../../plot/curveDefinition';
-import { getOtherCoordinateName } from '../../plot/curveDefinition';
+import {
+  getOtherCoordinateName,
+  type CoordinateName,
+  type CurveDefinition,
+} from '../../plot/curveDefinition';
 import type { Asymptote } from '../../plot/markers/curveMarkers';
 
 export type UnitSymbol = '' | '°';
 
 const DEGREE_DIGIT_COUNT = 6;
 
-function isUsedAsAngle(node: ExpressionNode, name: CoordinateName): boolean {
-  if (node.kind === 'call' && isTrigonometric(node.name)) return hasVariable(node.operand, name);
-  return getChildren(node).some((child) => isUsedAsAngle(child, name));
+function isUsedAsAngle(tree: ExpressionNode, name: CoordinateName): boolean {
+  return containsNode(
+    tree,
+    (node) => node.kind === 'call' && isTrigonometric(node.name) && hasVariable(node.operand, name),
+  );
 }
 
 /** In degree mode, the x of y = sin x is in degrees, and the x of y = x² is a plain number. */
