@@ -1,3 +1,4 @@
+import { combinePointerHandlers } from '@app/core/editor/combinePointerHandlers';
 import type { Size } from '@app/core/math/viewport';
 import { describePlane } from '@app/core/plane/describePlane';
 import { evaluatePlane } from '@app/core/plane/evaluatePlane';
@@ -6,6 +7,9 @@ import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Canvas } from '../../canvas/Canvas';
 import { CanvasControls } from '../../canvas/CanvasControls';
+import { TraceCallout } from './analysis/TraceCallout';
+import { TraceLayer } from './analysis/TraceLayer';
+import { useTraceSession } from './analysis/traceSession';
 import { GeometryControls } from './geometry/canvas/GeometryControls';
 import { GeometryLayer } from './geometry/canvas/GeometryLayer';
 import { GeometryOverlay } from './geometry/canvas/GeometryOverlay';
@@ -17,6 +21,16 @@ import { ViewControls } from './view/ViewControls';
 export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
   const { store, canvasStore } = usePlaneSession();
   const { controller } = useGeometrySession();
+  const traceSession = useTraceSession();
+  const isDragTool = useStore(controller.toolStore, ({ toolId }) => toolId === 'drag');
+  const handlePointerEvent = useMemo(
+    () =>
+      isDragTool
+        ? combinePointerHandlers([controller.handlePointerEvent, traceSession.handlePointerEvent])
+        : controller.handlePointerEvent,
+    [controller, isDragTool, traceSession],
+  );
+
   const view = useStore(store, (state) => state.view);
   const viewport = useMemo(() => ({ ...view, ...size }), [view, size]);
   // The committed content, so that the description is not rebuilt on each frame of a drag.
@@ -31,18 +45,20 @@ export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
         scaleLimits={getPlaneScaleLimits(view)}
         redrawMode="continuous"
         description={description}
-        onPointerEvent={controller.handlePointerEvent}
+        onPointerEvent={handlePointerEvent}
         onViewChange={store.setView}
         onNavigatingChange={(isNavigating) => canvasStore.setState({ isNavigating })}
       >
         <PlaneScene viewport={viewport} />
         <GeometryLayer viewport={viewport} />
+        <TraceLayer traceSession={traceSession} viewport={viewport} />
       </Canvas>
       <GeometryOverlay viewport={viewport} />
       <CanvasControls>
         <GeometryControls />
         <ViewControls />
       </CanvasControls>
+      <TraceCallout traceSession={traceSession} viewport={viewport} />
     </>
   );
 }

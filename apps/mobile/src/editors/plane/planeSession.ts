@@ -6,6 +6,7 @@ import { getFittedView } from '@app/core/plane/fitPlaneView';
 import type { PlaneContent } from '@app/core/plane/planeContent';
 import type { PlotQuality } from '@app/core/plot/plotQuality';
 import memoizeOne from 'memoize-one';
+import { useCallback, useSyncExternalStore } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '../../ui/createRequiredContext';
 
@@ -27,6 +28,14 @@ export interface PlaneSession {
 
 export const [PlaneSessionContext, usePlaneSession] =
   createRequiredContext<PlaneSession>('PlaneSessionContext');
+
+function subscribeToStores(
+  stores: readonly ReadonlyStore<unknown>[],
+  listener: () => void,
+): () => void {
+  const subscriptions = stores.map((store) => store.subscribe(listener));
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
 
 /** Evaluates on the first read after the content or the overrides change. */
 function createEvaluationStore(
@@ -54,11 +63,7 @@ function createEvaluationStore(
         if (notifiedState !== previousState) listener(notifiedState, previousState);
       }
 
-      const subscriptions = [
-        store.subscribe(notifyListener),
-        overrideStore.subscribe(notifyListener),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      return subscribeToStores([store, overrideStore], notifyListener);
     },
   };
 }
@@ -81,12 +86,21 @@ export function getViewport({ store, canvasStore }: PlaneSession): Viewport {
 }
 
 /** `interactive` during a pan, a drag or an animation. */
+export function getPlotQuality({ store, overrideStore, canvasStore }: PlaneSession): PlotQuality {
+  const { content, history } = store.getState();
+  const isDragging = content !== history.present;
+  const isAnimating = Object.keys(overrideStore.getState()).length > 0;
+  return canvasStore.getState().isNavigating || isDragging || isAnimating ? 'interactive' : 'rest';
+}
+
 export function usePlotQuality(): PlotQuality {
-  const { store, overrideStore, canvasStore } = usePlaneSession();
-  const isNavigating = useStore(canvasStore, (state) => state.isNavigating);
-  const isDragging = useStore(store, ({ content, history }) => content !== history.present);
-  const isAnimating = useStore(overrideStore, (overrides) => Object.keys(overrides).length > 0);
-  return isNavigating || isDragging || isAnimating ? 'interactive' : 'rest';
+  const session = usePlaneSession();
+  const subscribeToSession = useCallback(
+    (listener: () => void) =>
+      subscribeToStores([session.store, session.overrideStore, session.canvasStore], listener),
+    [session],
+  );
+  return useSyncExternalStore(subscribeToSession, () => getPlotQuality(session));
 }
 
 export function fitPlaneView({ store, evaluationStore, canvasStore }: PlaneSession): void {
