@@ -99,6 +99,19 @@ describe('hourly limits', () => {
   });
 });
 
+test('logs a request with its account and status', async () => {
+  const member = await registerMember(server);
+
+  await member.callApi('DELETE', '/v1/account');
+
+  expect(JSON.parse(server.logLines.at(-1))).toMatchObject({
+    method: 'DELETE',
+    url: '/v1/account',
+    accountId: member.accountId,
+    statusCode: 204,
+  });
+});
+
 test('logs hold no token, purchase proof, contact or content', async () => {
   const member = await registerMember(server);
   await member.putDocument(randomUUID(), { content: 'private-content' });

@@ -16,6 +16,7 @@ import type { ServerDependencies } from './dependencies';
 import { registerFeedbackRoutes } from './feedback/feedbackRoutes';
 import { handleError } from './http/apiError';
 import { requireAccessToken } from './http/authentication';
+import { createLogOptions } from './http/logging';
 import { registerOperationRoutes } from './http/operationRoutes';
 import { createRateLimitError } from './http/rateLimits';
 import type { ApiServer } from './http/routes';
@@ -30,20 +31,13 @@ const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
 const IDLE_SOCKET_TIMEOUT_MS = MINUTE_MS;
 
 export async function buildServer(dependencies: ServerDependencies): Promise<ApiServer> {
-  const { settings, clock, logStream } = dependencies;
+  const { settings, clock } = dependencies;
   const server = fastify({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     exposeHeadRoutes: false,
     trustProxy: settings.trustedProxies,
-    logger: {
-      level: settings.logLevel,
-      stream: logStream,
-      serializers: {
-        // Other properties, such as a PostgreSQL error's `detail`, can quote users' data.
-        err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
-      },
-    },
+    ...createLogOptions(dependencies),
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);

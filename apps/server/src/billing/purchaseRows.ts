@@ -1,10 +1,24 @@
+import type { StoreName } from '@app/core/api/purchases';
 import { z } from 'zod';
 import { lockAccounts } from '../accounts/accountAccess';
-import type { Database, DatabaseTransaction } from '../database/tables';
+import type { Database, DatabaseTransaction, Tables } from '../database/tables';
 import type { ServerDependencies } from '../dependencies';
 import { schedulePurchaseJobs, schedulePurge } from './billingSchedule';
 import { loadEntitlement } from './entitlements';
-import type { StorePurchase } from './storeVerifier';
+import type { PurchaseReference, StorePurchase } from './storeVerifier';
+
+function findPurchaseRow(
+  database: Database,
+  store: StoreName,
+  purchaseId: string,
+): Promise<Tables['purchases'] | undefined> {
+  return database
+    .selectFrom('purchases')
+    .selectAll()
+    .where('store', '=', store)
+    .where('purchaseId', '=', purchaseId)
+    .executeTakeFirst();
+}
 
 /**
  * A purchase stays with the account that holds it or the purchase that it replaces, so that
@@ -16,12 +30,7 @@ export async function findPurchaseOwner(
 ): Promise<string | undefined> {
   for (const candidateId of [purchaseId, replacedPurchaseId]) {
     if (candidateId === undefined) continue;
-    const storedPurchase = await database
-      .selectFrom('purchases')
-      .select('accountId')
-      .where('store', '=', store)
-      .where('purchaseId', '=', candidateId)
-      .executeTakeFirst();
+    const storedPurchase = await findPurchaseRow(database, store, candidateId);
     if (storedPurchase) return storedPurchase.accountId;
   }
 
@@ -81,7 +90,20 @@ export function recordPurchase(
   });
 }
 
-/** The caller holds both account locks. The source keeps its cloud copies for the retention period. */
+/** Ends a stored purchase permanently, at `checkedAt` unless it expired earlier. */
+export async function finalizePurchase(
+  dependencies: ServerDependencies,
+  reference: PurchaseReference,
+  checkedAt: Date,
+): Promise<void> {
+  const row = await findPurchaseRow(dependencies.database, reference.store, reference.purchaseId);
+  if (!row) return;
+  const expiresAt = row.expiresAt && row.expiresAt < checkedAt ? row.expiresAt : checkedAt;
+  const purchase = { ...row, expiresAt, isFinal: true, needsAcknowledgement: false };
+  await recordPurchase(dependencies, row.accountId, purchase, checkedAt);
+}
+
+/** The caller holds both account locks. The source's retention period starts at `nowMs`. */
 export async function movePurchases(
   transaction: DatabaseTransaction,
   sourceAccountId: string,

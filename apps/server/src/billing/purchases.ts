@@ -1,7 +1,7 @@
 import type { PurchaseProof } from '@app/core/api/purchases';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
-import { findPurchaseOwner, recordPurchase } from './purchaseRows';
+import { finalizePurchase, findPurchaseOwner, recordPurchase } from './purchaseRows';
 import type { PurchaseLookup, PurchaseReference } from './storeVerifier';
 
 /**
@@ -36,11 +36,11 @@ export async function refreshPurchase(
   const { database, storeVerifiers, clock } = dependencies;
   const checkedAt = new Date(clock.getTimeMs());
   const lookup = await storeVerifiers[reference.store].fetchPurchase(reference);
+  if (lookup.kind === 'gone') await finalizePurchase(dependencies, reference, checkedAt);
   if (lookup.kind !== 'found') return lookup;
 
   const ownerId = await findPurchaseOwner(database, lookup.purchase);
-  if (ownerId !== undefined)
-    await recordPurchase(dependencies, ownerId, lookup.purchase, checkedAt);
+  if (ownerId) await recordPurchase(dependencies, ownerId, lookup.purchase, checkedAt);
   return lookup;
 }
 

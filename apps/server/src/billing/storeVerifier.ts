@@ -28,7 +28,7 @@ export type PurchaseLookup =
   | { readonly kind: 'found'; readonly purchase: StorePurchase }
   /** The payment awaits approval. */
   | { readonly kind: 'pending' }
-  /** The purchase expired so long ago that the store no longer describes it. */
+  /** The purchase grants nothing and never will, and the store gives no time at which it ended. */
   | { readonly kind: 'gone' }
   /** The proof is forged, unknown to the store, or for another app or product. */
   | { readonly kind: 'invalid' };

@@ -136,7 +136,7 @@ describe('a subscription', () => {
 test.each([
   ['PURCHASED', PAST, { purchase: { expiresAt: null, needsAcknowledgement: true } }],
   ['CANCELLED', PAST, { purchase: { expiresAt: NOW, isFinal: true, needsAcknowledgement: false } }],
-  ['CANCELLED', undefined, { kind: 'invalid' }],
+  ['CANCELLED', undefined, { kind: 'gone' }],
   ['PENDING', undefined, { kind: 'pending' }],
 ])(
   'reads a lifetime purchase that is %s with completion time %s',

@@ -46,10 +46,11 @@ export function toLifetimeLookup(
 ): PurchaseLookup {
   const state = product.purchaseStateContext?.purchaseState;
   if (state === 'PENDING') return { kind: 'pending' };
+  // An abandoned pending payment also ends as CANCELLED, and must not become an expired membership.
+  if (state === 'CANCELLED' && !product.purchaseCompletionTime) return { kind: 'gone' };
 
   const isEntitled = state === 'PURCHASED';
-  // A pending payment that is abandoned also ends as CANCELLED, but was never completed.
-  const isRefunded = state === 'CANCELLED' && Boolean(product.purchaseCompletionTime);
+  const isRefunded = state === 'CANCELLED';
   const hasProduct = product.productLineItem?.some(
     (item) => item.productId === reference.productId,
   );
