@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, RADII } from '../theme/theme';
 import { createThemedStyles } from '../theme/useTheme';
@@ -20,9 +20,21 @@ export function ChipGroup<Value>({
   horizontalInset = 16,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [selectedChipEnd, setSelectedChipEnd] = useState(0);
+  const selectedChipOverflow = selectedChipEnd - visibleWidth;
+
+  useEffect(() => {
+    if (selectedChipOverflow <= 0) return;
+    scrollViewRef.current?.scrollTo({ x: selectedChipOverflow + horizontalInset, animated: false });
+  }, [horizontalInset, selectedChipOverflow]);
+
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
@@ -35,6 +47,9 @@ export function ChipGroup<Value>({
               key={option.label}
               role="radio"
               aria-checked={isSelected}
+              onLayout={({ nativeEvent: { layout } }) => {
+                if (isSelected) setSelectedChipEnd(layout.x + layout.width);
+              }}
               onPress={() => onChange(option.value)}
             >
               <View style={[styles.chip, isSelected && styles.selectedChip]}>

@@ -13,7 +13,12 @@ import { ToolsTab } from './geometry/panels/ToolsTab';
 import { ExpressionsTab } from './graph/ExpressionsTab';
 import { TableTab } from './graph/TableTab';
 import { PlaneCanvas } from './PlaneCanvas';
-import { createPlaneSession, PlaneSessionContext, type PlaneStore } from './planeSession';
+import {
+  createPlaneSession,
+  PlaneSessionContext,
+  usePlaneSession,
+  type PlaneStore,
+} from './planeSession';
 
 const GRAPH_TABS: readonly EditorTab[] = [
   { label: 'Expressions', content: <ExpressionsTab /> },
