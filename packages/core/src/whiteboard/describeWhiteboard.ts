@@ -1,6 +1,12 @@
+import { createMemoizer } from '../common/memoize';
+import { describePlane } from '../plane/describePlane';
+import { evaluatePlane } from '../plane/evaluatePlane';
+import type { PlaneContent } from '../plane/planeContent';
 import { isInkItem, type InkItem, type WhiteboardItem } from './item';
 
 const MAX_DESCRIBED_ITEM_COUNT = 20;
+
+const memoizeDescription = createMemoizer<PlaneContent, string>();
 
 function describeItem(item: Exclude<WhiteboardItem, InkItem>): string {
   switch (item.kind) {
@@ -10,6 +16,14 @@ function describeItem(item: Exclude<WhiteboardItem, InkItem>): string {
       return `Formula: ${item.latex}`;
     case 'photo':
       return 'A photo';
+    case 'planeFigure':
+      return memoizeDescription(
+        item.content,
+        [item.title],
+        () => `Figure: ${item.title}. ${describePlane(evaluatePlane(item.content))}`,
+      );
+    case 'plot3dFigure':
+      return `3D figure: ${item.title}`;
   }
 }
 
@@ -22,5 +36,5 @@ export function describeWhiteboard(items: readonly WhiteboardItem[]): string {
   return [
     `Whiteboard with ${inkCount} ${inkCount === 1 ? 'stroke' : 'strokes'}`,
     ...describedItems.slice(0, MAX_DESCRIBED_ITEM_COUNT).map(describeItem),
-  ].join('. ');
+  ].join('\n');
 }

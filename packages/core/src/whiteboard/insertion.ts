@@ -2,9 +2,9 @@ import { least, range, sum } from 'd3-array';
 import type { Bounds } from '../math/bounds';
 import { getDistance, type Point } from '../math/vector';
 import { getWorldBounds, type Size, type Viewport } from '../math/viewport';
-import type { WhiteboardItem } from './item';
+import type { MediaItem, WhiteboardItem } from './item';
 import { findItemsInBounds, getFrameBounds, getItemBounds } from './itemBounds';
-import { createPlacement, type Placement } from './placement';
+import { createPlacement, IDENTITY_PLACEMENT, type Placement } from './placement';
 
 /** Candidate positions on each axis, as offsets from the centre in fractions of the free space. */
 const OFFSET_FRACTIONS = range(-0.5, 0.51, 0.125);
@@ -48,8 +48,8 @@ export function findInsertionPlacement(
   return createPlacement(least(candidates, getCost) ?? centered, scale);
 }
 
-/** Converts a photo's size in image pixels to its size on the board. */
-export function getPhotoSize({ width, height }: Size): Size {
-  const scale = PHOTO_LONGER_SIDE / Math.max(width, height);
-  return { width: width * scale, height: height * scale };
+export function createPhotoItem(id: string, assetHash: string, imageSize: Size): MediaItem {
+  const scale = PHOTO_LONGER_SIDE / Math.max(imageSize.width, imageSize.height);
+  const size = { width: imageSize.width * scale, height: imageSize.height * scale };
+  return { kind: 'photo', id, assetHash, size, ...IDENTITY_PLACEMENT };
 }

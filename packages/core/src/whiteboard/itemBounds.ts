@@ -7,9 +7,9 @@ import {
 } from '../math/bounds';
 import type { Size } from '../math/viewport';
 import { getInkPolylines, getInkRadius } from './ink';
-import { isInkItem, type InkItem, type WhiteboardItem } from './item';
+import type { StrokeItem, WhiteboardItem } from './item';
 import type { Placement } from './placement';
-import { decodeSamples } from './strokeEncoding';
+import { decodeCoordinates } from './strokeEncoding';
 import { layoutText } from './textLayout';
 
 const EMPTY_SIZE: Size = { width: 0, height: 0 };
@@ -21,16 +21,41 @@ export function getFrameBounds({ x, y, scale }: Placement, { width, height }: Si
   return { xMin: x, xMax: x + width * scale, yMin: y, yMax: y + height * scale };
 }
 
-function computeInkBounds(item: InkItem): Bounds {
-  const points =
-    item.kind === 'stroke' ? decodeSamples(item, item, item.scale) : getInkPolylines(item).flat();
-  const centerLineBounds = getPointBounds(points) ?? getFrameBounds(item, EMPTY_SIZE);
-  return expandBounds(centerLineBounds, getInkRadius(item));
+function computeStrokeBounds(stroke: StrokeItem): Bounds {
+  const coordinates = decodeCoordinates(stroke);
+  // A stroke starts at its local origin.
+  let [xMin, xMax, yMin, yMax] = [0, 0, 0, 0];
+  for (let index = 0, { length } = coordinates; index < length; index += 2) {
+    const x = coordinates[index] ?? 0;
+    const y = coordinates[index + 1] ?? 0;
+    if (x < xMin) xMin = x;
+    if (x > xMax) xMax = x;
+    if (y < yMin) yMin = y;
+    if (y > yMax) yMax = y;
+  }
+
+  const { x, y, scale } = stroke;
+  return {
+    xMin: x + scale * xMin,
+    xMax: x + scale * xMax,
+    yMin: y + scale * yMin,
+    yMax: y + scale * yMax,
+  };
 }
 
 function computeItemBounds(item: WhiteboardItem): Bounds {
-  if (isInkItem(item)) return computeInkBounds(item);
-  return getFrameBounds(item, item.kind === 'text' ? layoutText(item) : item.size);
+  switch (item.kind) {
+    case 'stroke':
+      return expandBounds(computeStrokeBounds(item), getInkRadius(item));
+    case 'shape': {
+      const outlineBounds = getPointBounds(getInkPolylines(item).flat());
+      return expandBounds(outlineBounds ?? getFrameBounds(item, EMPTY_SIZE), getInkRadius(item));
+    }
+    case 'text':
+      return getFrameBounds(item, layoutText(item));
+    default:
+      return getFrameBounds(item, item.size);
+  }
 }
 
 /** In world coordinates. */

@@ -22,6 +22,8 @@ export const placementSchema = z.strictObject({
  */
 export type Placement = Readonly<z.infer<typeof placementSchema>>;
 
+export const IDENTITY_PLACEMENT: Placement = { x: 0, y: 0, scale: 1 };
+
 function roundCoordinate(coordinate: number): number {
   // Adding 0 turns -0 into 0, which is what JSON would store.
   return Math.round(clampNumber(coordinate, -MAX_COORDINATE, MAX_COORDINATE) * 100) / 100 + 0;

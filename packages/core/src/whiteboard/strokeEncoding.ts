@@ -78,19 +78,16 @@ export function encodeSamples(samples: readonly StrokeSample[]): EncodedSamples 
     : { points, pressures: encodePressures(samples, firstPressure) };
 }
 
-/** Maps each stored point p to `origin + scale * p`. */
-export function decodeSamples(
-  { points, pressures }: EncodedSamples,
-  origin: Point,
-  scale: number,
-): StrokeSample[] {
-  const samples: StrokeSample[] = [];
-  const stepLength = scale / STEPS_PER_UNIT;
-  let { x, y } = origin;
-  let isReadingX = true;
+/** Returns x0, y0, x1, y1, … in local units. Opening a board is faster without point objects. */
+export function decodeCoordinates({ points }: EncodedSamples): number[] {
+  const coordinates: number[] = [];
+  let count = 0;
+  // The latest value on the axis that is being read, and on the other axis.
+  let current = 0;
+  let other = 0;
   let zigzag = 0;
   let shift = 0;
-  for (let index = 0; index < points.length; index++) {
+  for (let index = 0, { length } = points; index < length; index++) {
     const code = points.charCodeAt(index);
     if (code >= CONTINUED_DIGIT_CODE) {
       zigzag |= (code - CONTINUED_DIGIT_CODE) << shift;
@@ -99,20 +96,34 @@ export function decodeSamples(
     }
 
     zigzag |= (code - LAST_DIGIT_CODE) << shift;
-    const delta = ((zigzag >>> 1) ^ -(zigzag & 1)) * stepLength;
-    if (isReadingX) {
-      x += delta;
-    } else {
-      y += delta;
-      const pressure =
-        pressures !== undefined && samples.length < pressures.length
-          ? (pressures.charCodeAt(samples.length) - LAST_DIGIT_CODE) / MAX_DIGIT
-          : undefined;
-      samples.push({ x, y, pressure });
-    }
-    isReadingX = !isReadingX;
+    const stepCount = current + ((zigzag >>> 1) ^ -(zigzag & 1));
+    coordinates[count++] = stepCount / STEPS_PER_UNIT;
+    current = other;
+    other = stepCount;
     zigzag = 0;
     shift = 0;
+  }
+  return coordinates;
+}
+
+/** Maps each stored point p to `origin + scale * p`. */
+export function decodeSamples(
+  encoded: EncodedSamples,
+  origin: Point,
+  scale: number,
+): StrokeSample[] {
+  const { pressures = '' } = encoded;
+  const coordinates = decodeCoordinates(encoded);
+  const samples: StrokeSample[] = [];
+  for (let index = 0; 2 * index < coordinates.length; index++) {
+    samples.push({
+      x: origin.x + scale * (coordinates[2 * index] ?? 0),
+      y: origin.y + scale * (coordinates[2 * index + 1] ?? 0),
+      pressure:
+        index < pressures.length
+          ? (pressures.charCodeAt(index) - LAST_DIGIT_CODE) / MAX_DIGIT
+          : undefined,
+    });
   }
   return samples;
 }

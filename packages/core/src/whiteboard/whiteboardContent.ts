@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import type { EditorStore } from '../editor/editorStore';
+import type { View2d } from '../math/viewport';
+import { listPlaneLatex } from '../plane/buildPlaneScene';
 import { whiteboardItemSchema } from './item';
 import { pageSchema } from './page';
 
@@ -11,6 +14,7 @@ export const whiteboardContentSchema = z.strictObject({
 });
 
 export type WhiteboardContent = Readonly<z.infer<typeof whiteboardContentSchema>>;
+export type WhiteboardStore = EditorStore<WhiteboardContent, View2d>;
 
 export const DEFAULT_WHITEBOARD_CONTENT: WhiteboardContent = {
   page: { color: 'automatic', paper: 'dotted' },
@@ -24,5 +28,10 @@ export function listAssetHashes({ items }: WhiteboardContent): string[] {
 }
 
 export function listWhiteboardLatex({ items }: WhiteboardContent): string[] {
-  return items.filter((item) => item.kind === 'formula').map((item) => item.latex);
+  return [
+    ...items.filter((item) => item.kind === 'formula').map(({ latex }) => latex),
+    ...items
+      .filter((item) => item.kind === 'planeFigure')
+      .flatMap(({ content }) => listPlaneLatex(content)),
+  ];
 }

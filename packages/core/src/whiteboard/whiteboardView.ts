@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 import { getBoundsCenter, type Bounds } from '../math/bounds';
 import { getDistance } from '../math/vector';
 import {
+  toScreenPoint,
   view2dSchema,
   type ScaleLimits,
   type Size,
@@ -32,7 +33,7 @@ export function setViewZoom(view: View2d, zoom: number): View2d {
   return { centerX: view.centerX, centerY: view.centerY, scaleX: zoom, scaleY: -zoom };
 }
 
-function centerView(bounds: Bounds, zoom: number): View2d {
+export function centerView(bounds: Bounds, zoom: number): View2d {
   const { x, y } = getBoundsCenter(bounds);
   return { centerX: x, centerY: y, scaleX: zoom, scaleY: -zoom };
 }
@@ -91,4 +92,10 @@ export function transformViewport(viewport: Viewport, transform: Placement): Vie
   const center = toLocalPoint(transform, { x: viewport.centerX, y: viewport.centerY });
   const zoom = viewport.scaleX * transform.scale;
   return { ...viewport, centerX: center.x, centerY: center.y, scaleX: zoom, scaleY: -zoom };
+}
+
+export function toScreenBounds(viewport: Viewport, worldBounds: Bounds): Bounds {
+  const topLeft = toScreenPoint(viewport, { x: worldBounds.xMin, y: worldBounds.yMin });
+  const bottomRight = toScreenPoint(viewport, { x: worldBounds.xMax, y: worldBounds.yMax });
+  return { xMin: topLeft.x, xMax: bottomRight.x, yMin: topLeft.y, yMax: bottomRight.y };
 }

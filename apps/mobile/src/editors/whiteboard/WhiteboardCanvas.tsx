@@ -5,7 +5,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Canvas } from '../../canvas/Canvas';
+import { useIsPresenting } from '../../presentation/presentationContext';
 import { SelectionMenu } from './controls/SelectionMenu';
+import { FigureSliders } from './figures/FigureSliders';
+import { useActiveFigure } from './figures/useActiveFigure';
 import { BoardLayers } from './layers/BoardLayers';
 import { useSceneResources } from './useSceneResources';
 import { useSelection } from './useSelection';
@@ -15,8 +18,10 @@ import { WhiteboardControls } from './WhiteboardControls';
 export function WhiteboardCanvas({ size }: { readonly size: Size }): ReactElement {
   const { store, controller } = useWhiteboard();
   const [isNavigating, setIsNavigating] = useState(false);
+  const isPresenting = useIsPresenting();
   const resources = useSceneResources();
   const selection = useSelection();
+  const activeFigure = useActiveFigure(resources.formulaLayouts);
   const items = useStore(store, ({ content }) => content.items);
   const view = useStore(store, (state) => state.view);
   const viewport = useMemo(() => ({ ...view, ...size }), [view, size]);
@@ -31,12 +36,17 @@ export function WhiteboardCanvas({ size }: { readonly size: Size }): ReactElemen
         description={description}
         onViewChange={store.setView}
         onNavigatingChange={setIsNavigating}
-        onPointerEvent={controller.handlePointerEvent}
+        onPointerEvent={(activeFigure ?? controller).handlePointerEvent}
       >
-        <BoardLayers viewport={viewport} resources={resources} />
+        <BoardLayers viewport={viewport} resources={resources} activeFigure={activeFigure} />
       </Canvas>
+      {activeFigure && (
+        <FigureSliders figure={activeFigure} viewport={viewport} isNavigating={isNavigating} />
+      )}
       <WhiteboardControls viewport={viewport} />
-      {selection && !isNavigating && <SelectionMenu selection={selection} viewport={viewport} />}
+      {selection && !isNavigating && !isPresenting && (
+        <SelectionMenu selection={selection} viewport={viewport} />
+      )}
     </View>
   );
 }

@@ -10,17 +10,18 @@ import { ViewControls } from './controls/ViewControls';
 import { DraftEditor } from './dialogs/DraftEditor';
 import { InsertMenu } from './dialogs/InsertMenu';
 import { PageDialog } from './dialogs/PageDialog';
-import { usePhotoInsertion } from './usePhotoInsertion';
+import { DocumentPickerDialog } from './figures/DocumentPickerDialog';
+import { useInsertion } from './useInsertion';
 import { useWhiteboard } from './whiteboardContext';
 
 /** The toolbars over the board, and the dialogs that they open. */
 export function WhiteboardControls({ viewport }: { readonly viewport: Viewport }): ReactElement {
   const { store, controller } = useWhiteboard();
   const { createId } = useServices();
-  const [openDialog, setOpenDialog] = useState<'insert' | 'page'>();
+  const [openDialog, setOpenDialog] = useState<'insert' | 'figure' | 'page'>();
   const insets = useControlInsets();
   const clearViewport = cropViewport(viewport, insets);
-  const photoInsertion = usePhotoInsertion(clearViewport);
+  const { insertPhoto, insertFigure, isPending } = useInsertion(clearViewport);
   const closeDialog = (): void => setOpenDialog(undefined);
 
   function fitAllItems(): void {
@@ -35,13 +36,26 @@ export function WhiteboardControls({ viewport }: { readonly viewport: Viewport }
     <>
       <ViewControls onFitPress={fitAllItems} onPagePress={() => setOpenDialog('page')} />
       <Toolbar onFormulaPress={beginFormula} onInsertPress={() => setOpenDialog('insert')} />
-      {photoInsertion.isPending && (
-        <ActivityIndicator size="large" aria-label="Adding the photo" style={styles.progress} />
+      {isPending && (
+        <ActivityIndicator size="large" aria-label="Adding to the board" style={styles.progress} />
       )}
       <DraftEditor viewport={clearViewport} />
       {openDialog === 'page' && <PageDialog onClose={closeDialog} />}
       {openDialog === 'insert' && (
-        <InsertMenu onPhotoPress={photoInsertion.mutate} onClose={closeDialog} />
+        <InsertMenu
+          onFigurePress={() => setOpenDialog('figure')}
+          onPhotoPress={insertPhoto}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'figure' && (
+        <DocumentPickerDialog
+          title="Add a live figure"
+          types={['graph', 'geometry', '3d']}
+          emptyMessage="Make a Graph, Geometry or 3D document in the Library first, then add it here."
+          onPick={insertFigure}
+          onClose={closeDialog}
+        />
       )}
     </>
   );

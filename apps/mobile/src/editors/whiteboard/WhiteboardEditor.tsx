@@ -1,7 +1,5 @@
-import {
-  createWhiteboardController,
-  type WhiteboardStore,
-} from '@app/core/whiteboard/tools/whiteboardController';
+import { createWhiteboardController } from '@app/core/whiteboard/tools/whiteboardController';
+import type { WhiteboardStore } from '@app/core/whiteboard/whiteboardContent';
 import { useMemo, type ReactElement } from 'react';
 import { useServices } from '../../services/appServices';
 import { useToast } from '../../ui/Toast';

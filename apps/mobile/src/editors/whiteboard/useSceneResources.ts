@@ -5,6 +5,10 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useFormulaLayouts } from '../../formula/useFormulaLayouts';
+import {
+  PRESENTATION_MAGNIFICATION,
+  useIsPresenting,
+} from '../../presentation/presentationContext';
 import { useStorage } from '../../storage/StorageProvider';
 import { useTheme } from '../../theme/useTheme';
 import { useWhiteboard } from './whiteboardContext';
@@ -17,6 +21,7 @@ export function useSceneResources(): SceneResources {
   const { assets } = useStorage();
   const content = useStore(useWhiteboard().store, (state) => state.content);
   const theme = getPageTheme(content.page.color, useTheme().scene);
+  const figureMagnification = useIsPresenting() ? PRESENTATION_MAGNIFICATION : 1;
   const formulaLayouts = useFormulaLayouts(useMemo(() => listWhiteboardLatex(content), [content]));
   const assetHashes = useMemo(() => listAssetHashes(content), [content]);
   const { data: assetUris = NO_ASSET_URIS } = useQuery({
@@ -28,5 +33,8 @@ export function useSceneResources(): SceneResources {
       state.data?.size !== assetHashes.length && MISSING_ASSET_POLL_MS,
   });
 
-  return useMemo(() => ({ theme, formulaLayouts, assetUris }), [theme, formulaLayouts, assetUris]);
+  return useMemo(
+    () => ({ theme, formulaLayouts, assetUris, figureMagnification }),
+    [theme, formulaLayouts, assetUris, figureMagnification],
+  );
 }

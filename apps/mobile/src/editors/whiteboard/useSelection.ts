@@ -25,3 +25,10 @@ export function useSelection(): Selection | undefined {
     return worldBounds && { items, worldBounds };
   }, [boardItems, itemIds]);
 }
+
+/** Returns the items that a gesture is moving or resizing. */
+export function useMovingItems(): readonly WhiteboardItem[] | undefined {
+  return useStore(useWhiteboard().controller, ({ gesture }) =>
+    gesture?.kind === 'transform' && gesture.transform ? gesture.items : undefined,
+  );
+}

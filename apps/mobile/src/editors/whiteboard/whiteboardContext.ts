@@ -1,7 +1,5 @@
-import type {
-  WhiteboardController,
-  WhiteboardStore,
-} from '@app/core/whiteboard/tools/whiteboardController';
+import type { WhiteboardController } from '@app/core/whiteboard/tools/whiteboardController';
+import type { WhiteboardStore } from '@app/core/whiteboard/whiteboardContent';
 import { createRequiredContext } from '../../ui/createRequiredContext';
 
 export interface Whiteboard {

@@ -1,19 +1,20 @@
+import { createMemoizer } from '../../common/memoize';
 import type { Bounds } from '../../math/bounds';
 import { toScreenPoint, toWorldPoint, type Viewport } from '../../math/viewport';
 import { ORIGIN } from '../../math/vector';
 import { formatCircle, formatPolygon } from '../../scene/pathData';
 import type { PathNode, SceneNode } from '../../scene/sceneNode';
 import type { SceneTheme } from '../../scene/sceneTheme';
-import { createStrokeItem, type StrokeStyle } from '../ink';
+import { createStrokeItem } from '../ink';
+import type { StrokeItem } from '../item';
 import { getBoundsCorners, getSelectionFrame } from '../selectionFrame';
 import type { StrokeSample } from '../strokeEncoding';
 import type { Gesture } from '../tools/gesture';
-import { splitSamples } from '../tools/strokeGesture';
+import { splitSamples, type StrokeGesture } from '../tools/strokeGesture';
 import type { TransformGesture } from '../tools/transformGesture';
 import { transformViewport } from '../whiteboardView';
 import { buildInkPaths } from './inkPaths';
 import { buildMediaNodes } from './mediaNodes';
-import { memoizePerKey } from './memoizePerKey';
 import type { SceneResources } from './sceneResources';
 import { buildWritingNodes } from './writingNodes';
 
@@ -22,10 +23,15 @@ const HANDLE_RADIUS_PX = 6.5;
 /** Only the last chunk of the active stroke changes, so a move costs the same on a long stroke. */
 const CHUNK_SAMPLE_COUNT = 64;
 
-const getChunkStroke = memoizePerKey(
-  (_firstSample: StrokeSample, style: StrokeStyle, ...samples: StrokeSample[]) =>
-    createStrokeItem('active-stroke', samples, style),
-);
+const memoizeChunkStroke = createMemoizer<StrokeSample, StrokeItem>();
+
+function getChunkStrokes({ samples, style }: StrokeGesture): StrokeItem[] {
+  return splitSamples(samples, CHUNK_SAMPLE_COUNT).map((chunk) =>
+    memoizeChunkStroke(chunk[0] ?? ORIGIN, [chunk.length], () =>
+      createStrokeItem('active', chunk, style),
+    ),
+  );
+}
 
 function buildTransformNodes(
   { items, worldBounds, transform }: TransformGesture,
@@ -51,12 +57,8 @@ export function buildGestureNodes(
   const { theme } = resources;
   const topLeft = toWorldPoint(viewport, ORIGIN);
   switch (gesture.kind) {
-    case 'stroke': {
-      const chunkStrokes = splitSamples(gesture.samples, CHUNK_SAMPLE_COUNT).map((samples) =>
-        getChunkStroke(samples[0] ?? ORIGIN, gesture.style, ...samples),
-      );
-      return buildInkPaths(chunkStrokes, topLeft, viewport.scaleX, theme);
-    }
+    case 'stroke':
+      return buildInkPaths(getChunkStrokes(gesture), topLeft, viewport.scaleX, theme);
     case 'shape':
       return buildInkPaths([gesture.item], topLeft, viewport.scaleX, theme);
     case 'erase': {

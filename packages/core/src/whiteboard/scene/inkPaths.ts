@@ -1,3 +1,4 @@
+import { createMemoizer } from '../../common/memoize';
 import { areBoundsOverlapping } from '../../math/bounds';
 import { scaleVector, subtractVectors, type Point } from '../../math/vector';
 import { formatPathPoint, formatPolyline } from '../../scene/pathData';
@@ -6,7 +7,6 @@ import { resolveContentColor, type SceneTheme } from '../../scene/sceneTheme';
 import { getInkPolylines } from '../ink';
 import { isHighlighterStroke, type InkItem } from '../item';
 import { getItemBounds } from '../itemBounds';
-import { memoizePerKey } from './memoizePerKey';
 import { formatStrokePath, isDrawnAsOutline } from './strokePath';
 
 const HIGHLIGHTER_OPACITY = 0.38;
@@ -22,7 +22,7 @@ interface Batch {
   readonly items: [InkItem, ...InkItem[]];
 }
 
-const getStrokePath = memoizePerKey(formatStrokePath);
+const memoizeStrokePath = createMemoizer<InkItem, string>();
 
 function getLineWidthPx(item: InkItem, zoom: number): number | undefined {
   if (item.kind === 'stroke' && isDrawnAsOutline(item, zoom)) return undefined;
@@ -76,7 +76,8 @@ export function buildInkPaths(
 
   function formatItemPath(item: InkItem): string {
     if (item.kind === 'stroke') {
-      return `M${formatPathPoint(projectPoint(item))}${getStrokePath(item, zoom)}`;
+      const relativePath = memoizeStrokePath(item, [zoom], () => formatStrokePath(item, zoom));
+      return `M${formatPathPoint(projectPoint(item))}${relativePath}`;
     }
     return getInkPolylines(item)
       .map((polyline) => formatPolyline(polyline.map(projectPoint)))

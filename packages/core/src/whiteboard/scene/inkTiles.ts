@@ -1,10 +1,10 @@
+import { createMemoizer } from '../../common/memoize';
 import type { Viewport } from '../../math/viewport';
-import type { GroupNode } from '../../scene/sceneNode';
+import type { GroupNode, PathNode } from '../../scene/sceneNode';
 import type { SceneTheme } from '../../scene/sceneTheme';
 import type { InkItem } from '../item';
 import { buildInkPaths } from './inkPaths';
 import { buildItemGroup } from './itemGroup';
-import { memoizePerKey } from './memoizePerKey';
 
 const AVERAGE_TILE_ITEM_COUNT = 50;
 const MAX_TILE_ITEM_COUNT = 100;
@@ -12,6 +12,8 @@ const HASHED_ID_LENGTH = 4;
 
 /** A run of consecutive items. Unlike a grid of squares, runs keep the stacking order. */
 type Tile = [InkItem, ...InkItem[]];
+
+const memoizeTilePaths = createMemoizer<InkItem, PathNode[]>();
 
 /** Depends on the id alone, so that adding or removing an item changes no tile but its own. */
 function isTileStart({ id }: InkItem): boolean {
@@ -35,11 +37,6 @@ function splitIntoTiles(items: readonly InkItem[]): Tile[] {
   return tiles;
 }
 
-const getTilePaths = memoizePerKey(
-  (firstItem: InkItem, detailZoom: number, theme: SceneTheme, ...tile: InkItem[]) =>
-    buildInkPaths(tile, firstItem, detailZoom, theme),
-);
-
 /**
  * Paths are built for the next power of two above the zoom and positioned by a transform, so they
  * are reused after a pan, a small zoom or an edit elsewhere.
@@ -52,7 +49,9 @@ export function buildInkTiles(
   const detailZoom = 2 ** Math.ceil(Math.log2(viewport.scaleX));
   return splitIntoTiles(items).map((tile) => {
     const [firstItem] = tile;
-    const paths = getTilePaths(firstItem, detailZoom, theme, ...tile);
-    return buildItemGroup({ ...firstItem, scale: 1 / detailZoom }, viewport, paths);
+    const paths = memoizeTilePaths(firstItem, [detailZoom, theme, ...tile], () =>
+      buildInkPaths(tile, firstItem, detailZoom, theme),
+    );
+    return buildItemGroup(firstItem, viewport, paths, 1 / detailZoom);
   });
 }

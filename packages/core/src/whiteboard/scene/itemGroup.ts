@@ -1,14 +1,20 @@
+import { createMemoizer } from '../../common/memoize';
 import { toScreenPoint, type Viewport } from '../../math/viewport';
 import type { GroupNode, SceneNode } from '../../scene/sceneNode';
-import type { Placement } from '../placement';
+import type { WhiteboardItem } from '../item';
 
-/** Draws `children`, which are in the local units of `placement`, at their position on screen. */
+const memoizeGroup = createMemoizer<readonly SceneNode[], GroupNode>();
+
+/** Draws `children` from the local origin of `item`, at `scale` world units to one of theirs. */
 export function buildItemGroup(
-  placement: Placement & { readonly id: string },
+  item: WhiteboardItem,
   viewport: Viewport,
   children: readonly SceneNode[],
+  scale = item.scale,
 ): GroupNode {
-  const { x, y } = toScreenPoint(viewport, placement);
-  const transform = { translateX: x, translateY: y, scale: placement.scale * viewport.scaleX };
-  return { kind: 'group', id: placement.id, transform, children };
+  return memoizeGroup(children, [item, viewport, scale], () => {
+    const { x, y } = toScreenPoint(viewport, item);
+    const transform = { translateX: x, translateY: y, scale: scale * viewport.scaleX };
+    return { kind: 'group', id: item.id, transform, children };
+  });
 }

@@ -1,14 +1,14 @@
 import { getStroke, type StrokeOptions } from 'perfect-freehand';
-import { ORIGIN, type Point } from '../../math/vector';
+import { ORIGIN } from '../../math/vector';
 import { PATH_UNITS_PER_PIXEL } from '../../scene/pathData';
 import type { StrokeItem } from '../item';
-import { decodeSamples } from '../strokeEncoding';
+import { decodeCoordinates, decodeSamples } from '../strokeEncoding';
 
 /** Dropping closer points is what simplifies a stroke when the view is zoomed out. */
 const MIN_POINT_DISTANCE_PX = 1;
 
-/** Pressure makes no visible difference to a thinner line. */
-const MIN_OUTLINE_WIDTH_PX = 1;
+/** At this fraction of a stroke's size, pressure is not worth the cost of an outline. */
+const MAX_CENTER_LINE_MAGNIFICATION = 0.5;
 
 /** perfect-freehand has absolute tolerances, so every stroke is outlined at this one size. */
 const OUTLINE_SIZE = 16;
@@ -24,60 +24,60 @@ const OUTLINE_OPTIONS: StrokeOptions = {
 };
 
 /**
- * Formats the quadratic B-spline of `points` as relative path commands. The curve passes through
+ * Formats the quadratic B-spline of a polyline as relative path commands. The curve passes through
  * the midpoints of the polyline, and each `t` implies the next control point. Points are rounded to
  * even path units, which makes the midpoints exact; otherwise the implied points would drift.
  * A repeated point is kept, because it marks a sharp corner.
  */
-function formatSpline(points: readonly Point[]): string {
-  const [first = ORIGIN] = points;
-  const halfUnitsPerPixel = PATH_UNITS_PER_PIXEL / 2;
-  const startX = Math.round(first.x * halfUnitsPerPixel);
-  const startY = Math.round(first.y * halfUnitsPerPixel);
+function formatSpline(coordinates: readonly number[], pixelsPerUnit: number): string {
+  const halfScale = (pixelsPerUnit * PATH_UNITS_PER_PIXEL) / 2;
+  const minSquaredDistance = (MIN_POINT_DISTANCE_PX / pixelsPerUnit) ** 2;
+  const lastIndex = coordinates.length - 2;
+  let keptX = coordinates[0] ?? 0;
+  let keptY = coordinates[1] ?? 0;
+  // The latest two kept points, in pairs of path units.
+  let currentX = Math.round(keptX * halfScale);
+  let currentY = Math.round(keptY * halfScale);
+  let previousX = currentX;
+  let previousY = currentY;
+  const moveCommand = `m${2 * currentX} ${2 * currentY}`;
   const offsets: number[] = [];
-  let keptPoint = first;
-  let previousX = startX;
-  let previousY = startY;
-  let currentX = startX;
-  let currentY = startY;
 
-  for (let index = 1; index < points.length; index++) {
-    const point = points[index] ?? keptPoint;
-    const distance = Math.hypot(point.x - keptPoint.x, point.y - keptPoint.y);
-    if (distance > 0 && distance < MIN_POINT_DISTANCE_PX && index < points.length - 1) continue;
+  for (let index = 2; index <= lastIndex; index += 2) {
+    const x = coordinates[index] ?? 0;
+    const y = coordinates[index + 1] ?? 0;
+    const squaredDistance = (x - keptX) * (x - keptX) + (y - keptY) * (y - keptY);
+    if (squaredDistance < minSquaredDistance && squaredDistance > 0 && index < lastIndex) continue;
 
-    const nextX = Math.round(point.x * halfUnitsPerPixel);
-    const nextY = Math.round(point.y * halfUnitsPerPixel);
+    const nextX = Math.round(x * halfScale);
+    const nextY = Math.round(y * halfScale);
     offsets.push(nextX - previousX, nextY - previousY);
     previousX = currentX;
     previousY = currentY;
     currentX = nextX;
     currentY = nextY;
-    keptPoint = point;
+    keptX = x;
+    keptY = y;
   }
   // One extra unit gives a dot a length, without which some renderers omit its round caps.
   offsets.push(currentX - previousX + 1, currentY - previousY);
-  return `m${2 * startX} ${2 * startY}t${offsets.join(' ')}`;
+  return `${moveCommand}t${offsets.join(' ')}`;
 }
 
 /** Whether the path is an outline to fill, which shows pressure, or a centre line to stroke. */
 export function isDrawnAsOutline(stroke: StrokeItem, zoom: number): boolean {
-  return (
-    stroke.pressures !== undefined && stroke.width * stroke.scale * zoom >= MIN_OUTLINE_WIDTH_PX
-  );
+  return stroke.pressures !== undefined && stroke.scale * zoom > MAX_CENTER_LINE_MAGNIFICATION;
 }
 
 /** Returns relative path commands, which start from the stroke's local origin. */
 export function formatStrokePath(stroke: StrokeItem, zoom: number): string {
-  if (!isDrawnAsOutline(stroke, zoom)) {
-    return formatSpline(decodeSamples(stroke, ORIGIN, stroke.scale * zoom));
-  }
+  const pixelsPerUnit = stroke.scale * zoom;
+  if (!isDrawnAsOutline(stroke, zoom))
+    return formatSpline(decodeCoordinates(stroke), pixelsPerUnit);
 
-  const samples = decodeSamples(stroke, ORIGIN, OUTLINE_SIZE / stroke.width);
-  const pixelsPerOutlineUnit = (stroke.width * stroke.scale * zoom) / OUTLINE_SIZE;
-  const outline = getStroke(samples, OUTLINE_OPTIONS).map((point) => ({
-    x: point[0] * pixelsPerOutlineUnit,
-    y: point[1] * pixelsPerOutlineUnit,
-  }));
-  return `${formatSpline(outline)}z`;
+  const outlineScale = OUTLINE_SIZE / stroke.width;
+  const outline = getStroke(decodeSamples(stroke, ORIGIN, outlineScale), OUTLINE_OPTIONS);
+  const coordinates: number[] = [];
+  outline.forEach((point) => coordinates.push(point[0], point[1]));
+  return `${formatSpline(coordinates, pixelsPerUnit / outlineScale)}z`;
 }

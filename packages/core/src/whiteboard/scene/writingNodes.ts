@@ -1,29 +1,30 @@
+import { createMemoizer } from '../../common/memoize';
 import { ORIGIN } from '../../math/vector';
 import { getWorldBounds, type Viewport } from '../../math/viewport';
-import type { FormulaLayout } from '../../scene/formulaLayout';
 import { buildFormulaNode } from '../../scene/formulaNode';
 import type { SceneNode } from '../../scene/sceneNode';
-import { resolveContentColor, type SceneTheme } from '../../scene/sceneTheme';
+import { resolveContentColor } from '../../scene/sceneTheme';
 import {
   FORMULA_FONT_SIZE,
   isHighlighterStroke,
   isInkItem,
   isTypedItem,
-  type FormulaItem,
   type TextItem,
+  type TypedItem,
   type WhiteboardItem,
 } from '../item';
 import { findItemsInBounds } from '../itemBounds';
 import { layoutText, TEXT_FONT_SIZE, TEXT_LINE_HEIGHT } from '../textLayout';
 import { buildInkTiles } from './inkTiles';
 import { buildItemGroup } from './itemGroup';
-import { memoizePerKey } from './memoizePerKey';
 import type { SceneResources } from './sceneResources';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-const getTextNodes = memoizePerKey((item: TextItem, theme: SceneTheme): SceneNode[] =>
-  layoutText(item).lines.map((line, index) => ({
+const memoizeTypedNodes = createMemoizer<TypedItem, SceneNode[]>();
+
+function buildTextNodes(item: TextItem, color: string): SceneNode[] {
+  return layoutText(item).lines.map((line, index) => ({
     kind: 'text',
     id: `line-${index}`,
     // SVG collapses ordinary spaces, which would remove indentation.
@@ -32,41 +33,44 @@ const getTextNodes = memoizePerKey((item: TextItem, theme: SceneTheme): SceneNod
     y: index * TEXT_LINE_HEIGHT + TEXT_FONT_SIZE,
     font: 'sans',
     fontSize: TEXT_FONT_SIZE,
-    color: resolveContentColor(item.color, theme),
+    color,
     anchor: 'start',
-  })),
-);
+  }));
+}
 
-const getFormulaNodes = memoizePerKey(
-  ({ id, latex, color }: FormulaItem, layout: FormulaLayout | undefined, theme: SceneTheme) => [
+function getTypedNodes(item: TypedItem, { theme, formulaLayouts }: SceneResources): SceneNode[] {
+  const color = resolveContentColor(item.color, theme);
+  if (item.kind === 'text')
+    return memoizeTypedNodes(item, [color], () => buildTextNodes(item, color));
+
+  const { id, latex } = item;
+  const layout = formulaLayouts.get(latex);
+  return memoizeTypedNodes(item, [layout, theme], () => [
     buildFormulaNode({
       id,
       latex,
       layout,
+      color,
+      theme,
       topLeft: ORIGIN,
       fontSize: FORMULA_FONT_SIZE,
-      color: resolveContentColor(color, theme),
-      theme,
     }),
-  ],
-);
+  ]);
+}
 
 /** Draws the visible highlighter strokes, then text and formulas, then pen strokes and shapes. */
 export function buildWritingNodes(
   items: readonly WhiteboardItem[],
   viewport: Viewport,
-  { theme, formulaLayouts }: SceneResources,
+  resources: SceneResources,
 ): SceneNode[] {
+  const { theme } = resources;
   const visibleItems = findItemsInBounds(items, getWorldBounds(viewport));
   const inkItems = visibleItems.filter(isInkItem);
   const penItems = inkItems.filter((item) => !isHighlighterStroke(item));
-  const typedNodes = visibleItems.filter(isTypedItem).map((item) => {
-    const children =
-      item.kind === 'text'
-        ? getTextNodes(item, theme)
-        : getFormulaNodes(item, formulaLayouts.get(item.latex), theme);
-    return buildItemGroup(item, viewport, children);
-  });
+  const typedNodes = visibleItems
+    .filter(isTypedItem)
+    .map((item) => buildItemGroup(item, viewport, getTypedNodes(item, resources)));
 
   return [
     ...buildInkTiles(inkItems.filter(isHighlighterStroke), viewport, theme),

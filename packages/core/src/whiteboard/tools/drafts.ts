@@ -13,7 +13,7 @@ import {
   type TypedItem,
   type WhiteboardItem,
 } from '../item';
-import { createPlacement } from '../placement';
+import { createPlacement, IDENTITY_PLACEMENT } from '../placement';
 import { TEXT_LINE_HEIGHT } from '../textLayout';
 import type { ToolContext } from './toolContext';
 
@@ -48,7 +48,7 @@ export function completeTextDraft(draft: TextItem, text: string, viewport: Viewp
 
 export function createFormulaDraft(id: string, color: string): FormulaItem {
   const size = { width: 0, height: 0 };
-  return { kind: 'formula', id, latex: '', color, size, x: 0, y: 0, scale: 1 };
+  return { kind: 'formula', id, latex: '', color, size, ...IDENTITY_PLACEMENT };
 }
 
 /** A new formula goes to a free part of `viewport`. An existing one keeps its placement. */

@@ -2,7 +2,7 @@ import type { PointerSample } from '../../editor/pointerEvent';
 import type { Point } from '../../math/vector';
 import { eraseInk } from '../erase';
 import type { WhiteboardItem } from '../item';
-import type { GestureResult, ToolContext } from './toolContext';
+import type { ToolContext, ToolResult } from './toolContext';
 
 export interface EraseGesture {
   readonly kind: 'erase';
@@ -39,7 +39,7 @@ export function beginErase(pointer: PointerSample, context: ToolContext): EraseG
   return moveEraser(gesture, [pointer], context);
 }
 
-export function finishErase(gesture: EraseGesture, { items }: ToolContext): GestureResult {
+export function finishErase(gesture: EraseGesture, { items }: ToolContext): ToolResult {
   // Committing over an edit that arrived during the gesture, from a sync for one, would revert it.
   return items === gesture.initialItems ? { items: gesture.remainingItems } : {};
 }

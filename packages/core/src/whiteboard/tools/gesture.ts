@@ -7,7 +7,8 @@ import { beginErase, finishErase, moveEraser, type EraseGesture } from './eraseG
 import { extendLasso, finishLasso, type LassoGesture } from './lassoGesture';
 import { beginShape, finishShape, resizeShape, type ShapeGesture } from './shapeGesture';
 import { beginStroke, extendStroke, finishStroke, type StrokeGesture } from './strokeGesture';
-import type { GestureResult, ToolContext } from './toolContext';
+import type { ToolContext, ToolResult } from './toolContext';
+import { isPanningPointer } from './toolSettings';
 import {
   beginSelectionTransform,
   finishTransform,
@@ -31,10 +32,10 @@ function beginSelect(start: Point, { items }: ToolContext): Gesture {
 
 /** Returns undefined when a drag of `pointer` should pan the view. */
 export function beginGesture(pointer: PointerSample, context: ToolContext): Gesture | undefined {
-  const { tool, isPenOnly } = context.settings;
+  const { tool } = context.settings;
   const selectionTransform = beginSelectionTransform(pointer.worldPoint, context);
   if (selectionTransform !== undefined) return selectionTransform;
-  if (isPenOnly && pointer.pointerType === 'touch') return undefined;
+  if (isPanningPointer(pointer, context.settings)) return undefined;
 
   switch (tool) {
     case 'select':
@@ -72,7 +73,7 @@ export function advanceGesture(
   }
 }
 
-export function finishGesture(gesture: Gesture, context: ToolContext): GestureResult {
+export function finishGesture(gesture: Gesture, context: ToolContext): ToolResult {
   switch (gesture.kind) {
     case 'stroke':
       return finishStroke(gesture, context);

@@ -2,7 +2,7 @@ import { HIT_RADIUS_PX } from '../../editor/pointerEvent';
 import { getDistance, type Point } from '../../math/vector';
 import { getItemIds } from '../edits';
 import { findItemAtPoint, findItemsInLasso } from '../hitTest';
-import { isWithinTapTolerance, type GestureResult, type ToolContext } from './toolContext';
+import { isWithinTapTolerance, type ToolContext, type ToolResult } from './toolContext';
 
 const MIN_VERTEX_DISTANCE_PX = 4;
 
@@ -11,7 +11,7 @@ export interface LassoGesture {
   readonly worldPoints: readonly [Point, ...Point[]];
 }
 
-export function selectItemAtPoint(worldPoint: Point, { items, zoom }: ToolContext): GestureResult {
+export function selectItemAtPoint(worldPoint: Point, { items, zoom }: ToolContext): ToolResult {
   const item = findItemAtPoint(items, worldPoint, HIT_RADIUS_PX / zoom);
   return { selectedIds: getItemIds(item === undefined ? [] : [item]) };
 }
@@ -27,7 +27,7 @@ export function extendLasso(
   return { kind: 'lasso', worldPoints: [...worldPoints, worldPoint] };
 }
 
-export function finishLasso({ worldPoints }: LassoGesture, context: ToolContext): GestureResult {
+export function finishLasso({ worldPoints }: LassoGesture, context: ToolContext): ToolResult {
   const [start] = worldPoints;
   const isTap = worldPoints.every((point) => isWithinTapTolerance(start, point, context.zoom));
   return isTap

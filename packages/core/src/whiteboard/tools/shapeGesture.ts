@@ -2,7 +2,7 @@ import { ORIGIN, subtractVectors, type Point } from '../../math/vector';
 import type { ShapeItem } from '../item';
 import { createPlacement, toStoredPoint } from '../placement';
 import { snapShapeDiagonal } from '../shape';
-import { isWithinTapTolerance, type GestureResult, type ToolContext } from './toolContext';
+import { isWithinTapTolerance, type ToolContext, type ToolResult } from './toolContext';
 
 export interface ShapeGesture {
   readonly kind: 'shape';
@@ -23,6 +23,6 @@ export function resizeShape({ item }: ShapeGesture, worldPoint: Point): ShapeGes
   return { kind: 'shape', item: { ...item, end: toStoredPoint(diagonal) } };
 }
 
-export function finishShape({ item }: ShapeGesture, { items, zoom }: ToolContext): GestureResult {
+export function finishShape({ item }: ShapeGesture, { items, zoom }: ToolContext): ToolResult {
   return isWithinTapTolerance(ORIGIN, item.end, zoom) ? {} : { items: items.concat(item) };
 }

@@ -1,10 +1,11 @@
 import type { PointerSample } from '../../editor/pointerEvent';
+import { expandBounds, getPointBounds, type Bounds } from '../../math/bounds';
 import { getDistance } from '../../math/vector';
 import { findItemsById } from '../edits';
 import { createStrokeItem, type StrokeStyle } from '../ink';
 import type { Brush } from '../item';
 import { MAX_STROKE_SAMPLE_COUNT, type StrokeSample } from '../strokeEncoding';
-import { isWithinTapTolerance, type GestureResult, type ToolContext } from './toolContext';
+import { isWithinTapTolerance, type ToolContext, type ToolResult } from './toolContext';
 
 /** Closer samples add sensor noise and file size, but no visible detail. */
 const MIN_SAMPLE_DISTANCE_PX = 1.5;
@@ -26,6 +27,11 @@ export function splitSamples(
     chunks.push(samples.slice(start, start + maxSampleCount));
   }
   return chunks;
+}
+
+export function getActiveStrokeBounds({ samples, style }: StrokeGesture): Bounds | undefined {
+  const centerLineBounds = getPointBounds(samples);
+  return centerLineBounds && expandBounds(centerLineBounds, style.width);
 }
 
 function toStrokeSample({ worldPoint, pressure }: PointerSample, brush: Brush): StrokeSample {
@@ -59,7 +65,7 @@ export function extendStroke(
 export function finishStroke(
   { samples, style }: StrokeGesture,
   { items, selectedIds, zoom, createId }: ToolContext,
-): GestureResult {
+): ToolResult {
   const isTap = samples.every((sample) => isWithinTapTolerance(sample, samples[0] ?? sample, zoom));
   // A tap that dismisses a selection leaves no dot.
   if (isTap && findItemsById(items, selectedIds).length > 0) return {};

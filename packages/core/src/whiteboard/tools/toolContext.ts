@@ -15,10 +15,10 @@ export interface ToolContext {
   readonly createId: CreateId;
 }
 
-export interface GestureResult {
+export interface ToolResult {
   /** All items of the board, to commit as one undo entry. Absent when they are unchanged. */
   readonly items?: WhiteboardItem[];
-  /** Absent when the gesture leaves nothing selected. */
+  /** Absent after drawing or erasing, which leaves nothing selected. */
   readonly selectedIds?: ItemIds;
 }
 

@@ -1,3 +1,4 @@
+import type { PointerSample } from '../../editor/pointerEvent';
 import { CONTENT_COLORS } from '../../scene/sceneTheme';
 import type { EraserMode } from '../erase';
 import type { Brush, InkStyle, ShapeKind } from '../item';
@@ -48,3 +49,7 @@ export const DEFAULT_TOOL_SETTINGS: ToolSettings = {
   eraserDiameterPx: ERASER_DIAMETERS_PX.medium,
   shape: 'line',
 };
+
+export function isPanningPointer({ pointerType }: PointerSample, settings: ToolSettings): boolean {
+  return settings.isPenOnly === true && pointerType === 'touch';
+}

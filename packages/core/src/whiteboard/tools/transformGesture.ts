@@ -17,7 +17,7 @@ import { getCombinedBounds } from '../itemBounds';
 import { MAX_ITEM_SCALE, MIN_ITEM_SCALE, type Placement } from '../placement';
 import { getBoundsCorners, getSelectionFrame } from '../selectionFrame';
 import { selectItemAtPoint } from './lassoGesture';
-import { isWithinTapTolerance, type GestureResult, type ToolContext } from './toolContext';
+import { isWithinTapTolerance, type ToolContext, type ToolResult } from './toolContext';
 
 const MIN_DIAGONAL_PX = 16;
 
@@ -101,7 +101,7 @@ export function updateTransform(
   return { ...gesture, transform };
 }
 
-export function finishTransform(gesture: TransformGesture, context: ToolContext): GestureResult {
+export function finishTransform(gesture: TransformGesture, context: ToolContext): ToolResult {
   const { start, handle, transform } = gesture;
   const selectedIds = getItemIds(gesture.items);
   if (transform === undefined) return handle ? { selectedIds } : selectItemAtPoint(start, context);

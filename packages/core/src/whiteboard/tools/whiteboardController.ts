@@ -1,40 +1,29 @@
 import { createStore } from 'zustand/vanilla';
 import type { CreateId } from '../../common/id';
-import type { EditorStore, ReadonlyStore } from '../../editor/editorStore';
+import type { ReadonlyStore } from '../../editor/editorStore';
 import type {
   CanvasPointerEvent,
   CanvasPointerHandler,
   PointerSample,
 } from '../../editor/pointerEvent';
-import type { View2d } from '../../math/viewport';
-import {
-  excludeItems,
-  findItemsById,
-  findRecolorableItems,
-  getItemIds,
-  NO_ITEM_IDS,
-  replaceItems,
-  setItems,
-  transformItem,
-  type ItemIds,
-} from '../edits';
-import type { TypedItem, WhiteboardItem } from '../item';
-import { MAX_ITEM_COUNT, type WhiteboardContent } from '../whiteboardContent';
+import { NO_ITEM_IDS, setItems, type ItemIds } from '../edits';
+import { findItemAtPoint } from '../hitTest';
+import { isFigureItem, type TypedItem, type WhiteboardItem } from '../item';
+import { MAX_ITEM_COUNT, type WhiteboardStore } from '../whiteboardContent';
 import { getTextDraft } from './drafts';
 import { advanceGesture, beginGesture, finishGesture, type Gesture } from './gesture';
+import { deleteSelection, duplicateSelection, recolorSelection, saveItem } from './itemCommands';
 import { selectItemAtPoint } from './lassoGesture';
-import type { GestureResult, ToolContext } from './toolContext';
+import type { ToolContext, ToolResult } from './toolContext';
 import { DEFAULT_TOOL_SETTINGS, type ToolName, type ToolSettings } from './toolSettings';
-
-const DUPLICATE_OFFSET_PX = 24;
-
-export type WhiteboardStore = EditorStore<WhiteboardContent, View2d>;
 
 /** The editor's state that is neither saved nor undone. */
 export interface WhiteboardSession {
   readonly settings: ToolSettings;
   /** May name items that an undo has removed. */
   readonly selectedIds: ItemIds;
+  /** The item that was last selected alone. If it is a figure, it stays live while the user writes. */
+  readonly activeItemId?: string;
   readonly gesture?: Gesture;
   /** The text or formula that is open in a dialog. A new one is not on the board yet. */
   readonly draft?: TypedItem;
@@ -45,7 +34,6 @@ export interface WhiteboardController extends ReadonlyStore<WhiteboardSession> {
   readonly selectTool: (tool: ToolName) => void;
   readonly updateSettings: (changes: Partial<ToolSettings>) => void;
   readonly setDraft: (draft: TypedItem | undefined) => void;
-  /** Replaces the item that has the same id, or adds `item`, and selects it. */
   readonly saveItem: (item: WhiteboardItem) => void;
   readonly recolorSelection: (color: string) => void;
   readonly duplicateSelection: () => void;
@@ -58,6 +46,10 @@ export interface WhiteboardControllerOptions {
   readonly createId: CreateId;
   /** Called instead of an edit that would exceed MAX_ITEM_COUNT. */
   readonly onBoardFull: () => void;
+}
+
+function findOnlyId(itemIds: ItemIds): string | undefined {
+  return itemIds.size === 1 ? Array.from(itemIds)[0] : undefined;
 }
 
 /** Connects the pure gestures and edits to an editor store. It has no React, so tests drive it. */
@@ -77,10 +69,15 @@ export function createWhiteboardController({
     return { items: content.items, settings, selectedIds, zoom: view.scaleX, createId };
   }
 
-  function applyResult({ items, selectedIds = NO_ITEM_IDS }: GestureResult): void {
+  function applyResult({ items, selectedIds }: ToolResult): void {
     if (items !== undefined) store.commitEdit((content) => setItems(content, items));
     if (items !== undefined && items.length > MAX_ITEM_COUNT) onBoardFull();
-    setState({ selectedIds, gesture: undefined, draft: undefined });
+    setState(({ activeItemId }) => ({
+      selectedIds: selectedIds ?? NO_ITEM_IDS,
+      activeItemId: selectedIds ? findOnlyId(selectedIds) : activeItemId,
+      gesture: undefined,
+      draft: undefined,
+    }));
   }
 
   function updateSettings(changes: Partial<ToolSettings>): void {
@@ -98,12 +95,20 @@ export function createWhiteboardController({
   }
 
   /** Handles a tap of a pointer whose drag would have panned. */
-  function handleTap(pointer: PointerSample): void {
+  function handleTap({ worldPoint }: PointerSample): void {
     const context = getContext();
-    const { tool } = context.settings;
-    if (tool === 'text') setState({ draft: getTextDraft(pointer.worldPoint, context) });
-    else if (tool === 'select') applyResult(selectItemAtPoint(pointer.worldPoint, context));
-    else applyResult({});
+    if (context.settings.tool === 'text') {
+      setState({ draft: getTextDraft(worldPoint, context) });
+    } else if (context.settings.tool === 'select') {
+      applyResult(selectItemAtPoint(worldPoint, context));
+    } else {
+      // A finger activates a figure without selecting it, so that the stylus still writes on it.
+      const figure = findItemAtPoint(context.items.filter(isFigureItem), worldPoint, 0);
+      setState(({ activeItemId }) => ({
+        selectedIds: NO_ITEM_IDS,
+        activeItemId: figure?.id ?? activeItemId,
+      }));
+    }
   }
 
   function handlePointerEvent(event: CanvasPointerEvent): 'capture' | undefined {
@@ -125,38 +130,6 @@ export function createWhiteboardController({
     return undefined;
   }
 
-  function saveItem(item: WhiteboardItem): void {
-    const { items } = getContext();
-    const isOnBoard = items.some(({ id }) => id === item.id);
-    applyResult({
-      items: isOnBoard ? replaceItems(items, [item]) : items.concat(item),
-      selectedIds: getItemIds([item]),
-    });
-  }
-
-  function recolorSelection(color: string): void {
-    const { items, selectedIds } = getContext();
-    const recoloredItems = findRecolorableItems(findItemsById(items, selectedIds))
-      .filter((item) => item.color !== color)
-      .map((item) => ({ ...item, color }));
-    if (recoloredItems.length === 0) return;
-    applyResult({ items: replaceItems(items, recoloredItems), selectedIds });
-  }
-
-  function duplicateSelection(): void {
-    const { items, selectedIds, zoom } = getContext();
-    const offset = DUPLICATE_OFFSET_PX / zoom;
-    const duplicates = findItemsById(items, selectedIds).map((item) =>
-      transformItem({ ...item, id: createId() }, { x: offset, y: offset, scale: 1 }),
-    );
-    applyResult({ items: items.concat(duplicates), selectedIds: getItemIds(duplicates) });
-  }
-
-  function deleteSelection(): void {
-    const { items, selectedIds } = getContext();
-    applyResult({ items: excludeItems(items, selectedIds) });
-  }
-
   return {
     ...session,
     handlePointerEvent,
@@ -164,10 +137,10 @@ export function createWhiteboardController({
       setState(({ settings }) => ({ settings: { ...settings, tool }, selectedIds: NO_ITEM_IDS })),
     updateSettings,
     setDraft: (draft) => setState({ draft }),
-    saveItem,
-    recolorSelection,
-    duplicateSelection,
-    deleteSelection,
-    clearSelection: () => applyResult({}),
+    saveItem: (item) => applyResult(saveItem(item, getContext())),
+    recolorSelection: (color) => applyResult(recolorSelection(color, getContext())),
+    duplicateSelection: () => applyResult(duplicateSelection(getContext())),
+    deleteSelection: () => applyResult(deleteSelection(getContext())),
+    clearSelection: () => applyResult({ selectedIds: NO_ITEM_IDS }),
   };
 }

@@ -2,7 +2,7 @@ import { getBoundsCenter } from '@app/core/math/bounds';
 import { clampNumber } from '@app/core/math/scalar';
 import { toScreenPoint, type Viewport } from '@app/core/math/viewport';
 import { findRecolorableItems } from '@app/core/whiteboard/edits';
-import { isHighlighterStroke, isTypedItem } from '@app/core/whiteboard/item';
+import { isFigureItem, isHighlighterStroke, isTypedItem } from '@app/core/whiteboard/item';
 import { BRUSH_COLORS } from '@app/core/whiteboard/tools/toolSettings';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { AppText } from '../../../ui/AppText';
 import { ColorPicker } from '../../../ui/ColorPicker';
 import { Touchable } from '../../../ui/Touchable';
 import { useBackButton } from '../../../ui/useBackButton';
+import { useOpenFigure } from '../figures/openFigureContext';
 import type { Selection } from '../useSelection';
 import { useWhiteboard } from '../whiteboardContext';
 import { AnchoredRow } from './AnchoredRow';
@@ -47,7 +48,8 @@ interface SelectionMenuProps {
 }
 
 export function SelectionMenu({ selection, viewport }: SelectionMenuProps): ReactElement {
-  const { controller } = useWhiteboard();
+  const { store, controller } = useWhiteboard();
+  const openFigure = useOpenFigure();
   const [isPickingColor, setIsPickingColor] = useState(false);
   const maxTop = viewport.height - useControlInsets().bottom - MENU_HEIGHT_PX;
   useBackButton(true, controller.clearSelection);
@@ -59,6 +61,7 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
   });
   const top = clampNumber(anchor.y - MENU_OFFSET_PX, MIN_TOP_PX, maxTop);
   const editableItem = items.length === 1 ? items.find(isTypedItem) : undefined;
+  const figure = items.length === 1 ? items.find(isFigureItem) : undefined;
   const [coloredItem] = findRecolorableItems(items);
 
   function handleColorChange(color: string): void {
@@ -79,6 +82,9 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
           <>
             {editableItem && (
               <Action label="Edit" onPress={() => controller.setDraft(editableItem)} />
+            )}
+            {figure && (
+              <Action label="Open" onPress={() => openFigure({ boardStore: store, figure })} />
             )}
             {coloredItem && <Action label="Colour" onPress={() => setIsPickingColor(true)} />}
             <Action label="Duplicate" onPress={controller.duplicateSelection} />

@@ -7,10 +7,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Type from 'lucide-react-native/icons/type';
-import type { ReactElement } from 'react';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useIsPresenting } from '../../../presentation/presentationContext';
 import type { IconComponent } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { useWhiteboard } from '../whiteboardContext';
@@ -29,34 +31,55 @@ const TOOLS: readonly { tool: ToolName; label: string; icon: IconComponent }[] =
   { tool: 'text', label: 'Text', icon: Type },
 ];
 
+const PRESENTATION_TOOLS: readonly ToolName[] = ['select', 'pen', 'highlighter', 'eraser'];
+
 interface ToolbarProps {
   readonly onFormulaPress: () => void;
   readonly onInsertPress: () => void;
 }
 
-/** The tools, with the selected tool's options beside them or, on a narrow screen, above them. */
+/**
+ * The tools, with the selected tool's options beside them or, on a narrow screen, above them.
+ * A presentation keeps the tools for writing, and shows options on a second press of the tool.
+ */
 export function Toolbar({ onFormulaPress, onInsertPress }: ToolbarProps): ReactElement {
-  const { controller } = useWhiteboard();
+  const { store, controller } = useWhiteboard();
   const { left, right, bottom } = useSafeAreaInsets();
+  const isPresenting = useIsPresenting();
+  const [areOptionsRequested, setAreOptionsRequested] = useState(false);
   const selectedTool = useStore(controller, ({ settings }) => settings.tool);
-  const hasAllTools = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_TOOLS;
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_TOOLS;
+  const tools = TOOLS.filter(({ tool }) =>
+    isPresenting ? PRESENTATION_TOOLS.includes(tool) : isWide || tool !== 'text',
+  );
+
+  function handleToolPress(tool: ToolName): void {
+    setAreOptionsRequested(isPresenting && tool === selectedTool && !areOptionsRequested);
+    controller.selectTool(tool);
+  }
 
   return (
     <View style={[styles.container, { left, right, bottom }]}>
       <FloatingBar label="Tools">
-        {TOOLS.filter(({ tool }) => hasAllTools || tool !== 'text').map(({ tool, label, icon }) => (
+        {tools.map(({ tool, label, icon }) => (
           <IconButton
             key={tool}
             icon={icon}
             label={label}
             isSelected={tool === selectedTool}
-            onPress={() => controller.selectTool(tool)}
+            onPress={() => handleToolPress(tool)}
           />
         ))}
-        <IconButton icon={Sigma} label="Formula" onPress={onFormulaPress} />
-        <IconButton icon={Plus} label="Add to board" onPress={onInsertPress} />
+        {isPresenting ? (
+          <IconButton icon={Undo2} label="Undo" onPress={store.undoEdit} />
+        ) : (
+          <>
+            <IconButton icon={Sigma} label="Formula" onPress={onFormulaPress} />
+            <IconButton icon={Plus} label="Add to board" onPress={onInsertPress} />
+          </>
+        )}
       </FloatingBar>
-      <ToolOptions />
+      {(!isPresenting || areOptionsRequested) && <ToolOptions />}
     </View>
   );
 }

@@ -25,6 +25,7 @@ export function TextDialog({ initialText, onSubmit, onCancel }: TextDialogProps)
   return (
     <Dialog
       title={initialText === '' ? 'Add text' : 'Edit text'}
+      hasUnsavedInput
       onClose={finishEditing}
       actions={[
         { label: 'Cancel', variant: 'secondary', onPress: onCancel },

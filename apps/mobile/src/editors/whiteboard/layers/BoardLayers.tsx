@@ -1,12 +1,16 @@
 import { excludeItems, getItemIds } from '@app/core/whiteboard/edits';
-import type { WhiteboardItem } from '@app/core/whiteboard/item';
+import { isMediaItem, type WhiteboardItem } from '@app/core/whiteboard/item';
 import { buildMediaNodes } from '@app/core/whiteboard/scene/mediaNodes';
 import { buildPaperNodes } from '@app/core/whiteboard/scene/paperNodes';
 import { buildWritingNodes } from '@app/core/whiteboard/scene/writingNodes';
 import { memo, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { SceneLayerView } from '../../../canvas/SceneView';
+import { PlaneSessionContext } from '../../plane/planeSession';
+import type { ActiveFigure } from '../figures/useActiveFigure';
+import { useMovingItems } from '../useSelection';
 import { useWhiteboard } from '../whiteboardContext';
+import { ActiveFigureLayer } from './ActiveFigureLayer';
 import { GestureLayer } from './GestureLayer';
 import type { LayerProps } from './layerProps';
 
@@ -17,14 +21,20 @@ function useStaticItems(): readonly WhiteboardItem[] {
   const items = useStore(controller, ({ gesture }) =>
     gesture?.kind === 'erase' ? gesture.remainingItems : boardItems,
   );
-  const movingItems = useStore(controller, ({ gesture }) =>
-    gesture?.kind === 'transform' && gesture.transform ? gesture.items : undefined,
-  );
+  const movingItems = useMovingItems();
   return movingItems ? excludeItems(items, getItemIds(movingItems)) : items;
 }
 
-/** Draws the board as separate bitmaps, so that a moving pen redraws only the topmost. */
-export const BoardLayers = memo(function BoardLayers({ viewport, resources }: LayerProps) {
+interface BoardLayersProps extends LayerProps {
+  readonly activeFigure?: ActiveFigure;
+}
+
+/** Draws the board as separate bitmaps, so that a pen or a slider redraws only its own. */
+export const BoardLayers = memo(function BoardLayers({
+  viewport,
+  resources,
+  activeFigure,
+}: BoardLayersProps) {
   const { width, height } = viewport;
   const paper = useStore(useWhiteboard().store, ({ content }) => content.page.paper);
   const items = useStaticItems();
@@ -32,12 +42,18 @@ export const BoardLayers = memo(function BoardLayers({ viewport, resources }: La
     () => buildPaperNodes(paper, viewport, resources.theme),
     [paper, viewport, resources.theme],
   );
-  const backgroundNodes = [...paperNodes, ...buildMediaNodes(items, viewport, resources)];
+  const inactiveMedia = items.filter(isMediaItem).filter(({ id }) => id !== activeFigure?.item.id);
+  const backgroundNodes = [...paperNodes, ...buildMediaNodes(inactiveMedia, viewport, resources)];
   const writingNodes = buildWritingNodes(items, viewport, resources);
 
   return (
     <>
       <SceneLayerView nodes={backgroundNodes} width={width} height={height} />
+      {activeFigure && items.includes(activeFigure.item) && (
+        <PlaneSessionContext value={activeFigure.session}>
+          <ActiveFigureLayer item={activeFigure.item} viewport={viewport} resources={resources} />
+        </PlaneSessionContext>
+      )}
       <SceneLayerView nodes={writingNodes} width={width} height={height} />
       <GestureLayer viewport={viewport} resources={resources} />
     </>

@@ -1,0 +1,89 @@
+import {
+  createFigureEditorStore,
+  findFigure,
+  setFigureSnapshot,
+  type FigureStore,
+} from '@app/core/whiteboard/figures/figureStores';
+import type { FigureItem, Plot3dFigureItem } from '@app/core/whiteboard/item';
+import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../../../services/appServices';
+import { useToast } from '../../../ui/Toast';
+import { useBackButton } from '../../../ui/useBackButton';
+import { EditorFrame } from '../../common/EditorFrame';
+import { GeometryEditor, GraphEditor } from '../../plane/PlaneEditor';
+import { Plot3dEditor } from '../../plot3d/Plot3dEditor';
+import type { OpenedFigure } from './openFigureContext';
+import { useFigureFactory } from './useFigureFactory';
+
+interface FigureEditorProps extends OpenedFigure {
+  readonly onClose: () => void;
+}
+
+interface NestedEditorProps<Item extends FigureItem> extends FigureEditorProps {
+  readonly figure: Item;
+  readonly Editor: ComponentType<{ readonly store: FigureStore<Item> }>;
+  /** Called once the editor has closed and its last edit is on the board. */
+  readonly onFinish?: () => void;
+}
+
+function NestedEditor<Item extends FigureItem>(props: NestedEditorProps<Item>): ReactElement {
+  const { boardStore, figure, Editor, onClose, onFinish } = props;
+  const { clock } = useServices();
+  const [store] = useState(() => createFigureEditorStore(boardStore, figure, clock));
+  const finishEditing = useEffectEvent(() => void store.flushSave().then(onFinish));
+  useBackButton(true, onClose);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => void store.flushSave());
+    return () => {
+      subscription.remove();
+      finishEditing();
+    };
+  }, [store]);
+
+  return (
+    <EditorFrame store={store} title={figure.title} menuItems={[]} onBack={onClose}>
+      <Editor store={store} />
+    </EditorFrame>
+  );
+}
+
+/** Edits a board's copy of a document in the editor of its type. */
+export function FigureEditor(props: FigureEditorProps): ReactElement {
+  const { boardStore, figure } = props;
+  const { saveSnapshot } = useFigureFactory();
+  const showToast = useToast();
+
+  async function refreshSnapshot(openedFigure: Plot3dFigureItem): Promise<void> {
+    const editedFigure = findFigure(boardStore.getState().content, openedFigure);
+    if (editedFigure === undefined || editedFigure === openedFigure) return;
+
+    try {
+      const assetHash = await saveSnapshot(editedFigure, editedFigure.size);
+      boardStore.commitEdit((board) => setFigureSnapshot(board, editedFigure, assetHash), {
+        mergeKey: figure.id,
+      });
+    } catch {
+      showToast('Your changes are on the board, but its picture couldn’t be redrawn.');
+    }
+  }
+
+  if (figure.kind === 'plot3dFigure') {
+    return (
+      <NestedEditor
+        {...props}
+        figure={figure}
+        Editor={Plot3dEditor}
+        onFinish={() => void refreshSnapshot(figure)}
+      />
+    );
+  }
+  return (
+    <NestedEditor
+      {...props}
+      figure={figure}
+      Editor={figure.type === 'graph' ? GraphEditor : GeometryEditor}
+    />
+  );
+}

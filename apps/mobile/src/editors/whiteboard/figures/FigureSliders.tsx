@@ -1,0 +1,74 @@
+import { expandBounds } from '@app/core/math/bounds';
+import type { Viewport } from '@app/core/math/viewport';
+import { getItemBounds } from '@app/core/whiteboard/itemBounds';
+import { toScreenBounds } from '@app/core/whiteboard/whiteboardView';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SliderList } from '../../../expression/sliders/SliderList';
+import { SliderProvider } from '../../../expression/sliders/SliderProvider';
+import { RADII } from '../../../theme/theme';
+import { createThemedStyles } from '../../../theme/useTheme';
+import { useControlInsets } from '../controls/useControlInsets';
+import { useMovingItems } from '../useSelection';
+import { getSliderCardFrame } from './sliderCardFrame';
+import type { ActiveFigure } from './useActiveFigure';
+
+/** The card may come this much closer to the edges and the toolbar than an item does. */
+const MARGIN_OVERLAP_PX = 16;
+
+interface FigureSlidersProps {
+  readonly figure: ActiveFigure;
+  readonly viewport: Viewport;
+  readonly isNavigating: boolean;
+}
+
+/** The sliders of the active figure. They are hidden while it moves, and keep playing. */
+export function FigureSliders({
+  figure,
+  viewport,
+  isNavigating,
+}: FigureSlidersProps): ReactElement {
+  const { item, session } = figure;
+  const { parameters } = item.content;
+  const styles = useStyles();
+  const isMoving = useMovingItems() !== undefined || isNavigating;
+  const { left, right, top, bottom } = useControlInsets();
+  const area = {
+    xMin: left,
+    xMax: viewport.width - right,
+    yMin: top,
+    yMax: viewport.height - bottom,
+  };
+  const figureBounds = toScreenBounds(viewport, getItemBounds(item));
+  const frame = getSliderCardFrame(
+    figureBounds,
+    expandBounds(area, MARGIN_OVERLAP_PX),
+    parameters.length,
+  );
+
+  return (
+    <SliderProvider store={session.store} overrideStore={session.overrideStore}>
+      {frame && parameters.length > 0 && !isMoving && (
+        <View style={[styles.card, frame]}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.list}
+          >
+            <SliderList parameters={parameters} />
+          </ScrollView>
+        </View>
+      )}
+    </SliderProvider>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadow }) => ({
+  card: {
+    position: 'absolute',
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadow,
+  },
+  list: { borderRadius: RADII.card },
+}));

@@ -1,0 +1,61 @@
+import type { CanvasPointerHandler } from '@app/core/editor/pointerEvent';
+import type { FormulaLayouts } from '@app/core/scene/formulaLayout';
+import { createFigurePointerHandler } from '@app/core/whiteboard/figures/figurePointer';
+import { createLiveFigureStore } from '@app/core/whiteboard/figures/figureStores';
+import type { PlaneFigureItem } from '@app/core/whiteboard/item';
+import type { WhiteboardContent } from '@app/core/whiteboard/whiteboardContent';
+import { useLayoutEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../../services/appServices';
+import { createGeometrySession } from '../../plane/geometry/geometrySession';
+import { createPlaneSession, type PlaneSession } from '../../plane/planeSession';
+import { useWhiteboard } from '../whiteboardContext';
+
+/** The one figure whose points can be dragged and whose sliders are shown. */
+export interface ActiveFigure {
+  readonly item: PlaneFigureItem;
+  readonly session: PlaneSession;
+  /** Replaces the board's handler, and passes on to it what the figure does not use. */
+  readonly handlePointerEvent: CanvasPointerHandler;
+}
+
+function findPlaneFigure(
+  { items }: WhiteboardContent,
+  itemId: string | undefined,
+): PlaneFigureItem | undefined {
+  const item = itemId === undefined ? undefined : items.find(({ id }) => id === itemId);
+  return item?.kind === 'planeFigure' ? item : undefined;
+}
+
+export function useActiveFigure(formulaLayouts: FormulaLayouts): ActiveFigure | undefined {
+  const { clock, createId } = useServices();
+  const { store, controller } = useWhiteboard();
+  const activeItemId = useStore(controller, (session) => session.activeItemId);
+  const item = useStore(store, ({ content }) => findPlaneFigure(content, activeItemId));
+  const figureId = item?.id;
+
+  // Depends on the id and not on the item, so that a slider keeps playing when the figure changes.
+  const sessions = useMemo(() => {
+    const figure = findPlaneFigure(store.getState().content, figureId);
+    const plane = figure && createPlaneSession(createLiveFigureStore(store, figure, clock));
+    return plane && { plane, geometry: createGeometrySession(plane, createId) };
+  }, [store, figureId, clock, createId]);
+
+  useLayoutEffect(() => {
+    if (!sessions || !item) return;
+    const { plane, geometry } = sessions;
+    const { history, view } = plane.store.getState();
+    // They differ after an undo on the board.
+    if (history.present !== item.content) plane.store.resetContent(item.content);
+    if (view !== item.view) plane.store.setView(item.view);
+    plane.canvasStore.setState({ size: item.size });
+    geometry.displayStore.setState({ formulaLayouts });
+  }, [sessions, item, formulaLayouts]);
+
+  return useMemo(() => {
+    if (!sessions || !item) return undefined;
+    const dragHandler = sessions.geometry.controller.handlePointerEvent;
+    const handlePointerEvent = createFigurePointerHandler(controller, item, dragHandler);
+    return { item, session: sessions.plane, handlePointerEvent };
+  }, [controller, item, sessions]);
+}
