@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dropLocalDatabase, ensureLocalDatabase } from '../../../dev/backend/localDatabase';
 import { createPool } from './database/connection';
 import { migrateDatabase } from './database/migrate';
-import { holdAccountLock } from './test/accountLock';
+import { acquireAccountLock } from './test/accountLock';
 import { startMockHttpServer } from './test/mockHttpServer';
 import { spawnDevServer } from './test/serverProcess';
 import { setUpTestServer } from './test/setUpTestServer';
@@ -24,7 +24,7 @@ async function startServerProcess() {
   });
 }
 
-const killServerProcess = () => serverProcess.stopProcess('SIGKILL');
+const abortServerProcess = () => serverProcess.stopProcess('SIGKILL');
 
 async function connectMember() {
   member = await registerMember(server);
@@ -53,8 +53,8 @@ async function uploadDuringFault(injectFault) {
 const listDocumentIds = async () => (await member.listChanges()).changes.map(({ docId }) => docId);
 
 /** Starts an upload and runs `injectFault` while the upload's transaction is open. */
-async function interruptUpload(injectFault) {
-  const lock = await holdAccountLock(server, member.accountId);
+async function uploadWithPausedTransaction(injectFault) {
+  const lock = await acquireAccountLock(server, member.accountId);
   const response = processClient.putDocument(DOC_ID);
   await lock.waitUntilContended();
   await injectFault();
@@ -83,7 +83,7 @@ describe('two instances on one database', () => {
 
   beforeAll(startServerProcess);
   beforeEach(connectMember);
-  afterAll(killServerProcess);
+  afterAll(abortServerProcess);
 
   test("serve each other's tokens and writes", async () => {
     await member.putDocument(DOC_ID, { content: 'lesson' });
@@ -138,7 +138,7 @@ describe('two instances on one database', () => {
   });
 
   test('fail a write whose connection is dropped, and accept its retry', async () => {
-    const interruptedResponse = await interruptUpload(dropConnections);
+    const interruptedResponse = await uploadWithPausedTransaction(dropConnections);
 
     const retryResponse = await processClient.putDocument(DOC_ID);
 
@@ -149,17 +149,17 @@ describe('two instances on one database', () => {
 describe('an instance that is stopped', () => {
   beforeEach(startServerProcess);
   beforeEach(connectMember);
-  afterEach(killServerProcess);
+  afterEach(abortServerProcess);
 
   test('by SIGKILL loses no acknowledged write', async () => {
-    const acknowledgedIds = await uploadDuringFault(killServerProcess);
+    const acknowledgedIds = await uploadDuringFault(abortServerProcess);
 
     expect(acknowledgedIds.length).toBeGreaterThanOrEqual(10);
     expect(await listDocumentIds()).toEqual(expect.arrayContaining(acknowledgedIds));
   });
 
   test('by SIGTERM finishes the request in progress before it exits', async () => {
-    const response = await interruptUpload(serverProcess.beginShutdown);
+    const response = await uploadWithPausedTransaction(serverProcess.beginShutdown);
 
     expect([response.status, await serverProcess.exitCode]).toEqual([200, 0]);
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIFETIME_PRODUCT_ID, SUBSCRIPTION_PRODUCT_ID } from '@app/core/api/entitlement';
 import { FAKE_PAID_PERIOD_MS, FAKE_TRIAL_PERIOD_MS } from '../../../../dev/fakes/fakeStoreLedger';
-import { holdAccountLock } from '../test/accountLock';
+import { acquireAccountLock } from '../test/accountLock';
 import { setUpTestServer } from '../test/setUpTestServer';
 import { registerDevice, registerMember, sendRequest } from '../test/testDevice';
 import { DAY_MS, SECOND_MS } from '../time';
@@ -280,7 +280,7 @@ describe('the purge after a lapse', () => {
   test('sees a purchase that commits while it waits for the account lock', async () => {
     mockVerifier('fetchPurchase').mockResolvedValue({ kind: 'gone' });
     await runJobsAfter(DAY_MS);
-    const lock = await holdAccountLock(server, member.accountId);
+    const lock = await acquireAccountLock(server, member.accountId);
     const jobs = runJobsAfter(89 * DAY_MS);
     await lock.waitUntilContended();
 

@@ -6,7 +6,7 @@ const WAITING_SESSIONS_QUERY = `select from pg_stat_activity
   where datname = current_database() and wait_event_type = 'Lock'`;
 
 /** Takes an account's lock, so that a test can act while the server is inside a transaction. */
-export async function holdAccountLock({ pool }: TestServer, accountId: string) {
+export async function acquireAccountLock({ pool }: TestServer, accountId: string) {
   const client = await pool.connect();
   await client.query('begin');
   await client.query('select from accounts where id = $1 for update', [accountId]);

@@ -4,7 +4,7 @@ import type { DocumentUpload } from '@app/core/api/documents';
 import { LIFETIME_PRODUCT_ID, type ProductId } from '@app/core/api/entitlement';
 import type { TestServer } from './testServer';
 
-export interface RequestOptions {
+interface RequestOptions {
   readonly headers?: Record<string, string>;
   readonly body?: unknown;
 }
@@ -15,7 +15,6 @@ interface WriteOptions extends Partial<DocumentUpload> {
 }
 
 type DeviceServer = Pick<TestServer, 'url' | 'ledger'>;
-export type TestDevice = Awaited<ReturnType<typeof registerDevice>>;
 
 export async function sendRequest(
   server: Pick<TestServer, 'url'>,
