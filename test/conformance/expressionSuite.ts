@@ -1,4 +1,5 @@
 import { evaluateExpression } from '@app/core/expression/compile';
+import { parseExpression } from '@app/core/expression/parse';
 import { parseRowSource } from '@app/core/expression/rows/parseRow';
 import type { ParameterValues } from '@app/core/expression/scope';
 import {
@@ -23,6 +24,18 @@ function getRightSide(statement: Statement): ExpressionNode | undefined {
     : statement.comparisons.at(-1)?.right;
 }
 
+/** A case spells its variables as a user types them, so `theta` names the variable θ. */
+function normalizeScope(scope: ParameterValues): ParameterValues {
+  const entries = Object.entries(scope).map(([spelling, value]) => {
+    const parsed = parseExpression(spelling);
+    return [
+      parsed.ok && parsed.value.tree.kind === 'variable' ? parsed.value.tree.name : spelling,
+      value,
+    ];
+  });
+  return Object.fromEntries(entries);
+}
+
 function isExpectedValue(actual: number, expected: number | null): boolean {
   if (expected === null) return !Number.isFinite(actual);
   return Math.abs(actual - expected) <= RELATIVE_TOLERANCE * Math.max(1, Math.abs(expected));
@@ -42,6 +55,6 @@ export function checkExpressionCase({
   if (rightSide === undefined) return 'expected a number, but the input is a tuple';
 
   const tree = applyRestriction(rightSide, statement.restriction);
-  const actual = evaluateExpression(tree, { values: scope, angleUnit: 'radians' });
+  const actual = evaluateExpression(tree, { values: normalizeScope(scope), angleUnit: 'radians' });
   return isExpectedValue(actual, expected) ? undefined : `expected ${expected}, got ${actual}`;
 }

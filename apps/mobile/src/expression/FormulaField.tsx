@@ -1,12 +1,8 @@
 import { truncateSource } from '@app/core/expression/rows/sourceRow';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { RADII, TYPOGRAPHY } from '../theme/theme';
-import { createThemedStyles } from '../theme/useTheme';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { StyleSheet, View } from 'react-native';
 import { ErrorMessage } from './ErrorMessage';
-import { MathInput } from './MathInput';
+import { MathField } from './MathField';
 
 interface FormulaFieldProps {
   readonly label: string;
@@ -24,12 +20,12 @@ export function FormulaField({
   validateText,
   onChange,
 }: FormulaFieldProps): ReactElement {
-  const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
   // Invalid text stays on screen until it is corrected or `value` changes, as it does on undo.
   const [rejection, setRejection] = useState<{ text: string; replacedValue: string }>();
   const text = rejection?.replacedValue === value ? rejection.text : value;
   const errorMessage = validateText(text);
+  const isInvalid = errorMessage !== undefined;
 
   function handleChangeText(typedText: string): void {
     const nextText = truncateSource(typedText);
@@ -38,53 +34,22 @@ export function FormulaField({
     if (isValid) onChange(nextText);
   }
 
-  const boxStyle = [
-    styles.box,
-    isEditing && styles.focusedBox,
-    errorMessage !== undefined && styles.invalidBox,
-  ];
   return (
     <View style={styles.container}>
-      <AppText variant="caption" color="secondaryText" aria-hidden>
-        {label}
-      </AppText>
-      {isEditing ? (
-        <View style={boxStyle}>
-          <MathInput
-            label={label}
-            value={text}
-            isInitiallySelected
-            onChangeText={handleChangeText}
-            onSubmit={() => setIsEditing(errorMessage !== undefined)}
-            onClose={() => setIsEditing(false)}
-            style={TYPOGRAPHY.number}
-          />
-        </View>
-      ) : (
-        <Touchable
-          aria-label={`${label}: ${text}`}
-          onPress={() => setIsEditing(true)}
-          style={boxStyle}
-        >
-          <AppText variant="number" numberOfLines={1}>
-            {text}
-          </AppText>
-        </Touchable>
-      )}
-      {errorMessage !== undefined && <ErrorMessage message={errorMessage} />}
+      <MathField
+        label={label}
+        value={text}
+        isEditing={isEditing}
+        isInvalid={isInvalid}
+        isInitiallySelected
+        onOpen={() => setIsEditing(true)}
+        onChangeText={handleChangeText}
+        onSubmit={() => setIsEditing(isInvalid)}
+        onClose={() => setIsEditing(false)}
+      />
+      {isInvalid && <ErrorMessage message={errorMessage} />}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1, minWidth: 80, gap: 2 },
-  box: {
-    paddingHorizontal: 12,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.fill,
-    backgroundColor: colors.fill,
-  },
-  focusedBox: { borderColor: colors.accent, backgroundColor: colors.surface },
-  invalidBox: { borderColor: colors.error },
-}));
+const styles = StyleSheet.create({ container: { flex: 1, minWidth: 80, gap: 2 } });

@@ -33,4 +33,6 @@ export function RangeFields({ variableName, range, onChange }: RangeFieldsProps)
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8, marginVertical: 4 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8, marginTop: 6, marginBottom: 4 },
+});

@@ -15,7 +15,7 @@ export interface GraphContent {
   readonly parameters: readonly Parameter[];
   readonly expressions: readonly ExpressionRow[];
   readonly table: DataTable;
-  readonly settings: { readonly angleUnit: AngleUnit };
+  readonly settings: { readonly angleUnit: AngleUnit; readonly isShowingMarkers: boolean };
 }
 
 export const GRAPH_LIST_RULES: ListRules<GraphContent> = {

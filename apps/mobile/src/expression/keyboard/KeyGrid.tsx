@@ -29,7 +29,7 @@ export function KeyGrid({ rows, onKeyPress }: KeyGridProps): ReactElement {
                 style={[
                   styles.label,
                   key.appearance === 'letter' && styles.letterLabel,
-                  key.label.length > 3 && styles.longLabel,
+                  key.appearance === 'function' && styles.functionLabel,
                 ]}
               >
                 {key.label}
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   label: { fontFamily: SERIF_FONT_FAMILY, fontSize: 20 },
   letterLabel: { fontSize: 21, fontStyle: 'italic' },
-  longLabel: { fontSize: 15 },
+  functionLabel: { fontSize: 16 },
 });

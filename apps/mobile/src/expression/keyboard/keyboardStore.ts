@@ -14,7 +14,7 @@ interface KeyboardState {
   readonly isSystemKeyboard: boolean;
 }
 
-export type KeyboardStore = StoreApi<KeyboardState>;
+type KeyboardStore = StoreApi<KeyboardState>;
 
 export const [KeyboardStoreContext, useKeyboardStore] =
   createRequiredContext<KeyboardStore>('KeyboardStoreContext');

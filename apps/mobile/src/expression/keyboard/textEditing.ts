@@ -5,7 +5,7 @@ export interface TextSelection {
   readonly end: number;
 }
 
-export interface TextState {
+interface TextState {
   readonly text: string;
   readonly selection: TextSelection;
 }

@@ -16,7 +16,7 @@ export function createGraphContent(
     parameters: [],
     expressions: [],
     table: EMPTY_TABLE,
-    settings: { angleUnit },
+    settings: { angleUnit, isShowingMarkers: true },
   };
   for (const [index, source] of sources.entries()) {
     content = addRow(

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `inset 0 0 0 2px ${colors.accent}`,
   },
   invalidCell: {
-    paddingBottom: 8,
+    paddingBottom: 4,
     backgroundColor: colors.errorBackground,
     boxShadow: `inset 0 0 0 2px ${colors.error}`,
   },

@@ -47,7 +47,9 @@ export const TableRowView = memo(function TableRowView({
         onPress={() => commands.startEditing(address)}
         style={styles.cellContent}
       >
-        <AppText variant="number">{text}</AppText>
+        <AppText variant="number" numberOfLines={1} adjustsFontSizeToFit ellipsizeMode="middle">
+          {text}
+        </AppText>
       </Touchable>
     );
   }
