@@ -1,6 +1,6 @@
 import type { AxisFrame } from '@app/core/plot3d/figure/axisFrame';
 import type { Figure } from '@app/core/plot3d/figure/figure';
-import { createFrameCache } from '@app/core/plot3d/figure/frameCache';
+import { createKeyedCache } from '@app/core/plot3d/figure/keyedCache';
 import { getBoxCenter, getIntervalLength } from '@app/core/plot3d/space/box';
 import { AXIS_NAMES } from '@app/core/plot3d/space/vector3';
 import type { SceneTheme } from '@app/core/scene/sceneTheme';
@@ -32,7 +32,7 @@ function createClippingPlanes({ box, scale }: AxisFrame): Plane[] {
 
 export function createFigureScene(): FigureScene {
   const scene = new Scene();
-  const cache = createFrameCache<Drawing>();
+  const cache = createKeyedCache<Drawing>();
 
   function updateScene({ frame, hasAxes, objects }: Figure, theme: SceneTheme): Marker[] {
     const context = { frame, theme, clippingPlanes: createClippingPlanes(frame) };

@@ -3,7 +3,8 @@ import { createPolygonMesh } from '@app/core/plot3d/mesh/triangleMesh';
 import type { SolidGeometry } from '@app/core/plot3d/solids/solidGeometry';
 import { getCentroid3, type Point3 } from '@app/core/plot3d/space/vector3';
 import type { ResolvedStyle } from '@app/core/plot3d/surfaceStyle';
-import { resolveContentColor } from '@app/core/scene/sceneTheme';
+import { resolveContentColor, type SceneTheme } from '@app/core/scene/sceneTheme';
+import { Color } from 'three';
 import { RENDER_ORDERS, type Drawing, type DrawingContext, type Marker } from './drawing';
 import { createFaceMeshes, createOccluder, createSectionFill } from './faceMeshes';
 import { closePolygon, createLineMeshes } from './lineMeshes';
@@ -12,8 +13,15 @@ const EDGE_LINE = { width: 1.75, hiddenOpacity: 0.85, renderOrder: RENDER_ORDERS
 const CURVE_LINE = { width: 2.5, hiddenOpacity: 0.6, renderOrder: RENDER_ORDERS.curve };
 const SECTION_LINE = { width: 2, hiddenOpacity: 1, renderOrder: RENDER_ORDERS.curve };
 const GUIDE_LINE = { width: 1, opacity: 0.5, renderOrder: RENDER_ORDERS.face };
+const EDGE_CONTRAST = 0.4;
 const POINT_RADIUS = 5;
 const VERTEX_RADIUS = 2.5;
+
+/** Nearer to the text colour than the faces are, so that edges show on an opaque solid. */
+function getEdgeColor(contentColor: string, theme: SceneTheme): string {
+  const faceColor = new Color(resolveContentColor(contentColor, theme));
+  return faceColor.lerp(new Color(theme.text), EDGE_CONTRAST).getStyle();
+}
 
 function drawSolid(
   solid: SolidGeometry,
@@ -21,7 +29,7 @@ function drawSolid(
   style: ResolvedStyle,
   context: DrawingContext,
 ): Drawing {
-  const color = resolveContentColor(style.color, context.theme);
+  const color = getEdgeColor(style.color, context.theme);
   const faceOptions = { style, isCurved: solid.kind === 'curved', clippingPlanes: [] };
   const faces = createFaceMeshes(solid.meshes, faceOptions, context);
   const edges = createLineMeshes(solid.edges, { ...EDGE_LINE, color }, context);

@@ -24,7 +24,7 @@ export interface OrbitOptions {
 }
 
 export interface OrbitController {
-  /** Moves smoothly to every camera but the first. */
+  /** Ends auto-rotation, and moves smoothly to every camera but the first. */
   readonly setCamera: (camera: Camera) => void;
   readonly setAutoRotation: (isEnabled: boolean) => void;
   readonly handleInput: (input: OrbitInput) => void;
@@ -45,8 +45,8 @@ export function createOrbitController({
 
   function setCamera(newCamera: Camera): void {
     transition = camera && { start: camera, elapsedMs: 0 };
-    // The app's yaw is out of date during auto-rotation.
-    camera = camera && isAutoRotating ? { ...newCamera, yaw: camera.yaw } : newCamera;
+    isAutoRotating = false;
+    camera = newCamera;
     reportedCamera = newCamera;
     requestRedraw();
   }

@@ -1,6 +1,6 @@
 import type { EditorStore } from '@app/core/editor/editorStore';
 import type { ParameterValues } from '@app/core/expression/scope';
-import { applyCameraPreset, type Camera, type CameraPreset } from '@app/core/plot3d/camera/camera';
+import type { Camera } from '@app/core/plot3d/camera/camera';
 import { fitRangesToObjects } from '@app/core/plot3d/figure/fitRanges';
 import type { Measurements } from '@app/core/plot3d/figure/measurements';
 import type { Plot3dContent } from '@app/core/plot3d/plot3dContent';
@@ -37,15 +37,16 @@ export function createPlot3dSession(store: Plot3dStore): Plot3dSession {
   };
 }
 
-export function showCameraPreset(
+/** Ends auto-rotation. The page must get the camera first, or it would report its own in between. */
+export function changeCamera(
   { store, viewportStore }: Plot3dSession,
-  preset: CameraPreset,
+  changes: Partial<Camera>,
 ): void {
+  store.setView({ ...store.getState().view, ...changes });
   viewportStore.setState({ isAutoRotating: false });
-  store.setView(applyCameraPreset(store.getState().view, preset));
 }
 
-export function fitViewToObjects({ store }: Plot3dSession): void {
-  store.commitEdit(fitRangesToObjects);
-  store.setView({ ...store.getState().view, zoom: 1 });
+export function fitViewToObjects(session: Plot3dSession): void {
+  session.store.commitEdit(fitRangesToObjects);
+  changeCamera(session, { zoom: 1 });
 }

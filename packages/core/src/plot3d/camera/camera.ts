@@ -22,18 +22,12 @@ export type Camera = Readonly<z.infer<typeof cameraSchema>>;
 
 export const DEFAULT_CAMERA: Camera = { yaw: -125, pitch: 24, zoom: 1, projection: 'perspective' };
 
-export type CameraPreset = 'top' | 'front' | 'side' | 'reset';
-
-const PRESET_VALUES: Record<CameraPreset, Partial<Camera>> = {
+export const CAMERA_PRESETS = {
   top: { yaw: -90, pitch: MAX_PITCH_DEGREES },
   front: { yaw: -90, pitch: 0 },
   side: { yaw: 0, pitch: 0 },
   reset: { yaw: DEFAULT_CAMERA.yaw, pitch: DEFAULT_CAMERA.pitch, zoom: DEFAULT_CAMERA.zoom },
-};
-
-export function applyCameraPreset(camera: Camera, preset: CameraPreset): Camera {
-  return { ...camera, ...PRESET_VALUES[preset] };
-}
+} satisfies Record<string, Partial<Camera>>;
 
 function normalizeYaw(degrees: number): number {
   return getModulo(degrees + 180, 360) - 180;

@@ -20,7 +20,13 @@ const TICK_PIXELS_PER_DISPLAY_UNIT = 200;
 const MIN_TICKED_LENGTH = 0.6;
 const GRID_LINES_PER_TICK = 2;
 
-export interface Axis {
+/**
+ * `shapes`: the figure has an object, such as a sphere, that unequal scales would distort.
+ * `graphs`: it has none, and has a graph z = f(x, y). `other`: it has only points, curves and planes.
+ */
+export type FigureSubject = 'shapes' | 'graphs' | 'other';
+
+interface Axis {
   readonly start: Point3;
   readonly arrowTip: Point3;
   readonly ticks: readonly { readonly point: Point3; readonly label: string }[];
@@ -45,11 +51,11 @@ function getReadableScale(box: Box): Vector3 {
   });
 }
 
-/** `hasEqualScales` keeps the proportions of solids whatever the ranges are. */
-export function createAxisFrame(box: Box, hasEqualScales: boolean): AxisFrame {
-  const scale = hasEqualScales
-    ? mapAxes(() => MAX_SIDE_LENGTH / getLongestSide(box))
-    : getReadableScale(box);
+export function createAxisFrame(box: Box, subject: FigureSubject): AxisFrame {
+  const scale =
+    subject === 'shapes'
+      ? mapAxes(() => MAX_SIDE_LENGTH / getLongestSide(box))
+      : getReadableScale(box);
   // The axes meet at the point of the box that is nearest to the origin.
   const origin = mapAxes((axis) => clampNumber(0, box[axis].min, box[axis].max));
 
@@ -68,7 +74,7 @@ export function createAxisFrame(box: Box, hasEqualScales: boolean): AxisFrame {
   }));
 
   // Solids stand on the xy plane; a graph is clearer with the grid below it.
-  const z = hasEqualScales ? origin.z : box.z.min;
+  const z = subject === 'graphs' ? box.z.min : origin.z;
   const gridLines = [
     ...listTicks('x', GRID_LINES_PER_TICK).map(({ value: x }) => [
       { x, y: box.y.min, z },

@@ -72,7 +72,7 @@ describe('scales', () => {
 describe('fitRangesToObjects', () => {
   test('surrounds a solid that is outside the ranges, ignoring planes', () => {
     const content = createPlot3dContent({
-      solids: [{ kind: 'sphere', x: '50', radius: '8' }],
+      solids: [{ kind: 'sphere', x: '50', radius: '20/3' }],
       sources: ['z=1'],
     });
 

@@ -10,6 +10,7 @@ import { evaluatePlane } from '../rows/linearEquation';
 import { compileTuple } from '../rows/rowGeometry';
 import { buildSolid } from '../solids/buildSolid';
 import { getIntervalLength, interpolateInterval, mergeIntervals } from '../space/box';
+import type { FigureSubject } from './axisFrame';
 import type { ClassifiedRow, Plot3dEvaluation } from './evaluation';
 import { findHeightRange } from './heightRange';
 
@@ -33,9 +34,9 @@ function isShape(form: RowForm3d): boolean {
   return form.kind === 'implicit' || form.kind === 'inequality';
 }
 
-/** Whether the figure has an object, such as a sphere, that unequal scales would distort. */
-export function hasShapes({ rows, solids }: Plot3dEvaluation): boolean {
-  return solids.length > 0 || rows.some(({ form }) => isShape(form));
+export function getFigureSubject({ rows, solids }: Plot3dEvaluation): FigureSubject {
+  if (solids.length > 0 || rows.some(({ form }) => isShape(form))) return 'shapes';
+  return rows.some(({ form }) => form.kind === 'explicit') ? 'graphs' : 'other';
 }
 
 /**
@@ -101,7 +102,7 @@ export function findAutomaticZRange(
   if (heights.length === 0) return defaultRange;
 
   const objectRange = heights.reduce(mergeIntervals);
-  const isGraph = rows.some(({ form }) => form.kind === 'explicit') && !hasShapes(evaluation);
+  const isGraph = getFigureSubject(evaluation) === 'graphs';
   const graphRange = isGraph ? roundAxisRange(objectRange) : undefined;
   return graphRange ?? roundAxisRange(mergeIntervals(defaultRange, objectRange)) ?? defaultRange;
 }

@@ -10,11 +10,11 @@ import { intersectIntervals, isBoxEmpty, type Box } from '../space/box';
 import { mapAxes } from '../space/vector3';
 import { resolveStyle, type ResolvedStyle } from '../surfaceStyle';
 import { createAxisFrame, type AxisFrame } from './axisFrame';
-import { findAutomaticZRange, getReferenceValues, hasShapes } from './axisRanges';
+import { findAutomaticZRange, getFigureSubject, getReferenceValues } from './axisRanges';
 import { evaluatePlot3d, type Plot3dEvaluation } from './evaluation';
 import type { Figure, FigureGeometry, FigureObject } from './figure';
 import { buildSections, type SectionCache } from './figureSections';
-import { createFrameCache, type FrameCache } from './frameCache';
+import { createKeyedCache, type KeyedCache } from './keyedCache';
 import { getGeometryBox } from './geometryBox';
 import type { Measurements, ObjectMeasurement } from './measurements';
 
@@ -26,7 +26,7 @@ export interface MeasuredFigure {
 export type BuildFigure = (content: Plot3dContent, overrides?: ParameterValues) => MeasuredFigure;
 
 type GeometryResult = Result<FigureGeometry> | undefined;
-type GeometryCache = FrameCache<GeometryResult>;
+type GeometryCache = KeyedCache<GeometryResult>;
 
 interface BuiltObject {
   readonly id: string;
@@ -76,30 +76,45 @@ function measureObject(result: GeometryResult, box: Box): ObjectMeasurement | un
 
   const geometry = result.value;
   if (geometry.kind === 'solid' && !isBoxEmpty(geometry.solid.box)) {
-    const { volume, surfaceArea } = geometry.solid;
-    return { kind: 'solid', volume, surfaceArea };
+    const { volume, surfaceArea, isClipped = false } = geometry.solid;
+    return { kind: 'solid', volume, surfaceArea, isClipped };
   }
   const geometryBox = getGeometryBox(geometry);
   const visibleBox = mapAxes((axis) => intersectIntervals(geometryBox[axis], box[axis]));
   return isBoxEmpty(visibleBox) ? { kind: 'outOfRange' } : undefined;
 }
 
-/** The returned function rebuilds only the objects whose inputs changed since its last call. */
-export function createFigureBuilder(): BuildFigure {
-  const axisFrameCache = createFrameCache<AxisFrame>();
-  const geometryCache = createFrameCache<GeometryResult>();
-  const sectionCache: SectionCache = createFrameCache();
+/** The result keeps its identity while it is equal, and a moving slider costs no fitting. */
+function createAxisFrameBuilder(): (content: Plot3dContent) => AxisFrame {
+  let previous: { readonly inputJson: string; readonly frame: AxisFrame } | undefined;
 
-  return (content, overrides) => {
+  return (content) => {
     const { parameters, settings } = content;
     const referenceValues = getReferenceValues(parameters);
-    const frameInputJson = JSON.stringify({ ...content, parameters: referenceValues });
-    const frame = axisFrameCache.getValue('frame', [frameInputJson], () => {
-      const reference = evaluatePlot3d(content, referenceValues);
-      const z = settings.zRange ?? findAutomaticZRange(reference, settings);
-      return createAxisFrame({ x: settings.xRange, y: settings.yRange, z }, hasShapes(reference));
-    });
+    const inputJson = JSON.stringify({ ...content, parameters: referenceValues });
+    if (previous?.inputJson === inputJson) return previous.frame;
 
+    const reference = evaluatePlot3d(content, referenceValues);
+    const z = settings.zRange ?? findAutomaticZRange(reference, settings);
+    const frame = createAxisFrame(
+      { x: settings.xRange, y: settings.yRange, z },
+      getFigureSubject(reference),
+    );
+    const isEqual = JSON.stringify(frame) === JSON.stringify(previous?.frame);
+    previous = { inputJson, frame: previous && isEqual ? previous.frame : frame };
+    return previous.frame;
+  };
+}
+
+/** The returned function rebuilds only the objects whose inputs changed since its last call. */
+export function createFigureBuilder(): BuildFigure {
+  const buildAxisFrame = createAxisFrameBuilder();
+  const geometryCache = createKeyedCache<GeometryResult>();
+  const sectionCache: SectionCache = createKeyedCache();
+
+  return (content, overrides) => {
+    const { settings } = content;
+    const frame = buildAxisFrame(content);
     const evaluation = evaluatePlot3d(content, overrides);
     const objects: FigureObject[] = [];
     const objectMeasurements: Measurements['objects'] = {};
@@ -112,7 +127,8 @@ export function createFigureBuilder(): BuildFigure {
       if (result?.ok) objects.push({ id, style, geometry: result.value });
     }
     const sections = buildSections(objects, sectionCache);
-    for (const cache of [axisFrameCache, geometryCache, sectionCache]) cache.evictUnusedValues();
+    geometryCache.evictUnusedValues();
+    sectionCache.evictUnusedValues();
 
     return {
       figure: {

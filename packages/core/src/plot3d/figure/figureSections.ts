@@ -1,13 +1,13 @@
 import { cross } from 'd3-array';
 import { cutSolid } from '../section/section';
 import type { FigureGeometry, FigureObject } from './figure';
-import type { FrameCache } from './frameCache';
+import type { KeyedCache } from './keyedCache';
 import type { SectionMeasurement } from './measurements';
 
 /** Only this many pairs of a plane and a solid are cut, which bounds the work per frame. */
 const MAX_SECTION_COUNT = 100;
 
-export type SectionCache = FrameCache<Extract<FigureGeometry, { kind: 'section' }> | undefined>;
+export type SectionCache = KeyedCache<Extract<FigureGeometry, { kind: 'section' }> | undefined>;
 
 interface BuiltSection {
   readonly object: FigureObject;

@@ -9,7 +9,7 @@ import { createFigureBuilder } from './figureBuilder';
 import { getGeometryBox } from './geometryBox';
 
 /** As a fraction of the objects' size. */
-const FIT_MARGIN = 0.12;
+const FIT_MARGIN = 0.25;
 
 /**
  * Sets the axis ranges around the visible objects at the sliders' present values. A graph has no

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 const objectMeasurementSchema = z.discriminatedUnion('kind', [
-  z.strictObject({ kind: z.literal('solid'), volume: z.number(), surfaceArea: z.number() }),
+  z.strictObject({
+    kind: z.literal('solid'),
+    volume: z.number(),
+    surfaceArea: z.number(),
+    isClipped: z.boolean(),
+  }),
   /** The object is valid, but no part of it is within the axis ranges. */
   z.strictObject({ kind: z.literal('outOfRange') }),
   /** `message` is shown to the user. */

@@ -1,15 +1,5 @@
 import { clampNumber } from '../../math/scalar';
-import {
-  addVectors3,
-  getCentroid3,
-  getCrossProduct3,
-  getDotProduct3,
-  ORIGIN_3,
-  scaleVector3,
-  subtractVectors3,
-  type Point3,
-  type Vector3,
-} from '../space/vector3';
+import { getDotProduct3, type Point3, type Vector3 } from '../space/vector3';
 import type { EdgeCrossing } from './edgeCrossing';
 
 /** Pulls the vertex toward the centroid in directions that the tangent planes leave free. */
@@ -17,33 +7,72 @@ const REGULARIZATION_WEIGHT = 0.005;
 /** Normals with a smaller dot product (about 35° apart) are on opposite sides of a sharp edge. */
 const MIN_SMOOTH_DOT_PRODUCT = 0.82;
 
+/** A lattice cell that the surface passes through. */
+export interface Cell {
+  readonly crossings: readonly EdgeCrossing[];
+  readonly vertex: Point3;
+  /** Undefined when a sharp edge passes through the cell. */
+  readonly smoothNormal: Vector3 | undefined;
+}
+
+function getMeanVector(crossings: readonly EdgeCrossing[], key: 'point' | 'normal'): Vector3 {
+  let x = 0;
+  let y = 0;
+  let z = 0;
+  for (const { point, normal } of crossings) {
+    const vector = key === 'point' ? point : normal;
+    x += vector.x;
+    y += vector.y;
+    z += vector.z;
+  }
+  return { x: x / crossings.length, y: y / crossings.length, z: z / crossings.length };
+}
+
 /**
- * The least-squares intersection of the tangent planes at a cell's `crossings`. It lies on the
- * surface where that is smooth, and on the edge or corner where it is not.
+ * The least-squares intersection of the tangent planes at `crossings`. It lies on the surface where
+ * that is smooth, and on the edge or corner where it is not.
  */
-export function fitCellVertex(crossings: readonly EdgeCrossing[], cellSize: Vector3): Point3 {
-  const centroid = getCentroid3(crossings.map(({ point }) => point));
-  let rowX: Vector3 = { x: REGULARIZATION_WEIGHT, y: 0, z: 0 };
-  let rowY: Vector3 = { x: 0, y: REGULARIZATION_WEIGHT, z: 0 };
-  let rowZ: Vector3 = { x: 0, y: 0, z: REGULARIZATION_WEIGHT };
-  let constants = ORIGIN_3;
+function fitCellVertex(crossings: readonly EdgeCrossing[], cellSize: Vector3): Point3 {
+  const centroid = getMeanVector(crossings, 'point');
+
+  // The normal equations for the offset from the centroid: a symmetric matrix and a right side.
+  let xx = REGULARIZATION_WEIGHT;
+  let yy = REGULARIZATION_WEIGHT;
+  let zz = REGULARIZATION_WEIGHT;
+  let xy = 0;
+  let xz = 0;
+  let yz = 0;
+  let rightX = 0;
+  let rightY = 0;
+  let rightZ = 0;
   for (const { point, normal, isRoot } of crossings) {
     if (!isRoot) continue;
-    const distance = getDotProduct3(normal, subtractVectors3(point, centroid));
-    rowX = addVectors3(rowX, scaleVector3(normal, normal.x));
-    rowY = addVectors3(rowY, scaleVector3(normal, normal.y));
-    rowZ = addVectors3(rowZ, scaleVector3(normal, normal.z));
-    constants = addVectors3(constants, scaleVector3(normal, distance));
+    const { x, y, z } = normal;
+    const distance = getDotProduct3(normal, point) - getDotProduct3(normal, centroid);
+    xx += x * x;
+    yy += y * y;
+    zz += z * z;
+    xy += x * y;
+    xz += x * z;
+    yz += y * z;
+    rightX += x * distance;
+    rightY += y * distance;
+    rightZ += z * distance;
   }
 
-  // Cramer's rule for the normal equations, limited to one cell from the centroid.
-  const determinant = getDotProduct3(rowX, getCrossProduct3(rowY, rowZ));
-  const solveOffset = (a: Vector3, b: Vector3, limit: number): number =>
-    clampNumber(getDotProduct3(constants, getCrossProduct3(a, b)) / determinant, -limit, limit);
+  // Gaussian elimination, which needs no pivoting because the matrix is positive definite.
+  const reducedYy = yy - (xy * xy) / xx;
+  const reducedYz = yz - (xy * xz) / xx;
+  const reducedRightY = rightY - (xy * rightX) / xx;
+  const z =
+    (rightZ - (xz * rightX) / xx - (reducedYz * reducedRightY) / reducedYy) /
+    (zz - (xz * xz) / xx - (reducedYz * reducedYz) / reducedYy);
+  const y = (reducedRightY - reducedYz * z) / reducedYy;
+  const x = (rightX - xy * y - xz * z) / xx;
   return {
-    x: centroid.x + solveOffset(rowY, rowZ, cellSize.x),
-    y: centroid.y + solveOffset(rowZ, rowX, cellSize.y),
-    z: centroid.z + solveOffset(rowX, rowY, cellSize.z),
+    x: centroid.x + clampNumber(x, -cellSize.x, cellSize.x),
+    y: centroid.y + clampNumber(y, -cellSize.y, cellSize.y),
+    z: centroid.z + clampNumber(z, -cellSize.z, cellSize.z),
   };
 }
 
@@ -53,14 +82,18 @@ export function areOnSameFace(a: EdgeCrossing, b: EdgeCrossing): boolean {
   return getDotProduct3(a.normal, b.normal) >= MIN_SMOOTH_DOT_PRODUCT;
 }
 
-/** The sum of the normals at a cell's `crossings` that are on the same face as `faceCrossing`. */
-export function getCellNormal(
-  crossings: readonly EdgeCrossing[],
-  faceCrossing: EdgeCrossing,
-): Vector3 {
-  let sum = ORIGIN_3;
-  for (const crossing of crossings) {
-    if (areOnSameFace(crossing, faceCrossing)) sum = addVectors3(sum, crossing.normal);
-  }
-  return sum;
+export function createCell(crossings: readonly EdgeCrossing[], cellSize: Vector3): Cell {
+  const isSmooth = crossings.every((crossing) => areOnSameFace(crossing, crossings[0]!));
+  return {
+    crossings,
+    vertex: fitCellVertex(crossings, cellSize),
+    smoothNormal: isSmooth ? getMeanVector(crossings, 'normal') : undefined,
+  };
+}
+
+/** The normal at the cell's vertex, on the face that `faceCrossing` belongs to. */
+export function getCellNormal(cell: Cell, faceCrossing: EdgeCrossing): Vector3 {
+  if (cell.smoothNormal) return cell.smoothNormal;
+  const crossings = cell.crossings.filter((crossing) => areOnSameFace(crossing, faceCrossing));
+  return getMeanVector(crossings, 'normal');
 }

@@ -1,15 +1,10 @@
 import { listPolygonEdges } from '../space/polygon3';
 import type { Point3, Polyline3 } from '../space/vector3';
-import { areOnSameFace } from './cellVertex';
+import { areOnSameFace, type Cell } from './cellVertex';
 import type { EdgeCrossing } from './edgeCrossing';
 
 /** Shorter chains come from a tight curve rather than from a real edge. */
 const MIN_CREASE_VERTEX_COUNT = 4;
-
-export interface Cell {
-  readonly crossings: readonly EdgeCrossing[];
-  readonly vertex: Point3;
-}
 
 /** The four cells around the edge of `crossing`, counterclockwise when seen from outside. */
 export interface Quad {
@@ -20,6 +15,7 @@ export interface Quad {
 function linkCreaseCells(quads: readonly Quad[]): Map<Cell, Set<Cell>> {
   const neighbors = new Map<Cell, Set<Cell>>();
   for (const { crossing, cells } of quads) {
+    if (cells.every((cell) => cell.smoothNormal)) continue;
     for (const [start, end] of listPolygonEdges(cells)) {
       // The quad on the other side of this mesh edge belongs to a crossing of both cells.
       const isCrease = start.crossings.some(

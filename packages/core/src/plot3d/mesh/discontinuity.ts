@@ -94,7 +94,7 @@ export interface ArcBreak {
   readonly endBorder: number | undefined;
 }
 
-/** Returns undefined when `arc` is continuous. `roughAxisMask` comes from `markRoughVertices`. */
+/** Returns undefined when `arc` is continuous. `roughAxisMask` comes from `findRoughVertices`. */
 export function findArcBreak(arc: Arc, roughAxisMask: number, box: Box): ArcBreak | undefined {
   const bracket = bracketBreak(arc, roughAxisMask);
   return (

@@ -1,11 +1,4 @@
-import {
-  getDotProduct3,
-  interpolatePoints3,
-  normalizeVector3,
-  subtractVectors3,
-  type Point3,
-  type Vector3,
-} from '../space/vector3';
+import { normalizeVector3, type Point3, type Vector3 } from '../space/vector3';
 import {
   getSamplePoint,
   getSampleStride,
@@ -24,7 +17,7 @@ export interface EdgeCrossing {
   readonly isRoot: boolean;
 }
 
-const BISECTION_COUNT = 10;
+const BISECTION_COUNT = 8;
 /** At a root, bisection reduces the gap between the values to less than this fraction. */
 const ROOT_GAP_RATIO = 0.25;
 /** As a fraction of a cell. */
@@ -41,36 +34,41 @@ function getFieldNormal({ field, cellSize }: FieldLattice, { x, y, z }: Point3):
 }
 
 export function findEdgeCrossing(lattice: FieldLattice, edge: LatticeEdge): EdgeCrossing {
-  const { field, values } = lattice;
-  const endIndex = edge.sampleIndex + getSampleStride(lattice, edge.axisIndex);
-  const isStartInside = values[edge.sampleIndex]! <= 0;
-  const insideIndex = isStartInside ? edge.sampleIndex : endIndex;
-  const outsideIndex = isStartInside ? endIndex : edge.sampleIndex;
-  let inside = getSamplePoint(lattice, insideIndex);
-  let outside = getSamplePoint(lattice, outsideIndex);
-  let insideValue = values[insideIndex]!;
-  let outsideValue = values[outsideIndex]!;
-  const initialGap = outsideValue - insideValue;
-  const edgeDirection = normalizeVector3(subtractVectors3(outside, inside));
+  const { field, values, cellSize } = lattice;
+  const { sampleIndex, axisIndex } = edge;
+  const { x, y, z } = getSamplePoint(lattice, sampleIndex);
+  const deltaX = axisIndex === 0 ? cellSize.x : 0;
+  const deltaY = axisIndex === 1 ? cellSize.y : 0;
+  const deltaZ = axisIndex === 2 ? cellSize.z : 0;
 
+  let start = 0;
+  let end = 1;
+  let startValue = values[sampleIndex]!;
+  let endValue = values[sampleIndex + getSampleStride(lattice, axisIndex)]!;
+  const isStartInside = startValue <= 0;
+  // An edge with an undefined end has a root if bisection finds a defined point outside.
+  const initialGap = Math.abs(endValue - startValue) || Infinity;
   for (let iteration = 0; iteration < BISECTION_COUNT; iteration++) {
-    const middle = interpolatePoints3(inside, outside, 0.5);
-    const value = field(middle.x, middle.y, middle.z);
-    if (value <= 0) {
-      inside = middle;
-      insideValue = value;
+    const t = (start + end) / 2;
+    const value = field(x + t * deltaX, y + t * deltaY, z + t * deltaZ);
+    if (value <= 0 === isStartInside) {
+      start = t;
+      startValue = value;
     } else {
-      outside = middle;
-      outsideValue = value;
+      end = t;
+      endValue = value;
     }
   }
 
-  const gap = outsideValue - insideValue;
-  const isRoot = gap < ROOT_GAP_RATIO * (Number.isNaN(initialGap) ? Infinity : initialGap);
-  if (!isRoot) return { edge, isStartInside, point: inside, normal: edgeDirection, isRoot };
-
-  const point = interpolatePoints3(inside, outside, -insideValue / gap);
+  const isRoot = Math.abs(endValue - startValue) < ROOT_GAP_RATIO * initialGap;
+  const t = start + (end - start) * (isRoot ? startValue / (startValue - endValue) : 0.5);
+  const point = { x: x + t * deltaX, y: y + t * deltaY, z: z + t * deltaZ };
+  const sign = isStartInside ? 1 : -1;
   const gradient = getFieldNormal(lattice, point);
-  const normal = getDotProduct3(gradient, edgeDirection) >= 0 ? gradient : edgeDirection;
+  const isOutward = sign * (gradient.x * deltaX + gradient.y * deltaY + gradient.z * deltaZ) >= 0;
+  const normal =
+    isRoot && isOutward
+      ? gradient
+      : normalizeVector3({ x: sign * deltaX, y: sign * deltaY, z: sign * deltaZ });
   return { edge, isStartInside, point, normal, isRoot };
 }

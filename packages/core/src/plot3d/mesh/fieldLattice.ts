@@ -49,7 +49,8 @@ export function getSamplePoint(lattice: FieldLattice, sampleIndex: number): Poin
 
 /** The difference between the indices of neighbouring samples along x (0), y (1) or z (2). */
 export function getSampleStride({ size }: FieldLattice, axisIndex: number): number {
-  return size ** (axisIndex % 3);
+  if (axisIndex === 0) return 1;
+  return axisIndex === 1 ? size : size * size;
 }
 
 /** A lattice edge that runs from `sampleIndex` in the positive direction of an axis. */

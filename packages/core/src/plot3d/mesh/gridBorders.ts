@@ -30,8 +30,12 @@ export function getPatchFractions(vertexIndex: number, resolution: number): Poin
   };
 }
 
-export function createBorderTriangulator(grid: SurfaceGrid, box: Box): BorderTriangulator {
-  const { patch, resolution, positions, roughAxisMasks } = grid;
+export function createBorderTriangulator(
+  grid: SurfaceGrid,
+  roughAxisMasks: Uint8Array,
+  box: Box,
+): BorderTriangulator {
+  const { patch, resolution, positions } = grid;
   const gridVertexCount = resolution ** 2;
   const vertices: BorderVertex[] = [];
   const indices: number[] = [];

@@ -1,6 +1,7 @@
 import type { Box } from '../space/box';
 import { createBorderTriangulator, type BorderVertex } from './gridBorders';
-import { sampleHeights, type HeightFunction, type SurfaceGrid } from './surfaceGrid';
+import { findRoughVertices } from './roughness';
+import { listGridLines, sampleHeights, type HeightFunction, type SurfaceGrid } from './surfaceGrid';
 import { createSmoothMesh, flattenPoints, type TriangleMesh } from './triangleMesh';
 
 /** Has `resolution`² grid vertices, followed by `borderVertices`. */
@@ -34,8 +35,14 @@ function appendIndices(gridIndices: Uint32Array, borderIndices: readonly number[
  * of a hole or a jump, and toward a pole until it leaves `box`.
  */
 export function triangulateGrid(grid: SurfaceGrid, box: Box): GridMesh {
-  const { resolution, roughAxisMasks } = grid;
-  const borders = createBorderTriangulator(grid, box);
+  const { resolution } = grid;
+  const roughAxisMasks = findRoughVertices(
+    grid.positions,
+    listGridLines(resolution),
+    grid.computedAxisIndices,
+    box,
+  );
+  const borders = createBorderTriangulator(grid, roughAxisMasks, box);
   const indices = new Uint32Array(6 * (resolution - 1) ** 2);
   let indexCount = 0;
 

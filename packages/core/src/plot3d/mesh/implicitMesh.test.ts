@@ -1,4 +1,4 @@
-import { max, min } from 'd3-array';
+import { max, min, pairs, sum } from 'd3-array';
 import { listPolygonEdges } from '../space/polygon3';
 import { getDistance3, getVectorLength3 } from '../space/vector3';
 import { buildGeometry, listTriangles } from '../test/buildTestFigure';
@@ -43,6 +43,21 @@ describe('an inequality', () => {
     const { volume } = buildSolid(source, 60);
 
     expect(Math.abs(volume / expectedVolume - 1)).toBeLessThan(0.01);
+  });
+
+  test.each([
+    ['x^2+y^2<=4', true],
+    ['x^2+y^2+z^2<=4', false],
+  ])('%s has isClipped %s', (source, isClipped) => {
+    expect(buildSolid(source).isClipped).toBe(isClipped);
+  });
+
+  test('has an edge along the rim where two faces meet', () => {
+    const { edges } = buildSolid('x^2+y^2<=z<=2.25', 60);
+
+    const length = sum(edges, (edge) => sum(pairs(edge, getDistance3)));
+
+    expect(length / (3 * Math.PI)).toBeCloseTo(1, 1);
   });
 
   test('has a vertex at a corner that lies between the samples', () => {

@@ -7,8 +7,8 @@ import {
   type Box,
 } from '../space/box';
 import { AXIS_NAMES, mapAxes, type Polyline3 } from '../space/vector3';
-import { fitCellVertex, getCellNormal } from './cellVertex';
-import { traceCreases, type Cell, type Quad } from './creases';
+import { createCell, getCellNormal, type Cell } from './cellVertex';
+import { traceCreases, type Quad } from './creases';
 import { findEdgeCrossing, type EdgeCrossing } from './edgeCrossing';
 import {
   findCrossingEdges,
@@ -16,44 +16,58 @@ import {
   getSampleStride,
   sampleField,
   type FieldLattice,
+  type LatticeEdge,
   type ScalarField,
 } from './fieldLattice';
 import { setVertex, type TriangleMesh } from './triangleMesh';
 
 /** A surface that spans less than this fraction of the box on some axis is sampled again. */
 const RESAMPLE_RATIO = 0.45;
+/** Bounds the memory for a field that changes sign in most cells, such as sin(99xyz). */
+const MAX_CROSSING_COUNT = 80_000;
+const COARSENING_RATIO = 0.75;
 const QUAD_TRIANGLE_CORNERS = [0, 1, 2, 0, 2, 3];
+
+interface LatticeEdges {
+  readonly lattice: FieldLattice;
+  readonly edges: readonly LatticeEdge[];
+}
 
 interface Contour {
   readonly lattice: FieldLattice;
   readonly crossings: readonly EdgeCrossing[];
 }
 
+function findLatticeEdges(field: ScalarField, box: Box, cellCount: number): LatticeEdges {
+  const lattice = sampleField(field, box, cellCount);
+  const edges = findCrossingEdges(lattice);
+  if (edges.length <= MAX_CROSSING_COUNT) return { lattice, edges };
+  return findLatticeEdges(field, box, Math.floor(COARSENING_RATIO * cellCount));
+}
+
 /** Samples `box`, then the surface's own bounds if those are much smaller, to keep its detail. */
 function findContour(field: ScalarField, box: Box, cellCount: number): Contour {
-  const coarseLattice = sampleField(field, box, cellCount);
-  const coarseEdges = findCrossingEdges(coarseLattice);
+  const coarse = findLatticeEdges(field, box, cellCount);
   const edgeBox = getPointsBox(
-    coarseEdges.map(({ sampleIndex }) => getSamplePoint(coarseLattice, sampleIndex)),
+    coarse.edges.map(({ sampleIndex }) => getSamplePoint(coarse.lattice, sampleIndex)),
   );
   const surfaceBox = mapAxes((axis) =>
-    intersectIntervals(box[axis], expandInterval(edgeBox[axis], 2 * coarseLattice.cellSize[axis])),
+    intersectIntervals(box[axis], expandInterval(edgeBox[axis], 2 * coarse.lattice.cellSize[axis])),
   );
   const isSmall = AXIS_NAMES.some(
     (axis) => getIntervalLength(surfaceBox[axis]) < RESAMPLE_RATIO * getIntervalLength(box[axis]),
   );
 
-  const shouldResample = isSmall && !isBoxEmpty(surfaceBox);
-  const lattice = shouldResample ? sampleField(field, surfaceBox, cellCount) : coarseLattice;
-  const edges = shouldResample ? findCrossingEdges(lattice) : coarseEdges;
+  const { lattice, edges } =
+    isSmall && !isBoxEmpty(surfaceBox) ? findLatticeEdges(field, surfaceBox, cellCount) : coarse;
   return { lattice, crossings: edges.map((edge) => findEdgeCrossing(lattice, edge)) };
 }
 
 /** The four cells around the crossing's edge, counterclockwise when seen from outside. */
 function listCellIndices(lattice: FieldLattice, { edge, isStartInside }: EdgeCrossing): number[] {
   const { sampleIndex, axisIndex } = edge;
-  const firstStride = getSampleStride(lattice, axisIndex + (isStartInside ? 1 : 2));
-  const secondStride = getSampleStride(lattice, axisIndex + (isStartInside ? 2 : 1));
+  const firstStride = getSampleStride(lattice, (axisIndex + (isStartInside ? 1 : 2)) % 3);
+  const secondStride = getSampleStride(lattice, (axisIndex + (isStartInside ? 2 : 1)) % 3);
   return [
     sampleIndex,
     sampleIndex - firstStride,
@@ -64,24 +78,21 @@ function listCellIndices(lattice: FieldLattice, { edge, isStartInside }: EdgeCro
 
 /** Dual contouring: a vertex in each cell that the surface passes through, and a quad per crossing. */
 function createQuads({ lattice, crossings }: Contour): Quad[] {
-  const quadCellIndices = crossings.map((crossing) => listCellIndices(lattice, crossing));
-  const crossingsByCell = new Map<number, EdgeCrossing[]>();
-  crossings.forEach((crossing, quadIndex) => {
-    for (const cellIndex of quadCellIndices[quadIndex]!) {
-      const cellCrossings = crossingsByCell.get(cellIndex);
-      if (cellCrossings) cellCrossings.push(crossing);
-      else crossingsByCell.set(cellIndex, [crossing]);
+  // A typed array over the whole lattice is several times faster than a Map of the occupied cells.
+  const groupIndices = new Int32Array(lattice.values.length).fill(-1);
+  const groups: EdgeCrossing[][] = [];
+  for (const crossing of crossings) {
+    for (const cellIndex of listCellIndices(lattice, crossing)) {
+      if (groupIndices[cellIndex] === -1) groupIndices[cellIndex] = groups.push([]) - 1;
+      groups[groupIndices[cellIndex]!]!.push(crossing);
     }
-  });
+  }
 
-  const cells = new Map<number, Cell>();
-  crossingsByCell.forEach((cellCrossings, cellIndex) => {
-    const vertex = fitCellVertex(cellCrossings, lattice.cellSize);
-    cells.set(cellIndex, { crossings: cellCrossings, vertex });
-  });
-  return crossings.map((crossing, quadIndex) => ({
+  const cells = groups.map((group) => createCell(group, lattice.cellSize));
+  const getCell = (cellIndex: number): Cell => cells[groupIndices[cellIndex]!]!;
+  return crossings.map((crossing) => ({
     crossing,
-    cells: quadCellIndices[quadIndex]!.map((cellIndex) => cells.get(cellIndex)!),
+    cells: listCellIndices(lattice, crossing).map(getCell),
   }));
 }
 
@@ -91,13 +102,13 @@ function triangulateQuads(quads: readonly Quad[]): TriangleMesh {
   const normals = new Float32Array(positions.length);
   const indices = new Uint32Array(6 * quads.length);
   quads.forEach(({ crossing, cells }, quadIndex) => {
-    cells.forEach((cell, corner) => {
-      setVertex(positions, 4 * quadIndex + corner, cell.vertex);
-      setVertex(normals, 4 * quadIndex + corner, getCellNormal(cell.crossings, crossing));
-    });
-    QUAD_TRIANGLE_CORNERS.forEach((corner, index) => {
-      indices[6 * quadIndex + index] = 4 * quadIndex + corner;
-    });
+    for (let corner = 0; corner < 4; corner++) {
+      setVertex(positions, 4 * quadIndex + corner, cells[corner]!.vertex);
+      setVertex(normals, 4 * quadIndex + corner, getCellNormal(cells[corner]!, crossing));
+    }
+    for (let index = 0; index < 6; index++) {
+      indices[6 * quadIndex + index] = 4 * quadIndex + QUAD_TRIANGLE_CORNERS[index]!;
+    }
   });
   return { positions, normals, indices };
 }

@@ -2,7 +2,7 @@ import type { Interval } from '../../math/interval';
 import { interpolateInterval, type Box } from '../space/box';
 import { isFinitePoint3, type Point3, type Polyline3 } from '../space/vector3';
 import { findArcBreak, type Arc } from './discontinuity';
-import { markRoughVertices } from './roughness';
+import { findRoughVertices } from './roughness';
 import { ALL_AXIS_INDICES, setSampledVertex } from './surfaceGrid';
 import { getVertex } from './triangleMesh';
 
@@ -21,13 +21,10 @@ export function sampleSpaceCurve(
 
   const line = { firstIndex: 0, stride: 1, vertexCount: SEGMENT_COUNT + 1 };
   const positions = new Float32Array(3 * line.vertexCount);
-  const roughAxisMasks = new Uint8Array(line.vertexCount);
   for (let index = 0; index < line.vertexCount; index++) {
     setSampledVertex(positions, index, getPointAtIndex(index));
   }
-  for (const axisIndex of ALL_AXIS_INDICES) {
-    markRoughVertices(roughAxisMasks, positions, line, axisIndex);
-  }
+  const roughAxisMasks = findRoughVertices(positions, [line], ALL_AXIS_INDICES, box);
 
   let polyline = [getVertex(positions, 0)];
   const polylines = [polyline];

@@ -1,7 +1,7 @@
 import type { Interval } from '../../math/interval';
 import { interpolateInterval } from '../space/box';
 import { isFinitePoint3, UNDEFINED_POINT, type Point3 } from '../space/vector3';
-import { markRoughVertices, type VertexLine } from './roughness';
+import type { VertexLine } from './roughness';
 import { setVertex } from './triangleMesh';
 
 export type HeightFunction = (x: number, y: number) => number;
@@ -18,7 +18,8 @@ export interface SurfaceGrid {
   readonly patch: SurfacePatch;
   readonly resolution: number;
   readonly positions: Float32Array;
-  readonly roughAxisMasks: Uint8Array;
+  /** The coordinates that can be discontinuous. */
+  readonly computedAxisIndices: readonly number[];
 }
 
 export const ALL_AXIS_INDICES = [0, 1, 2];
@@ -44,21 +45,6 @@ export function listGridLines(resolution: number): VertexLine[] {
   return lines;
 }
 
-function createGrid(
-  patch: SurfacePatch,
-  resolution: number,
-  positions: Float32Array,
-  varyingAxisIndices: readonly number[],
-): SurfaceGrid {
-  const roughAxisMasks = new Uint8Array(resolution ** 2);
-  for (const line of listGridLines(resolution)) {
-    for (const axisIndex of varyingAxisIndices) {
-      markRoughVertices(roughAxisMasks, positions, line, axisIndex);
-    }
-  }
-  return { patch, resolution, positions, roughAxisMasks };
-}
-
 function listSteps(range: Interval, count: number): number[] {
   return Array.from({ length: count }, (_, index) =>
     interpolateInterval(range, index / (count - 1)),
@@ -72,7 +58,7 @@ export function samplePatch(patch: SurfacePatch, resolution: number): SurfaceGri
   for (const v of listSteps(patch.vRange, resolution)) {
     for (const u of uSteps) setSampledVertex(positions, vertexIndex++, patch.getPoint(u, v));
   }
-  return createGrid(patch, resolution, positions, ALL_AXIS_INDICES);
+  return { patch, resolution, positions, computedAxisIndices: ALL_AXIS_INDICES };
 }
 
 /** Samples z = `getHeight`(x, y). Only z can be discontinuous, which saves two thirds of the checks. */
@@ -95,5 +81,5 @@ export function sampleHeights(
   }
   const getPoint = (x: number, y: number): Point3 => ({ x, y, z: getHeight(x, y) });
   const patch = { getPoint, uRange: xRange, vRange: yRange };
-  return createGrid(patch, resolution, positions, [Z_AXIS_INDEX]);
+  return { patch, resolution, positions, computedAxisIndices: [Z_AXIS_INDEX] };
 }

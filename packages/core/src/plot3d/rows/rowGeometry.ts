@@ -23,7 +23,7 @@ import { evaluatePlane } from './linearEquation';
 import type { Plot3dRow } from './plot3dRow';
 
 /** A lattice costs the cube of its cell count, so it is coarser than a surface's grid. */
-const LATTICE_CELLS_PER_RESOLUTION = 0.8;
+const LATTICE_CELLS_PER_RESOLUTION = 2 / 3;
 
 export interface GeometryContext {
   readonly scope: Scope;

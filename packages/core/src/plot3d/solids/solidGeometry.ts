@@ -7,6 +7,8 @@ interface SolidGeometryBase extends SolidMeasures {
   /** Drawn as lines, dashed where the solid hides them. */
   readonly edges: readonly Polyline3[];
   readonly box: Box;
+  /** The solid continues beyond the axis ranges, and this is only the part within them. */
+  readonly isClipped?: boolean;
 }
 
 /** Convex, with two points in each of its `edges`. */

@@ -9,13 +9,13 @@ export function MeasureList({
   readonly textsByLabel: Readonly<Record<string, string>>;
 }): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={styles.list}>
       {Object.entries(textsByLabel).map(([label, text]) => (
         <View key={label} accessible aria-label={`${label}: ${text}`} style={styles.measure}>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" style={styles.label}>
             {label}
           </AppText>
-          <AppText variant="number" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="number" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
             {text}
           </AppText>
         </View>
@@ -25,6 +25,8 @@ export function MeasureList({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8, marginBottom: 6 },
-  measure: { flex: 1 },
+  list: { gap: 2, marginBottom: 6 },
+  measure: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  label: { minWidth: 80 },
+  value: { flex: 1 },
 });

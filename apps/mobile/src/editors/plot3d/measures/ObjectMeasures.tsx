@@ -31,10 +31,14 @@ export function ObjectMeasures({ objectId, formatValue }: ObjectMeasuresProps): 
         </AppText>
       );
     case 'solid': {
-      const { volume, surfaceArea } = measurement;
+      const { volume, surfaceArea, isClipped } = measurement;
+      const suffix = isClipped ? ' (part shown)' : '';
       return (
         <MeasureList
-          textsByLabel={{ Volume: formatValue(volume), 'Surface area': formatValue(surfaceArea) }}
+          textsByLabel={{
+            Volume: formatValue(volume) + suffix,
+            'Surface area': formatValue(surfaceArea) + suffix,
+          }}
         />
       );
     }

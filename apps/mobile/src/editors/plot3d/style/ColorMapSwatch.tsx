@@ -1,12 +1,13 @@
 import { COLOR_MAP_STOPS } from '@app/core/plot3d/surfaceStyle';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 const RADIUS = 12.5;
 
 export function ColorMapSwatch(): ReactElement {
   return (
-    <Svg width={2 * RADIUS} height={2 * RADIUS}>
+    <Svg width={2 * RADIUS} height={2 * RADIUS} style={styles.swatch}>
       <Defs>
         <LinearGradient id="colorMap" x1={0} y1={1} x2={0} y2={0}>
           {COLOR_MAP_STOPS.map((color, index) => (
@@ -18,3 +19,5 @@ export function ColorMapSwatch(): ReactElement {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ swatch: { position: 'absolute' } });

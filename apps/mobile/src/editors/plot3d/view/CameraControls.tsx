@@ -1,15 +1,16 @@
+import { CAMERA_PRESETS } from '@app/core/plot3d/camera/camera';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../ui/Button';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { showCameraPreset, usePlot3dSession } from '../plot3dSession';
+import { changeCamera, usePlot3dSession } from '../plot3dSession';
 
 const PRESETS = [
-  { label: 'Top', preset: 'top' },
-  { label: 'Front', preset: 'front' },
-  { label: 'Side', preset: 'side' },
-  { label: 'Reset', preset: 'reset' },
+  { label: 'Top', preset: CAMERA_PRESETS.top },
+  { label: 'Front', preset: CAMERA_PRESETS.front },
+  { label: 'Side', preset: CAMERA_PRESETS.side },
+  { label: 'Reset', preset: CAMERA_PRESETS.reset },
 ] as const;
 
 const PROJECTION_OPTIONS = [
@@ -23,10 +24,10 @@ export function CameraPresetButtons(): ReactElement {
     <View style={styles.presets}>
       {PRESETS.map(({ label, preset }) => (
         <Button
-          key={preset}
+          key={label}
           label={label}
           variant="secondary"
-          onPress={() => showCameraPreset(session, preset)}
+          onPress={() => changeCamera(session, preset)}
           style={styles.preset}
         />
       ))}
@@ -35,14 +36,14 @@ export function CameraPresetButtons(): ReactElement {
 }
 
 export function ProjectionPicker(): ReactElement {
-  const { store } = usePlot3dSession();
-  const camera = useStore(store, ({ view }) => view);
+  const session = usePlot3dSession();
+  const value = useStore(session.store, ({ view }) => view.projection);
   return (
     <SegmentedControl
       label="Projection"
       options={PROJECTION_OPTIONS}
-      value={camera.projection}
-      onChange={(projection) => store.setView({ ...camera, projection })}
+      value={value}
+      onChange={(projection) => changeCamera(session, { projection })}
     />
   );
 }

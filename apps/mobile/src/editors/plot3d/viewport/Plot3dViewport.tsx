@@ -1,3 +1,4 @@
+import { CAMERA_PRESETS } from '@app/core/plot3d/camera/camera';
 import { describePlot3d } from '@app/core/plot3d/describePlot3d';
 import House from 'lucide-react-native/icons/house';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
@@ -10,7 +11,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
-import { fitViewToObjects, showCameraPreset, usePlot3dSession } from '../plot3dSession';
+import { changeCamera, fitViewToObjects, usePlot3dSession } from '../plot3dSession';
 import { useViewportPage, type ViewportFailure } from './useViewportPage';
 
 const FAILURE_TEXTS: Record<ViewportFailure, { readonly title: string; readonly message: string }> =
@@ -36,7 +37,7 @@ function ViewportControls(): ReactElement {
         isFloating
         icon={House}
         label="Reset view"
-        onPress={() => showCameraPreset(session, 'reset')}
+        onPress={() => changeCamera(session, CAMERA_PRESETS.reset)}
       />
       <IconButton
         isFloating

@@ -1,5 +1,5 @@
 /** Reuses values from one frame to the next, as React's `useMemo` does, for a changing set of keys. */
-export interface FrameCache<Value> {
+export interface KeyedCache<Value> {
   /** Calls `createValue` unless `dependencies` are identical to those of the last call with `key`. */
   readonly getValue: (
     key: string,
@@ -15,7 +15,7 @@ interface Entry<Value> {
   readonly value: Value;
 }
 
-export function createFrameCache<Value>(): FrameCache<Value> {
+export function createKeyedCache<Value>(): KeyedCache<Value> {
   let previousEntries = new Map<string, Entry<Value>>();
   let entries = new Map<string, Entry<Value>>();
 
