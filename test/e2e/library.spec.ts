@@ -1,10 +1,9 @@
 import { EMPTY_BODIES } from '@app/core/document/documentBody';
 import { createGraphContent } from '@app/core/graph/test/createGraphContent';
 import { createTestText } from '@app/core/whiteboard/test/testItems';
-import { expect, type Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
-import { PNG } from 'pngjs';
+import { expect } from '@playwright/test';
 import { test } from './fixtures';
+import { countPixels, downloadFromMenu } from './sharedFiles';
 
 const { graph, whiteboard } = EMPTY_BODIES;
 const { expressions } = createGraphContent(['y=x^2-3']);
@@ -12,21 +11,6 @@ const PARABOLA = { ...graph, content: { ...graph.content, expressions } };
 const LIGHT_CURVE_COLOR = 0x2563eb;
 const DARK_CURVE_COLOR = 0x7aa7ff;
 const MIN_CURVE_PIXEL_COUNT = 500;
-
-function countPixels(png: Buffer, color: number) {
-  const { data, width, height } = PNG.sync.read(png);
-  const colors = Array.from({ length: width * height }, (_, index) =>
-    data.readUIntBE(4 * index, 3),
-  );
-  return colors.filter((pixelColor) => pixelColor === color).length;
-}
-
-async function downloadFromMenu(page: Page, ...itemNames: string[]) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Document menu' }).tap();
-  for (const name of itemNames) await page.getByRole('menuitem', { name }).tap();
-  return readFile(await (await download).path());
-}
 
 test('a new document is still listed after a restart', async ({ page }) => {
   await page.getByRole('button', { name: 'New' }).tap();

@@ -1,11 +1,10 @@
-import { createTaskQueue } from '@app/core/common/taskQueue';
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { SnapshotRenderer } from '../editors/plot3d/SnapshotRenderer';
 import { useStorage } from '../storage/StorageProvider';
 import { DOCUMENTS_QUERY_KEY } from './documentQueries';
 import { ImageRenderer } from './ImageRenderer';
-import { ThumbnailQueueContext } from './useThumbnail';
+import { createThumbnailQueues, ThumbnailQueuesContext } from './thumbnailQueues';
 
 // The default, `setTimeout`, would delay each query result by a frame.
 notifyManager.setScheduler((callback) => queueMicrotask(callback));
@@ -24,7 +23,7 @@ function createQueryClient(): QueryClient {
 export function DocumentsProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const { documents } = useStorage();
   const [queryClient] = useState(createQueryClient);
-  const [thumbnailQueue] = useState(createTaskQueue);
+  const [thumbnailQueues] = useState(createThumbnailQueues);
 
   useEffect(
     () =>
@@ -36,11 +35,11 @@ export function DocumentsProvider({ children }: { readonly children: ReactNode }
 
   return (
     <QueryClientProvider client={queryClient}>
-      <ThumbnailQueueContext value={thumbnailQueue}>
+      <ThumbnailQueuesContext value={thumbnailQueues}>
         <SnapshotRenderer>
           <ImageRenderer>{children}</ImageRenderer>
         </SnapshotRenderer>
-      </ThumbnailQueueContext>
+      </ThumbnailQueuesContext>
     </QueryClientProvider>
   );
 }

@@ -1,4 +1,3 @@
-import type { EnqueueTask } from '@app/core/common/taskQueue';
 import { toPngDataUri } from '@app/core/document/dataUri';
 import type { DocumentSummary } from '@app/core/document/documentSummary';
 import { parseDocument } from '@app/core/document/parseDocument';
@@ -6,15 +5,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useStorage } from '../storage/StorageProvider';
 import { useTheme } from '../theme/useTheme';
-import { createRequiredContext } from '../ui/createRequiredContext';
 import { readThumbnail, writeThumbnail } from './thumbnailCache';
+import { useThumbnailQueues } from './thumbnailQueues';
 import { usePictureRenderer } from './usePictureRenderer';
-
-/** Draws one thumbnail at a time, so that touches are handled between two of them. */
-const [ThumbnailQueueContext, useThumbnailQueue] =
-  createRequiredContext<EnqueueTask>('ThumbnailQueueContext');
-
-export { ThumbnailQueueContext };
 
 /**
  * Returns a `data:` URI, or undefined while there is no picture. A thumbnail is drawn when it is
@@ -26,7 +19,7 @@ export function useThumbnail({
 }: DocumentSummary): string | undefined {
   const { documents, cache } = useStorage();
   const { renderPng } = usePictureRenderer();
-  const enqueueTask = useThumbnailQueue();
+  const { enqueueRead, enqueueDrawing } = useThumbnailQueues();
   const theme = useTheme().scene;
   const version = { documentId, bodyRevision, isDark: theme.isDark };
 
@@ -43,8 +36,8 @@ export function useThumbnail({
     queryKey: ['thumbnail', version] as const,
     // `signal` is aborted when the card scrolls out of view before its turn.
     queryFn: async ({ signal }) =>
-      (await readThumbnail(cache, version)) ??
-      enqueueTask(async () => (signal.aborted ? null : drawThumbnail())),
+      (await enqueueRead(async () => (signal.aborted ? null : readThumbnail(cache, version)))) ??
+      enqueueDrawing(async () => (signal.aborted ? null : drawThumbnail())),
     placeholderData: (previousBase64, previousQuery) =>
       previousQuery?.queryKey[1].documentId === documentId ? previousBase64 : undefined,
     enabled: useIsFocused(),

@@ -41,6 +41,8 @@ export function createAssetRepository(
         `DELETE FROM assets WHERE hash NOT IN (
            SELECT value FROM document_bodies, json_each(asset_hashes)
            UNION SELECT value FROM deleted_documents, json_each(asset_hashes)
+           UNION SELECT value FROM sync_writes, json_each(asset_hashes)
+           UNION SELECT value FROM sync_conflicts, json_each(asset_hashes)
          )`,
       );
     },

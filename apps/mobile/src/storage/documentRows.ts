@@ -1,17 +1,20 @@
 import { findAssetHashes } from '@app/core/document/assetReferences';
 import { getSyncState, type DocumentSummary } from '@app/core/document/documentSummary';
+import { NEVER_SYNCED_REVISION } from '@app/core/sync/syncRepository';
 import type { SqlConnection } from '../services/sqlConnection';
 
 interface SummaryRow extends Omit<DocumentSummary, 'syncState'> {
   readonly localRevision: number;
   readonly syncedRevision: number | null;
-  readonly hasConflict: number | null;
+  readonly hasConflict: number;
 }
 
 const SELECT_SUMMARIES = `
   SELECT id, type, title, created_at_ms AS createdAtMs, updated_at_ms AS updatedAtMs,
          revision AS bodyRevision, local_revision AS localRevision,
-         synced_revision AS syncedRevision, has_conflict AS hasConflict
+         CASE WHEN (SELECT is_enabled FROM sync_settings)
+           THEN COALESCE(synced_revision, ${NEVER_SYNCED_REVISION}) END AS syncedRevision,
+         id IN (SELECT document_id FROM sync_conflicts) AS hasConflict
   FROM documents
   JOIN document_bodies ON document_bodies.document_id = id
   LEFT JOIN sync_records ON sync_records.document_id = id`;

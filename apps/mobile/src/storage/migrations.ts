@@ -21,10 +21,29 @@ export const MIGRATIONS: Readonly<Record<DatabaseName, readonly string[]>> = {
        asset_hashes TEXT NOT NULL,
        body TEXT NOT NULL
      );
+     CREATE TABLE sync_settings (
+       id INTEGER PRIMARY KEY CHECK (id = 1),
+       account_id TEXT NOT NULL,
+       sync_epoch TEXT NOT NULL,
+       cloud_data_deleted_at TEXT,
+       is_enabled INTEGER NOT NULL,
+       cursor INTEGER NOT NULL
+     );
      CREATE TABLE sync_records (
        document_id TEXT PRIMARY KEY,
-       synced_revision INTEGER NOT NULL,
-       has_conflict INTEGER NOT NULL
+       base_version INTEGER NOT NULL,
+       synced_revision INTEGER NOT NULL
+     );
+     CREATE TABLE sync_writes (
+       document_id TEXT PRIMARY KEY,
+       asset_hashes TEXT NOT NULL,
+       write_json TEXT NOT NULL
+     );
+     CREATE TABLE sync_conflicts (
+       document_id TEXT PRIMARY KEY,
+       version INTEGER NOT NULL,
+       asset_hashes TEXT NOT NULL,
+       cloud_json TEXT NOT NULL
      );
      CREATE TABLE deleted_documents (
        id INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -1,5 +1,6 @@
 import type { Clock } from '@app/core/common/clock';
 import type { CreateId } from '@app/core/common/id';
+import type { SyncRepository } from '@app/core/sync/syncRepository';
 import type { DatabaseName, OpenDatabase } from '../services/sqlConnection';
 import { createAssetRepository, type AssetRepository, type ComputeSha256 } from './assetRepository';
 import { createCacheRepository, type CacheRepository } from './cacheRepository';
@@ -12,6 +13,7 @@ import { migrateDatabase, MIGRATIONS } from './migrations';
 import { createObservableDatabase } from './observableDatabase';
 import { loadPreferenceRepository, type PreferenceRepository } from './preferenceRepository';
 import { createSqlDatabase, type SqlDatabase } from './sqlDatabase';
+import { createSqliteSyncRepository } from './sync/sqliteSyncRepository';
 
 /** In characters. Enough for the thumbnails of 1,000 documents in both themes. */
 const MAX_CACHE_LENGTH = 100_000_000;
@@ -29,6 +31,7 @@ export interface AppStorage {
   readonly assets: AssetRepository;
   readonly preferences: PreferenceRepository;
   readonly cache: CacheRepository;
+  readonly sync: SyncRepository;
 }
 
 /** Rejects, with the stored data unchanged, when the documents database cannot be opened. */
@@ -45,12 +48,15 @@ export async function openStorage({
   }
 
   const database = createObservableDatabase(await openMigratedDatabase('documents'));
+  const assets = createAssetRepository(database, computeSha256);
+  const cache = createCacheRepository(openMigratedDatabase('cache'));
   const storage: AppStorage = {
     documents: createDocumentRepository(database, clock, createId),
     deletedDocuments: createDeletedDocumentRepository(database, clock),
-    assets: createAssetRepository(database, computeSha256),
+    assets,
     preferences: await loadPreferenceRepository(database),
-    cache: createCacheRepository(openMigratedDatabase('cache')),
+    cache,
+    sync: createSqliteSyncRepository(database, { assets, cache }, clock),
   };
 
   // A full disk must not prevent reading, so a failed cleanup is left for the next launch.

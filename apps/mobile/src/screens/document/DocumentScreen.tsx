@@ -3,22 +3,30 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDocumentSummary } from '../../documents/documentQueries';
 import { LoadFailure } from '../../documents/LoadFailure';
 import type { StackScreenProps } from '../../navigation/routes';
+import { DraftLockContext } from '../../ui/draftLock';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { OpenDocument } from './OpenDocument';
 import { UnreadableDocument } from './UnreadableDocument';
 import { useDocumentSession } from './useDocumentSession';
+import { useEditorRegistration } from './useEditorRegistration';
 
 export function DocumentScreen({ route, navigation }: StackScreenProps<'Document'>): ReactElement {
   const summaryQuery = useDocumentSummary(route.params.documentId);
   const sessionQuery = useDocumentSession(route.params.documentId);
   const document = summaryQuery.data;
   const session = sessionQuery.data;
+  const lockDocument = useEditorRegistration(
+    route.params.documentId,
+    session?.ok ? session.value : undefined,
+  );
 
   if (document && session) {
     return session.ok ? (
-      <OpenDocument document={document} session={session.value} />
+      <DraftLockContext value={lockDocument}>
+        <OpenDocument document={document} session={session.value} />
+      </DraftLockContext>
     ) : (
       <UnreadableDocument document={document} failure={session.error} />
     );

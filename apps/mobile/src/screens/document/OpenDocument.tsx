@@ -29,26 +29,30 @@ export function OpenDocument({ document, session }: OpenDocumentProps): ReactEle
   const addToWhiteboard = useAddToWhiteboard(document.title, session.serializeBody);
   const figureItems = session.type === 'whiteboard' ? [] : [addToWhiteboard.menuItem];
 
+  const frameProps = {
+    store: session.store,
+    title: document.title,
+    menuItems: [...figureItems, rename, duplicate, shareImage, shareFile],
+    onBack: (): void => navigation.goBack(),
+  };
+
   return (
     <>
-      <FigureEditorHost>
-        <EditorFrame
-          store={session.store}
-          title={document.title}
-          menuItems={[...figureItems, rename, duplicate, shareImage, shareFile]}
-          onBack={() => navigation.goBack()}
-        >
-          <ErrorBoundary
-            fallbackRender={({ resetErrorBoundary }) => (
-              <EditorFailure store={session.store} onRetry={resetErrorBoundary} />
-            )}
-          >
+      <ErrorBoundary
+        fallbackRender={({ resetErrorBoundary }) => (
+          <EditorFrame {...frameProps}>
+            <EditorFailure store={session.store} onRetry={resetErrorBoundary} />
+          </EditorFrame>
+        )}
+      >
+        <FigureEditorHost>
+          <EditorFrame {...frameProps}>
             <CanvasSizeListenerContext value={setCanvasSize}>
               <DocumentEditor session={session} />
             </CanvasSizeListenerContext>
-          </ErrorBoundary>
-        </EditorFrame>
-      </FigureEditorHost>
+          </EditorFrame>
+        </FigureEditorHost>
+      </ErrorBoundary>
       <SaveGuard store={session.store} onShareCopy={shareFile.onPress} />
       {addToWhiteboard.dialog}
       {overlay}
