@@ -4,7 +4,7 @@ import type { Scene } from '../../scene/sceneNode';
 import { getCombinedBounds } from '../itemBounds';
 import { getPageTheme } from '../page';
 import type { WhiteboardContent } from '../whiteboardContent';
-import { fitViewToBounds } from '../whiteboardView';
+import { fitViewToBounds, WHITEBOARD_SCALE_LIMITS } from '../whiteboardView';
 import { buildMediaNodes } from './mediaNodes';
 import { buildPaperNodes } from './paperNodes';
 import type { SceneResources } from './sceneResources';
@@ -30,8 +30,10 @@ export function buildWhiteboardScene(
   const viewport = { ...fitViewToBounds(getExportBounds(content), size), ...size };
   const theme = getPageTheme(page.color, resources.theme);
   const pageResources = { ...resources, theme };
+  // Below the minimum zoom, the paper's dots would be as large as the writing.
+  const paper = viewport.scaleX < WHITEBOARD_SCALE_LIMITS.minScale ? 'plain' : page.paper;
   const nodes = [
-    ...buildPaperNodes(page.paper, viewport, theme),
+    ...buildPaperNodes(paper, viewport, theme),
     ...buildMediaNodes(items, viewport, pageResources),
     ...buildWritingNodes(items, viewport, pageResources),
   ];

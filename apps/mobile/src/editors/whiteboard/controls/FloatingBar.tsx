@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { RADII } from '../../../theme/theme';
 import { createThemedStyles } from '../../../theme/useTheme';
+import { FloatingSurface } from './FloatingSurface';
 
 interface FloatingBarProps {
   /** Read by screen readers. */
@@ -13,7 +13,7 @@ interface FloatingBarProps {
 export function FloatingBar({ label, children }: FloatingBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="toolbar" aria-label={label} style={styles.bar}>
+    <FloatingSurface role="toolbar" aria-label={label} style={styles.bar}>
       <ScrollView
         horizontal
         alwaysBounceHorizontal={false}
@@ -22,7 +22,7 @@ export function FloatingBar({ label, children }: FloatingBarProps): ReactElement
       >
         {children}
       </ScrollView>
-    </View>
+    </FloatingSurface>
   );
 }
 
@@ -30,13 +30,8 @@ export function BarDivider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 
-const useStyles = createThemedStyles(({ colors, shadow }) => ({
-  bar: {
-    maxWidth: '100%',
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-    boxShadow: shadow,
-  },
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { maxWidth: '100%' },
   row: { alignItems: 'center', padding: 2 },
   divider: { width: 1, height: 24, marginHorizontal: 2, backgroundColor: colors.border },
 }));

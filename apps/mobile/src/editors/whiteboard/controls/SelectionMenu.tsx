@@ -2,7 +2,12 @@ import { getBoundsCenter } from '@app/core/math/bounds';
 import { clampNumber } from '@app/core/math/scalar';
 import { toScreenPoint, type Viewport } from '@app/core/math/viewport';
 import { findRecolorableItems } from '@app/core/whiteboard/edits';
-import { isFigureItem, isHighlighterStroke, isTypedItem } from '@app/core/whiteboard/item';
+import {
+  isFigureItem,
+  isHighlighterStroke,
+  isTypedItem,
+  type FigureItem,
+} from '@app/core/whiteboard/item';
 import { BRUSH_COLORS } from '@app/core/whiteboard/tools/toolSettings';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -64,6 +69,12 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
   const figure = items.length === 1 ? items.find(isFigureItem) : undefined;
   const [coloredItem] = findRecolorableItems(items);
 
+  function handleOpen(selectedFigure: FigureItem): void {
+    // Deactivating the figure stops a slider that would keep playing behind the editor.
+    controller.clearSelection();
+    openFigure({ boardStore: store, figure: selectedFigure });
+  }
+
   function handleColorChange(color: string): void {
     controller.recolorSelection(color);
     setIsPickingColor(false);
@@ -83,9 +94,7 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
             {editableItem && (
               <Action label="Edit" onPress={() => controller.setDraft(editableItem)} />
             )}
-            {figure && (
-              <Action label="Open" onPress={() => openFigure({ boardStore: store, figure })} />
-            )}
+            {figure && <Action label="Open" onPress={() => handleOpen(figure)} />}
             {coloredItem && <Action label="Colour" onPress={() => setIsPickingColor(true)} />}
             <Action label="Duplicate" onPress={controller.duplicateSelection} />
             <Action label="Delete" isDestructive onPress={controller.deleteSelection} />

@@ -4,7 +4,6 @@ import {
   BRUSH_WIDTHS,
   ERASER_DIAMETERS_PX,
 } from '@app/core/whiteboard/tools/toolSettings';
-import Move from 'lucide-react-native/icons/move';
 import Circle from 'lucide-react-native/icons/circle';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import Slash from 'lucide-react-native/icons/slash';
@@ -21,6 +20,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { useSelection } from '../useSelection';
 import { useWhiteboard } from '../whiteboardContext';
+import { AxesIcon } from './AxesIcon';
 import { BarDivider, FloatingBar } from './FloatingBar';
 import { SizePicker } from './SizePicker';
 
@@ -30,7 +30,7 @@ const SHAPES: readonly { shape: ShapeKind; label: string; icon: IconComponent }[
   { shape: 'rectangle', label: 'Rectangle', icon: Square },
   { shape: 'ellipse', label: 'Ellipse', icon: Circle },
   { shape: 'triangle', label: 'Triangle', icon: Triangle },
-  { shape: 'axes', label: 'Axes', icon: Move },
+  { shape: 'axes', label: 'Axes', icon: AxesIcon },
 ];
 
 const ERASER_MODES = [
@@ -43,16 +43,16 @@ function BrushOptions({ brush }: { readonly brush: Brush }): ReactElement {
   const style = useStore(controller, ({ settings }) => settings[brush]);
   return (
     <FloatingBar label="Colour and width">
-      <ColorPicker
-        options={BRUSH_COLORS[brush]}
-        value={style.color}
-        onChange={(color) => controller.updateSettings({ [brush]: { ...style, color } })}
-      />
-      <BarDivider />
       <SizePicker
         sizes={BRUSH_WIDTHS[brush]}
         value={style.width}
         onChange={(width) => controller.updateSettings({ [brush]: { ...style, width } })}
+      />
+      <BarDivider />
+      <ColorPicker
+        options={BRUSH_COLORS[brush]}
+        value={style.color}
+        onChange={(color) => controller.updateSettings({ [brush]: { ...style, color } })}
       />
     </FloatingBar>
   );

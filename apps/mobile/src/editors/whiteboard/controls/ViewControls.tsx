@@ -25,40 +25,43 @@ export function ViewControls({ onFitPress, onPagePress }: ViewControlsProps): Re
 
   return (
     <CanvasControls>
-      <FloatingBar label="View">
-        <Touchable
-          aria-label={`Zoom ${zoomPercent}%`}
-          accessibilityHint="Resets the zoom to 100%"
-          onPress={() => store.setView(setViewZoom(store.getState().view, 1))}
-        >
-          <AppText
-            variant="number"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={styles.zoom}
+      <View style={styles.row}>
+        <FloatingBar label="View">
+          <Touchable
+            aria-label={`Zoom ${zoomPercent}%`}
+            accessibilityHint="Resets the zoom to 100%"
+            onPress={() => store.setView(setViewZoom(store.getState().view, 1))}
           >
-            {`${zoomPercent}%`}
-          </AppText>
-        </Touchable>
-        <IconButton icon={Maximize} label="Fit all" onPress={onFitPress} />
-        <BarDivider />
-        <IconButton icon={PaintBucket} label="Page colour and paper" onPress={onPagePress} />
-      </FloatingBar>
-      {isPenOnly !== undefined && (
-        <FloatingBar label="Stylus">
-          <View style={styles.penOnly}>
-            <SwitchRow
-              label="Pen only"
-              value={isPenOnly}
-              onChange={(value) => controller.updateSettings({ isPenOnly: value })}
-            />
-          </View>
+            <AppText
+              variant="number"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.zoom}
+            >
+              {`${zoomPercent}%`}
+            </AppText>
+          </Touchable>
+          <IconButton icon={Maximize} label="Fit all" onPress={onFitPress} />
+          <BarDivider />
+          <IconButton icon={PaintBucket} label="Page colour and paper" onPress={onPagePress} />
         </FloatingBar>
-      )}
+        {isPenOnly !== undefined && (
+          <FloatingBar label="Stylus">
+            <View style={styles.penOnly}>
+              <SwitchRow
+                label="Pen only"
+                value={isPenOnly}
+                onChange={(value) => controller.updateSettings({ isPenOnly: value })}
+              />
+            </View>
+          </FloatingBar>
+        )}
+      </View>
     </CanvasControls>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row-reverse', gap: 4 },
   zoom: { minWidth: 52, paddingLeft: 10, fontSize: 14, textAlign: 'center' },
-  penOnly: { width: 160, paddingHorizontal: 10 },
+  penOnly: { width: 148, marginVertical: -4, paddingHorizontal: 8 },
 });

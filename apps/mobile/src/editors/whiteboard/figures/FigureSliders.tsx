@@ -3,11 +3,11 @@ import type { Viewport } from '@app/core/math/viewport';
 import { getItemBounds } from '@app/core/whiteboard/itemBounds';
 import { toScreenBounds } from '@app/core/whiteboard/whiteboardView';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SliderList } from '../../../expression/sliders/SliderList';
 import { SliderProvider } from '../../../expression/sliders/SliderProvider';
 import { RADII } from '../../../theme/theme';
-import { createThemedStyles } from '../../../theme/useTheme';
+import { FloatingSurface } from '../controls/FloatingSurface';
 import { useControlInsets } from '../controls/useControlInsets';
 import { useMovingItems } from '../useSelection';
 import { getSliderCardFrame } from './sliderCardFrame';
@@ -30,7 +30,6 @@ export function FigureSliders({
 }: FigureSlidersProps): ReactElement {
   const { item, session } = figure;
   const { parameters } = item.content;
-  const styles = useStyles();
   const isMoving = useMovingItems() !== undefined || isNavigating;
   const { left, right, top, bottom } = useControlInsets();
   const area = {
@@ -49,7 +48,7 @@ export function FigureSliders({
   return (
     <SliderProvider store={session.store} overrideStore={session.overrideStore}>
       {frame && parameters.length > 0 && !isMoving && (
-        <View style={[styles.card, frame]}>
+        <FloatingSurface style={[styles.card, frame]}>
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
@@ -57,18 +56,13 @@ export function FigureSliders({
           >
             <SliderList parameters={parameters} />
           </ScrollView>
-        </View>
+        </FloatingSurface>
       )}
     </SliderProvider>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadow }) => ({
-  card: {
-    position: 'absolute',
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-    boxShadow: shadow,
-  },
+const styles = StyleSheet.create({
+  card: { position: 'absolute' },
   list: { borderRadius: RADII.card },
-}));
+});

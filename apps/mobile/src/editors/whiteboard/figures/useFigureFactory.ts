@@ -14,7 +14,7 @@ import { useServices } from '../../../services/appServices';
 import { useStorage } from '../../../storage/StorageProvider';
 import { useRenderSnapshot } from '../../plot3d/SnapshotRenderer';
 
-const SNAPSHOT_PIXEL_RATIO = 3;
+const SNAPSHOT_PIXEL_RATIO = 2;
 
 export interface FigureFactory {
   /** Copies a stored Graph, Geometry or 3D document. Rejects for any other `bodyText`. */
