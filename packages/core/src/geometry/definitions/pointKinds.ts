@@ -1,4 +1,3 @@
-import { interpolatePoints } from '../../math/vector';
 import { getTangentPoint } from '../values/circles';
 import { findNearestCrossing } from '../values/curveIntersections';
 import {
@@ -41,7 +40,7 @@ export const POINT_KINDS = {
   ...defineKind('midpoint', {
     valueType: 'point',
     parentTypes: [POINT_TYPES, POINT_TYPES],
-    evaluate: ([a, b]) => toPointValue(interpolatePoints(a, b, 0.5)),
+    evaluate: ([a, b]) => ({ type: 'point', x: a.x / 2 + b.x / 2, y: a.y / 2 + b.y / 2 }),
     describe: ([a, b]) => `Midpoint of ${a} and ${b}`,
   }),
   ...defineKind('intersection', {

@@ -92,7 +92,7 @@ export function evaluateObject(
 
     // A row can change type as it is edited, from a point to a curve for example.
     const types = parentTypes[position] ?? parentTypes[0]!;
-    if (parent.type !== types[0] && !types.includes(parent.type)) return undefined;
+    if (parent.type !== types[0] && !hasValueType(parent, types)) return undefined;
     inputBuffer[position] = parent;
   }
   if (object.formulas && !fillFormulaInputs(figure, object.formulas, node)) return undefined;

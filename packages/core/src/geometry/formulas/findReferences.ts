@@ -50,7 +50,7 @@ function readCall(figure: Figure, text: string): FormulaReference | undefined {
 
   const object = figure.objects.find(({ label }) => label === argument);
   const objects = object ? [object] : readPoints(figure, argument);
-  return joinLabels(objects) === argument ? createReference(name, measure, objects) : undefined;
+  return createReference(name, measure, joinLabels(objects) === argument ? objects : []);
 }
 
 /** Reads `AB` or `∠ABC`. */
@@ -73,7 +73,8 @@ function listSizeReferences(figure: Figure, object: GeometryObject): FormulaRefe
 
 /**
  * Lists every measurement whose name occurs in `source`. Names may overlap: the parser then takes
- * the longest. Of two references with the same name, the first applies.
+ * the longest. Of two references with the same name, the first applies. A call whose argument
+ * names nothing has no `objectIds`.
  */
 export function findReferences(figure: Figure, source: string): FormulaReference[] {
   const sizeReferences = figure.objects

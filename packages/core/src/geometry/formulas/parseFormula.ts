@@ -1,7 +1,11 @@
 import type { Result } from '../../common/result';
 import { parseFieldExpression } from '../../expression/numberInput';
 import { findValueType, type Figure } from '../evaluation/figure';
-import { MAX_FORMULA_LENGTH, type GeometryFormula } from '../model/geometryFormula';
+import {
+  MAX_FORMULA_LENGTH,
+  type FormulaReference,
+  type GeometryFormula,
+} from '../model/geometryFormula';
 import { normalizeLabels } from '../naming/labels';
 import { findReferences } from './findReferences';
 
@@ -20,6 +24,19 @@ function findNameError(figure: Figure, name: string): string | undefined {
   return 'xyz'.includes(name) ? `${name} can’t be a slider. Use another letter.` : undefined;
 }
 
+function findReferenceError(
+  { structure }: Figure,
+  { name, objectIds }: FormulaReference,
+  objectIndex: number,
+): string | undefined {
+  if (objectIds.length === 0) return `Check the names in ${name}: they aren’t in the figure.`;
+
+  const isForward = objectIds.some(
+    (id) => !structure.rowIds.includes(id) && (structure.indexById.get(id) ?? -1) >= objectIndex,
+  );
+  return isForward ? `${name} can’t be used here: only earlier steps can.` : undefined;
+}
+
 /**
  * Reads a numeric input for the object at `objectIndex`, which may measure only earlier objects.
  * A lower-case letter that names nothing is a slider: see `addFormulaParameters`.
@@ -36,22 +53,18 @@ export function parseFormula(
   }
 
   const candidates = findReferences(figure, source);
-  const parsed = parseFieldExpression(source, {
-    variableNames: candidates.map(({ name }) => name),
-  });
+  // Every label is a name, so that the circle c1 is not read as the product of c and 1.
+  const labels = figure.objects.map(({ label }) => label).filter((label) => source.includes(label));
+  const variableNames = [...candidates.map(({ name }) => name), ...labels];
+  const parsed = parseFieldExpression(source, { variableNames });
   if (!parsed.ok) return { ok: false, error: parsed.error.message };
 
   const references = [];
   for (const name of new Set(parsed.value.references.map((occurrence) => occurrence.name))) {
     const reference = candidates.find((candidate) => candidate.name === name);
-    const isForward = reference?.objectIds.some(
-      (id) => (figure.structure.indexById.get(id) ?? 0) >= objectIndex,
-    );
-    if (isForward) {
-      return { ok: false, error: `${name} can’t be used here: only earlier steps can.` };
-    }
-
-    const error = reference ? undefined : findNameError(figure, name);
+    const error = reference
+      ? findReferenceError(figure, reference, objectIndex)
+      : findNameError(figure, name);
     if (error !== undefined) return { ok: false, error };
     if (reference) references.push(reference);
   }

@@ -8,7 +8,8 @@ import { resolveContentColor, type SceneTheme } from '../../scene/sceneTheme';
 import type { Figure } from '../evaluation/figure';
 import type { GeometryObject } from '../model/geometryObject';
 import { drawObject } from './drawObject';
-import { layoutLabel, listFreeDirections, type LabelLayout } from './labelLayout';
+import { listLabelAngles } from './labelAngles';
+import { layoutLabel, type LabelLayout } from './labelLayout';
 import { mergeShapes, type PaintedShape } from './paintedShapes';
 import { buildTextNodes, getTextBounds } from './textNodes';
 
@@ -54,7 +55,7 @@ export function buildFigureNodes(
 ): readonly SceneNode[] {
   if (figure.objects.length === 0) return NO_NODES;
 
-  const freeDirections = listFreeDirections(figure);
+  const labelAngles = listLabelAngles(figure);
   const shapes: PaintedShape[] = [];
   const textNodes: SceneNode[] = [];
   figure.objects.forEach((object, index) => {
@@ -73,17 +74,13 @@ export function buildFigureNodes(
     ).forEach((shape) => shapes.push(shape));
     if (object.style.labelMode === 'none') return;
 
-    const direction = freeDirections[index];
-    const labelNode = memoizeLabel(
-      object,
-      [value, viewport, theme, direction?.x, direction?.y],
-      () => {
-        const layout = layoutLabel(figure, index, viewport, direction);
-        const color =
-          value.type === 'point' ? theme.text : resolveContentColor(object.style.color, theme);
-        return layout && buildLabelNode(object.id, layout, color, theme);
-      },
-    );
+    const labelAngle = labelAngles[index];
+    const labelNode = memoizeLabel(object, [value, viewport, theme, labelAngle], () => {
+      const layout = layoutLabel(figure, index, viewport, labelAngle);
+      const color =
+        value.type === 'point' ? theme.text : resolveContentColor(object.style.color, theme);
+      return layout && buildLabelNode(object.id, layout, color, theme);
+    });
     if (labelNode) textNodes.push(labelNode);
   });
   return [...mergeShapes(shapes, theme), ...textNodes];

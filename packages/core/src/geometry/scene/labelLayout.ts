@@ -3,8 +3,8 @@ import { containsPoint, expandBounds } from '../../math/bounds';
 import { clipLineRange } from '../../math/clipping';
 import {
   addVectors,
-  getVectorLength,
   ORIGIN,
+  rotateVector,
   scaleVector,
   subtractVectors,
   type Point,
@@ -28,10 +28,12 @@ import { getPolarPoint } from '../values/angles';
 import type { GeometryValue } from '../values/geometryValue';
 import { getLinePoint, getNormalVector } from '../values/lines';
 import { getParameterAtFraction, getParameterRange, getPathPoint } from '../values/paths';
+import { DEFAULT_LABEL_ANGLE } from './labelAngles';
 import { ANGLE_RADIUS_PX, toScreenDirection } from './screenShapes';
 
 const LABEL_GAP_PX = 7;
 const OFFSCREEN_MARGIN_PX = 200;
+const VECTOR_LABEL_TURN = Math.PI / 4;
 const UPPER_RIGHT: Vector = { x: Math.SQRT1_2, y: -Math.SQRT1_2 };
 
 /** Positions along the visible part of a line, and along the range of another path. */
@@ -80,8 +82,12 @@ function getLabelAnchor(
   switch (value.type) {
     case 'point':
       return { position: value, direction: freeDirection, clearancePx: 2 };
-    case 'vector':
-      return { position: getLinePoint(value, 1), direction: value.direction };
+    case 'vector': {
+      // Turned towards the horizontal, so that the label clears a line along which the vector lies.
+      const turn =
+        value.direction.x * value.direction.y > 0 ? -VECTOR_LABEL_TURN : VECTOR_LABEL_TURN;
+      return { position: getLinePoint(value, 1), direction: rotateVector(value.direction, turn) };
+    }
     case 'segment':
       return { position: getLinePoint(value, 0.5), direction: getNormalVector(value.direction) };
     case 'line':
@@ -130,52 +136,19 @@ function getAutomaticOffset(anchor: LabelAnchor, size: Size, viewport: Viewport)
   return scaleVector(direction, LABEL_GAP_PX + (anchor.clearancePx ?? 0) + halfExtent);
 }
 
-/** For each point, by index, the world direction that leads away from the edges that meet there. */
-export function listFreeDirections({ objects, structure, values }: Figure): (Vector | undefined)[] {
-  const directions = new Array<Vector | undefined>(values.length);
-
-  function addEdgeEnd(pointIndex: number, edgeDirection: Vector, sign: number): void {
-    const factor = -sign / getVectorLength(edgeDirection);
-    if (!Number.isFinite(factor)) return;
-    const { x, y } = directions[pointIndex] ?? ORIGIN;
-    directions[pointIndex] = { x: x + edgeDirection.x * factor, y: y + edgeDirection.y * factor };
-  }
-
-  objects.forEach(({ kind, style }, index) => {
-    const value = values[index];
-    const parentIndices = structure.nodes[index]?.parentIndices;
-    if (style.isHidden || value === undefined || parentIndices === undefined) return;
-
-    if (kind === 'polygon' || kind === 'segment' || kind === 'vector') {
-      parentIndices.forEach((startIndex, position) => {
-        const endIndex =
-          parentIndices[position + 1] ?? (kind === 'polygon' ? parentIndices[0] : undefined);
-        const start = values[startIndex];
-        const end = values[endIndex ?? startIndex];
-        if (endIndex === undefined || start?.type !== 'point' || end?.type !== 'point') return;
-        addEdgeEnd(startIndex, subtractVectors(end, start), 1);
-        addEdgeEnd(endIndex, subtractVectors(end, start), -1);
-      });
-    } else if (value.type === 'vector' && parentIndices[0] !== undefined) {
-      addEdgeEnd(parentIndices[0], value.direction, 1);
-    }
-  });
-  return directions;
-}
-
 /** Returns undefined when the object at `index` shows no label in `viewport`. */
 export function layoutLabel(
   figure: Figure,
   index: number,
   viewport: Viewport,
-  freeDirection: Vector = ORIGIN,
+  labelAngle = DEFAULT_LABEL_ANGLE,
 ): LabelLayout | undefined {
   const object = figure.objects[index];
   const value = figure.values[index];
   if (object === undefined || value === undefined) return undefined;
   if (object.style.isHidden || object.style.labelMode === 'none') return undefined;
 
-  const labelAnchor = getLabelAnchor(value, viewport, freeDirection);
+  const labelAnchor = getLabelAnchor(value, viewport, getPolarPoint(ORIGIN, 1, labelAngle));
   if (labelAnchor === undefined || isInEquilibrium(figure, object)) return undefined;
 
   const { text, font, fontSize } = getLabelText(figure, object, value);

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { clipLineRange, clipPolygon, clipPolyline, type Polyline } from '../../math/clipping';
 import { toScreenPoint, type Viewport } from '../../math/viewport';
 import type { PlotQuality } from '../../plot/plotQuality';
-import { samplePath } from '../../plot/sampler/samplePath';
+import { samplePath, type ParametricPath } from '../../plot/sampler/samplePath';
 import { getPlotBounds } from '../../plot/screenPolyline';
 import { formatCircle, formatPolygon, formatPolyline, formatSegment } from '../../scene/pathData';
 import type { CircularValue, LinearValue, PathValue, PolygonValue } from '../values/geometryValue';
@@ -23,15 +23,16 @@ const UNIT_INTERVAL = { min: 0, max: 1 };
 export function sampleCurve(path: PathValue, viewport: Viewport, quality: PlotQuality): Polyline[] {
   const parameterRange = getParameterRange(path);
   const isArbitrary = path.type === 'locus' || path.type === 'graph';
-  return samplePath(
-    {
-      getPoint: (fraction) => getPathPoint(path, getParameterAtFraction(parameterRange, fraction)),
-      range: UNIT_INTERVAL,
-      intervalCount: isArbitrary ? LOCUS_INTERVAL_COUNT : CONIC_INTERVAL_COUNT,
-    },
-    viewport,
-    quality,
-  );
+  const intervalCount = isArbitrary ? LOCUS_INTERVAL_COUNT : CONIC_INTERVAL_COUNT;
+  const getPoint =
+    'getPoint' in path ? path.getPoint : (parameter: number) => getPathPoint(path, parameter);
+  const finitePath: ParametricPath = Number.isFinite(parameterRange.max)
+    ? { range: parameterRange, getPoint }
+    : {
+        range: UNIT_INTERVAL,
+        getPoint: (fraction) => getPoint(getParameterAtFraction(parameterRange, fraction)),
+      };
+  return samplePath({ ...finitePath, intervalCount }, viewport, quality);
 }
 
 export function formatLinear(line: LinearValue, viewport: Viewport): string {

@@ -45,7 +45,18 @@ function findExistingPart(
           findPointAt([candidate], point, viewport) && canPick(figure, candidate.id, picks),
       )
     : candidates;
-  return findPartAt(figure, { point, viewport, types }, eligibleCandidates);
+  const query = { point, viewport, types };
+  // A component is drawn over its line, but is a poor substitute: its length can fall to 0.
+  const preferredPart = types.includes('line')
+    ? findPartAt(
+        figure,
+        query,
+        eligibleCandidates.filter(
+          ({ object }) => object?.kind !== 'lineComponent' || object.isNormal,
+        ),
+      )
+    : undefined;
+  return preferredPart ?? findPartAt(figure, query, eligibleCandidates);
 }
 
 /** Prefers an existing point, then any other existing object, then a new point. */

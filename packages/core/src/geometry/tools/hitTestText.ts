@@ -4,7 +4,8 @@ import { getDistance, type Point } from '../../math/vector';
 import type { Viewport } from '../../math/viewport';
 import type { Figure } from '../evaluation/figure';
 import type { GeometryObject } from '../model/geometryObject';
-import { layoutLabel, listFreeDirections, type LabelLayout } from '../scene/labelLayout';
+import { listLabelAngles } from '../scene/labelAngles';
+import { layoutLabel, type LabelLayout } from '../scene/labelLayout';
 import { getTextBounds } from '../scene/textNodes';
 import type { ToolCanvas } from './toolCanvas';
 
@@ -19,9 +20,9 @@ export function findLabelAt(
   screenPoint: Point,
   viewport: Viewport,
 ): LabelHit | undefined {
-  const freeDirections = listFreeDirections(figure);
+  const labelAngles = listLabelAngles(figure);
   const hits = figure.objects.flatMap((object, index) => {
-    const layout = layoutLabel(figure, index, viewport, freeDirections[index]);
+    const layout = layoutLabel(figure, index, viewport, labelAngles[index]);
     const isHit =
       layout !== undefined &&
       Math.abs(screenPoint.x - layout.center.x) <= layout.width / 2 + TEXT_MARGIN_PX &&

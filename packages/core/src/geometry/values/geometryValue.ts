@@ -72,6 +72,8 @@ export type GeometryValue = PointValue | PathValue | AngleValue | NumberValue | 
 export type ValueType = GeometryValue['type'];
 export type ValueOfType<Type extends ValueType> = GeometryValue & { readonly type: Type };
 
+const MAX_SQUARED_DISTANCE = 1e300;
+
 export const POINT_TYPES = ['point'] as const;
 export const VECTOR_TYPES = ['vector'] as const;
 export const POLYGON_TYPES = ['polygon'] as const;
@@ -88,10 +90,17 @@ export function hasValueType<Type extends ValueType>(
   value: GeometryValue | undefined,
   types: readonly Type[],
 ): value is ValueOfType<Type> {
-  return value !== undefined && (types as readonly ValueType[]).includes(value.type);
+  // Several times faster than `includes` on Hermes.
+  for (let index = 0; index < types.length; index++) {
+    if (types[index] === value?.type) return true;
+  }
+  return false;
 }
 
+/** Returns undefined for a point that is not finite, or whose distances would overflow. */
 export function toPointValue(point: Point | undefined): PointValue | undefined {
-  if (point === undefined || !Number.isFinite(point.x + point.y)) return undefined;
-  return { type: 'point', x: point.x, y: point.y };
+  if (point === undefined) return undefined;
+
+  const { x, y } = point;
+  return x * x + y * y < MAX_SQUARED_DISTANCE ? { type: 'point', x, y } : undefined;
 }

@@ -59,7 +59,8 @@ export function getSignedDistance({ origin, direction }: LinearValue, point: Poi
 }
 
 export function reflectInLine(point: Point, line: LinearValue): Point {
-  return interpolatePoints(point, projectOntoLine(line, point), 2);
+  const foot = getLinePoint(line, getLineParameter(line, point));
+  return { x: 2 * foot.x - point.x, y: 2 * foot.y - point.y };
 }
 
 export function createPerpendicularBisector(a: Point, b: Point): LinearValue | undefined {

@@ -1,6 +1,6 @@
 import { getToolName, type ToolId } from '@app/core/geometry/tools/catalog/toolCatalog';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { MAX_CONTROL_FONT_SCALE, RADII } from '../../../../theme/theme';
 import { createThemedStyles, useTheme } from '../../../../theme/useTheme';
@@ -10,10 +10,14 @@ import { useGeometrySession, useToolState } from '../geometrySession';
 import { TOOL_GLYPHS } from './toolGlyphs';
 
 const ICON_SIZE = 28;
+/** At the default text size. A narrower window has four columns, so that the names fit. */
+const MIN_WIDTH_FOR_FIVE_COLUMNS = 360;
 
 export const ToolButton = memo(function ToolButton({ toolId }: { readonly toolId: ToolId }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale < MIN_WIDTH_FOR_FIVE_COLUMNS;
   const { controller } = useGeometrySession();
   const isSelected = useToolState((state) => state.toolId === toolId);
   const { lines, dashedLines, dots } = TOOL_GLYPHS[toolId];
@@ -26,7 +30,7 @@ export const ToolButton = memo(function ToolButton({ toolId }: { readonly toolId
       aria-label={name}
       aria-checked={isSelected}
       onPress={() => controller.selectTool(toolId)}
-      style={[styles.button, isSelected && styles.selectedButton]}
+      style={[styles.button, isWide && styles.wideButton, isSelected && styles.selectedButton]}
     >
       <View aria-hidden>
         <Svg
@@ -61,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 8,
     borderRadius: RADII.control,
   },
+  wideButton: { width: '25%' },
   selectedButton: { backgroundColor: colors.accentBackground },
   // Wider than the button, so that "Perpendicular" is not broken on a small phone.
   label: { width: '124%', fontSize: 11.5, textAlign: 'center' },

@@ -1,0 +1,121 @@
+import { deleteWithDependents } from '../edits/deleteObjects';
+import { setObjectInput } from '../edits/objectInputs';
+import { renameObject } from '../edits/updateObjects';
+import { createTestEditor, type TestEditor } from '../test/testEditor';
+
+let editor: TestEditor;
+
+/** The 3-4-5 triangle ABC, and the circle c1 about A through C. */
+beforeEach(() => {
+  editor = createTestEditor();
+  editor.applyTool('polygon', [0, 0], [4, 0], [0, 3], [0, 0]);
+  editor.applyTool('circle', [0, 0], [0, 3]);
+});
+
+function addCalculation(text: string) {
+  editor.applyTool('calculation');
+  return editor.submitForm([text]);
+}
+
+function setInput(label: string, inputIndex: number, text: string) {
+  const result = setObjectInput(
+    editor.getContent(),
+    editor.evaluateContent,
+    editor.getObject(label).id,
+    inputIndex,
+    text,
+  );
+  if (result.ok) editor.store.commitEdit(() => result.value);
+  return result;
+}
+
+test.each([
+  ['BC/AB', 1.25],
+  ['2AB', 8],
+  ['AB×AC÷2', 6],
+  ['area(ABC)', 6],
+  ['Area( ABC )', 6],
+  ['perimeter(p1)', 12],
+  ['radius(c1)', 3],
+  ['radius(c₁)', 3],
+  ['slope(BC)', -0.75],
+  ['x(B)+y(C)', 7],
+  ['∠BAC', 90],
+  ['sin(angle(ABC))', 0.6],
+  ['30°', 30],
+  ['2,5', 2.5],
+])('%s is %d', (text, expected) => {
+  addCalculation(text);
+
+  expect(editor.getMeasures('k1').size).toBeCloseTo(expected, 10);
+});
+
+test.each([
+  ['', 'Type a number'],
+  ['2*Q', 'Nothing in the figure is called Q'],
+  ['A+1', 'A is a point'],
+  ['2*c1', 'c1 isn’t a number'],
+  ['2x', 'x can’t be a slider'],
+  ['area(PQR)', 'Check the names in area(PQR)'],
+  ['1/(AB-4)', 'undefined'],
+  ['1+'.repeat(150), 'at most 200'],
+])('%j is rejected', (text, expectedMessage) => {
+  expect(addCalculation(text)?.message).toMatch(expectedMessage);
+});
+
+test('a new letter becomes a slider that drives the object', () => {
+  editor.applyTool('circleByRadius', [8, 8]);
+  editor.submitForm(['2r']);
+
+  editor.setSlider('r', 4);
+
+  expect(editor.getMeasures('c2').radius).toBe(8);
+});
+
+test('a named point of an expression row can be measured', () => {
+  editor.addExpression('P=(4,7)');
+  editor.applyTool('segment', [4, 7], [0, 0]);
+
+  addCalculation('PB');
+
+  expect(editor.readPanel().PB).toBe('7.00');
+});
+
+test('a formula follows a renamed point', () => {
+  addCalculation('BC/AB');
+
+  editor.store.commitEdit((content) => renameObject(content, editor.getObject('B').id, 'Q1'));
+
+  expect(editor.readPanel()['Q1C/AQ1']).toBe('1.25');
+});
+
+test('deleting a measured object deletes the calculation', () => {
+  addCalculation('radius(c1)');
+
+  editor.store.commitEdit((content) => deleteWithDependents(content, editor.getObject('c1').id));
+
+  expect(editor.listLabels()).toEqual(['A', 'B', 'C', 'p1']);
+});
+
+test('an input cannot refer to its own object or a later one', () => {
+  expect(setInput('B', 0, 'AC')).toEqual({
+    ok: false,
+    error: expect.stringContaining('earlier steps'),
+  });
+});
+
+test('a coordinate typed as a formula follows what it measures', () => {
+  setInput('C', 1, 'AB/2');
+
+  editor.dragObject([4, 0], [10, 0]);
+
+  expect(editor.getValue('C')).toMatchObject({ x: 0, y: 5 });
+});
+
+test('typing one coordinate leaves every digit of the other', () => {
+  setInput('B', 1, '1/3');
+
+  setInput('B', 0, '9');
+
+  expect(editor.getValue('B')).toMatchObject({ x: 9, y: 1 / 3 });
+});
