@@ -1,4 +1,13 @@
 import { createNativeServices } from '@app/mobile/src/adapters/createNativeServices';
+import { createXhrTransport } from '@app/mobile/src/adapters/xhrTransport';
 import { registerApp } from '@app/mobile/src/registerApp';
+import { systemClock } from '@app/mobile/src/services/systemClock';
+import Constants from 'expo-constants';
 
-registerApp(createNativeServices());
+const DEV_SERVER_PORT = 3000;
+
+// The dev server runs on the computer that serves the bundle; `localhost` would be the phone.
+const devHostName = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+const sendHttpRequest = createXhrTransport(`http://${devHostName}:${DEV_SERVER_PORT}`, systemClock);
+
+registerApp({ ...createNativeServices(), sendHttpRequest });

@@ -1,16 +1,28 @@
 import { openSqliteConnection } from '@app/mobile/src/adapters/sqliteConnection';
 import { computeSha256 } from '@app/mobile/src/adapters/sha256';
+import { createXhrTransport } from '@app/mobile/src/adapters/xhrTransport';
 import { registerApp } from '@app/mobile/src/registerApp';
 import { systemClock } from '@app/mobile/src/services/systemClock';
+import {
+  browserSecureStorage,
+  getDevServerUrl,
+  subscribeToBrowserReconnect,
+} from './browserCloudServices';
 import { browserFilePicker, browserFileSharer, browserPdfPrinter } from './browserFileServices';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { IframeWebView } from './IframeWebView';
+
+const sendHttpRequest = createXhrTransport(getDevServerUrl(), systemClock);
 
 registerApp({
   clock: systemClock,
   createId: () => crypto.randomUUID(),
   computeSha256,
   openDatabase: (name) => openSqliteConnection(name),
+  createRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+  secureStorage: browserSecureStorage,
+  sendHttpRequest,
+  subscribeToReconnect: subscribeToBrowserReconnect,
   filePicker: browserFilePicker,
   fileSharer: browserFileSharer,
   pdfPrinter: browserPdfPrinter,

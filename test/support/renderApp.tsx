@@ -2,8 +2,9 @@ import type { DocumentBody } from '@app/core/document/documentBody';
 import { App } from '@app/mobile/src/App';
 import { systemClock } from '@app/mobile/src/services/systemClock';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { Dimensions } from 'react-native';
+import { createFakeBackend } from '../../dev/fakes/backend/fakeBackend';
+import { createFakeDevice } from '../../dev/fakes/fakeDevice';
 import {
   createFakeFilePicker,
   createFakeFileSharer,
@@ -19,11 +20,12 @@ import { createDocumentFileText } from './documentFile';
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Returns `AppServices` with stand-ins. Render the app with the same value again to restart it. */
-export function createTestServices() {
+export function createTestServices(backend = createFakeBackend()) {
   const webViews = createFakeWebViews();
   return {
+    ...createFakeDevice(backend),
+    backend,
     clock: systemClock,
-    createId: () => randomUUID(),
     computeSha256: computeNodeSha256,
     openDatabase: createMemoryDatabases(),
     filePicker: createFakeFilePicker(),

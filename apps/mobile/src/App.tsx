@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CloudProvider } from './cloud/CloudProvider';
 import { DocumentsProvider } from './documents/DocumentsProvider';
 import { FormulaTypesetterProvider } from './formula/FormulaTypesetterProvider';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -21,7 +22,9 @@ export function App({ services }: { readonly services: AppServices }): ReactElem
                 <ToastProvider>
                   <FormulaTypesetterProvider>
                     <DocumentsProvider>
-                      <AppNavigator />
+                      <CloudProvider>
+                        <AppNavigator />
+                      </CloudProvider>
                     </DocumentsProvider>
                   </FormulaTypesetterProvider>
                 </ToastProvider>

@@ -1,3 +1,5 @@
+import type { SendHttpRequest } from '@app/core/api/client/httpTransport';
+import type { SecureStorage } from '@app/core/api/client/identityStore';
 import type { Clock } from '@app/core/common/clock';
 import type { CreateId } from '@app/core/common/id';
 import type { ComputeSha256 } from '../storage/assetRepository';
@@ -15,6 +17,12 @@ export interface AppServices {
   readonly createId: CreateId;
   readonly computeSha256: ComputeSha256;
   readonly openDatabase: OpenDatabase;
+  /** Cryptographically secure. */
+  readonly createRandomBytes: (byteCount: number) => Uint8Array;
+  readonly secureStorage: SecureStorage;
+  readonly sendHttpRequest: SendHttpRequest;
+  /** Reports that the network has become available. Returns the function that unsubscribes. */
+  readonly subscribeToReconnect: (listener: () => void) => () => void;
   readonly filePicker: FilePicker;
   readonly fileSharer: FileSharer;
   readonly pdfPrinter: PdfPrinter;
