@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useDraftLock } from './draftLock';
 
 interface OverlayProps {
   /** Called for Android's back button and VoiceOver's escape gesture. */
@@ -15,6 +16,7 @@ interface OverlayProps {
  * share sheet at once.
  */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
+  useDraftLock();
   const content = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
       {children}
