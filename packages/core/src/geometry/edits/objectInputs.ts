@@ -3,13 +3,13 @@ import { parseNumberInput } from '../../expression/numberInput';
 import { formatComputedNumber } from '../../math/formatNumber';
 import type { FormulaField } from '../definitions/kindDefinition';
 import { KIND_DEFINITIONS } from '../definitions/kindDefinitions';
-import type { Figure } from '../evaluation/figure';
+import { findObject, type Figure } from '../evaluation/figure';
 import { formatFormula } from '../formulas/formatFormula';
 import type { GeometryContent } from '../model/geometryContent';
 import type { GeometryFormula } from '../model/geometryFormula';
 import type { Construction, GeometryObject, ObjectKind } from '../model/geometryObject';
 import { readFormulaInputs, type EvaluateContent } from './formulaInputs';
-import { updateObject } from './updateObjects';
+import { listInputOwners } from './inputOwners';
 
 const DISPLAYED_DIGIT_COUNT = 6;
 /** Enough for a coordinate to be read back unchanged. */
@@ -42,7 +42,7 @@ export function createTypedPoint(
     : { kind: 'coordinatePoint', parentIds: [], formulas };
 }
 
-/** Replaces one of the inputs that `listInputFields` lists for the object. */
+/** Replaces one numeric input of an object, in each of its input owners. */
 export function setObjectInput<Content extends GeometryContent>(
   content: Content,
   evaluateContent: EvaluateContent<Content>,
@@ -50,24 +50,27 @@ export function setObjectInput<Content extends GeometryContent>(
   inputIndex: number,
   text: string,
 ): Result<Content> {
-  const objectIndex = content.objects.findIndex((candidate) => candidate.id === id);
-  const object = content.objects[objectIndex];
+  const figure = evaluateContent(content);
+  const object = findObject(figure, id);
   if (object === undefined) return { ok: true, value: content };
 
-  const { kind, label, style } = object;
-  const texts = listInputTexts(evaluateContent(content), object, EXACT_DIGIT_COUNT);
+  const owners = listInputOwners(figure, object);
+  const texts = listInputTexts(figure, owners[0], EXACT_DIGIT_COUNT);
   texts[inputIndex] = text;
   const inputs = readFormulaInputs(content, evaluateContent, {
-    fields: listInputFields(kind),
+    fields: listInputFields(owners[0].kind),
     texts,
-    objectIndex,
+    objectIndex: figure.objects.findIndex((candidate) => owners.includes(candidate)),
   });
   if (!inputs.ok) return { ok: false, error: inputs.error.message };
 
   const { formulas, values } = inputs.value;
-  const updatedObject =
-    kind === 'point' || kind === 'coordinatePoint'
-      ? { id, label, style, ...createTypedPoint(formulas, values) }
-      : { ...object, formulas };
-  return { ok: true, value: updateObject(inputs.value.content, id, () => updatedObject) };
+  const updateOwner = (owner: GeometryObject): GeometryObject =>
+    owner.kind === 'point' || owner.kind === 'coordinatePoint'
+      ? { id, label: owner.label, style: owner.style, ...createTypedPoint(formulas, values) }
+      : { ...owner, formulas };
+  const objects = figure.objects.map((candidate) =>
+    owners.includes(candidate) ? updateOwner(candidate) : candidate,
+  );
+  return { ok: true, value: { ...inputs.value.content, objects } };
 }

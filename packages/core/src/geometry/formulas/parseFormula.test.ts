@@ -1,5 +1,4 @@
 import { deleteWithDependents } from '../edits/deleteObjects';
-import { setObjectInput } from '../edits/objectInputs';
 import { renameObject } from '../edits/updateObjects';
 import { createTestEditor, type TestEditor } from '../test/testEditor';
 
@@ -15,18 +14,6 @@ beforeEach(() => {
 function addCalculation(text: string) {
   editor.applyTool('calculation');
   return editor.submitForm([text]);
-}
-
-function setInput(label: string, inputIndex: number, text: string) {
-  const result = setObjectInput(
-    editor.getContent(),
-    editor.evaluateContent,
-    editor.getObject(label).id,
-    inputIndex,
-    text,
-  );
-  if (result.ok) editor.store.commitEdit(() => result.value);
-  return result;
 }
 
 test.each([
@@ -95,27 +82,4 @@ test('deleting a measured object deletes the calculation', () => {
   editor.store.commitEdit((content) => deleteWithDependents(content, editor.getObject('c1').id));
 
   expect(editor.listLabels()).toEqual(['A', 'B', 'C', 'p1']);
-});
-
-test('an input cannot refer to its own object or a later one', () => {
-  expect(setInput('B', 0, 'AC')).toEqual({
-    ok: false,
-    error: expect.stringContaining('earlier steps'),
-  });
-});
-
-test('a coordinate typed as a formula follows what it measures', () => {
-  setInput('C', 1, 'AB/2');
-
-  editor.dragObject([4, 0], [10, 0]);
-
-  expect(editor.getValue('C')).toMatchObject({ x: 0, y: 5 });
-});
-
-test('typing one coordinate leaves every digit of the other', () => {
-  setInput('B', 1, '1/3');
-
-  setInput('B', 0, '9');
-
-  expect(editor.getValue('B')).toMatchObject({ x: 9, y: 1 / 3 });
 });

@@ -1,5 +1,6 @@
 import type { Result } from '@app/core/common/result';
 import type { FieldError } from '@app/core/geometry/edits/formulaInputs';
+import { listInputOwners } from '@app/core/geometry/edits/inputOwners';
 import {
   listInputFields,
   listInputTexts,
@@ -30,7 +31,8 @@ export function ObjectFields({ object }: { readonly object: GeometryObject }): R
   const figure = useCommittedFigure();
   const [draft, setDraft] = useState<Draft>();
   const [error, setError] = useState<FieldError>();
-  const objectIndex = figure.structure.indexById.get(object.id);
+  const [inputOwner] = listInputOwners(figure, object);
+  const objectIndex = figure.structure.indexById.get(inputOwner.id);
   const suggestions = useMemo(
     () => listFormulaSuggestions(figure, objectIndex),
     [figure, objectIndex],
@@ -38,8 +40,8 @@ export function ObjectFields({ object }: { readonly object: GeometryObject }): R
   const fields = [
     createNameField(object.label, findValueType(figure, object.id)),
     ...createFormulaFields(
-      listInputFields(object.kind),
-      listInputTexts(figure, object),
+      listInputFields(inputOwner.kind),
+      listInputTexts(figure, inputOwner),
       suggestions,
       figure.settings,
     ),
