@@ -29,7 +29,7 @@ export interface ExpressionError {
 }
 
 /** The failed case of any `Result<…, ExpressionError>`. */
-export interface ExpressionFailure {
+interface ExpressionFailure {
   readonly ok: false;
   readonly error: ExpressionError;
 }

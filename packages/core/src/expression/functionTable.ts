@@ -63,25 +63,25 @@ function expandCall(
 }
 
 /** Replaces each `userCall` with the function's body, or its derivative. The error is for the user. */
-export function inlineFunctions(
+export function expandFunctionCalls(
   root: ExpressionNode,
   functions: FunctionTable,
   angleUnit: AngleUnit,
 ): Result<ExpressionNode> {
   let failure: Result<ExpressionNode> | undefined;
 
-  function inlineNode(node: ExpressionNode): ExpressionNode {
-    const inlinedNode = mapChildren(node, inlineNode);
-    if (inlinedNode.kind !== 'userCall' || failure !== undefined) return inlinedNode;
+  function expandNode(node: ExpressionNode): ExpressionNode {
+    const expandedNode = mapChildren(node, expandNode);
+    if (expandedNode.kind !== 'userCall' || failure !== undefined) return expandedNode;
 
-    const expansion = expandCall(inlinedNode, functions, angleUnit);
+    const expansion = expandCall(expandedNode, functions, angleUnit);
     if (expansion.ok) return expansion.value;
     failure = expansion;
     return node;
   }
 
-  const inlinedRoot = inlineNode(root);
-  return failure ?? checkTreeSize(inlinedRoot);
+  const expandedRoot = expandNode(root);
+  return failure ?? checkTreeSize(expandedRoot);
 }
 
 /** Inline the calls in the returned `body` before the definition enters a `FunctionTable`. */

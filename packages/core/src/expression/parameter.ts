@@ -20,7 +20,7 @@ export function validateParameterRange({ min, max, step }: ParameterRange): stri
   return undefined;
 }
 
-export const parameterSchema = z
+const parameterSchema = z
   .strictObject({
     name: z.string().min(1).max(32),
     value: z.number(),

@@ -70,7 +70,14 @@ export function parseExpression(
   return parseSource(source, symbols, parseValue, (tree) => [tree]);
 }
 
+/** The `A` of `A=(1,2)` is tokenized as a variable, but it only labels the point. */
+function removeLabelReference({ tree, references }: Parsed<Statement>): Parsed<Statement> {
+  const startsWithLabel = tree.kind === 'tuple' && tree.label === references[0]?.name;
+  return { tree, references: startsWithLabel ? references.slice(1) : references };
+}
+
 /** Parses a row: an expression, an equation, an inequality or a tuple. */
 export function parseStatement(source: string, symbols: SymbolTable = {}): ParseResult<Statement> {
-  return parseSource(source, symbols, parseRestrictedStatement, getStatementNodes);
+  const parsed = parseSource(source, symbols, parseRestrictedStatement, getStatementNodes);
+  return parsed.ok ? { ok: true, value: removeLabelReference(parsed.value) } : parsed;
 }

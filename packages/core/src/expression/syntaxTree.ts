@@ -24,23 +24,23 @@ export type UnaryFunctionName =
 /** `logBase` takes the base as its `left` operand. */
 export type BinaryFunctionName = 'logBase' | 'mod' | 'min' | 'max';
 
-export interface NumberNode {
+interface NumberNode {
   readonly kind: 'number';
   readonly value: number;
 }
 
-export interface ConstantNode {
+interface ConstantNode {
   readonly kind: 'constant';
   readonly name: ConstantName;
 }
 
 /** A coordinate, a parameter or a caller's symbol: `x`, `θ`, `v_0`, `∠ABC`. */
-export interface VariableNode {
+interface VariableNode {
   readonly kind: 'variable';
   readonly name: string;
 }
 
-export interface NegationNode {
+interface NegationNode {
   readonly kind: 'negation';
   readonly operand: ExpressionNode;
 }
@@ -65,7 +65,7 @@ export interface BinaryCallNode {
   readonly right: ExpressionNode;
 }
 
-/** A call of a function that the document defines. `inlineFunctions` removes these. */
+/** A call of a function that the document defines. `expandFunctionCalls` removes these. */
 export interface UserCallNode {
   readonly kind: 'userCall';
   readonly name: string;

@@ -109,12 +109,20 @@ export function listVariableNames(roots: readonly ExpressionNode[]): string[] {
   return Array.from(names);
 }
 
-export function hasVariable(node: ExpressionNode, name: string): boolean {
-  if (node.kind === 'variable') return node.name === name;
+/** Whether `node` or one of its descendants matches. */
+export function containsNode(
+  node: ExpressionNode,
+  isMatch: (node: ExpressionNode) => boolean,
+): boolean {
+  if (isMatch(node)) return true;
   for (const child of getChildren(node)) {
-    if (hasVariable(child, name)) return true;
+    if (containsNode(child, isMatch)) return true;
   }
   return false;
+}
+
+export function hasVariable(root: ExpressionNode, name: string): boolean {
+  return containsNode(root, (node) => node.kind === 'variable' && node.name === name);
 }
 
 /** Replaces all the variables at once, so `{x: y, y: x}` swaps them. */

@@ -90,8 +90,9 @@ describe('definitions', () => {
 
   test.each([
     ['nested calls', ['f(x)=x+x+x', `${'f('.repeat(40)}x${')'.repeat(40)}`]],
+    ['nested pieces', [`f(x)=${'{a>0:'.repeat(30)}x${'}'.repeat(30)}`, 'f(f(x))']],
     ['high derivatives', ['f(x)=tan(x)/x', `f${"'".repeat(60)}(x)`]],
-  ])('refuses the exponential expansion of %s', (_name, sources) => {
+  ])('refuses an oversized expansion of %s', (_name, sources) => {
     expect(evaluateLastRow(sources).result.error.message).toMatch(/too complex/);
   });
 

@@ -1,5 +1,5 @@
 import type { ExpressionNode } from '../expression/syntaxTree';
-import { getChildren } from '../expression/traverse';
+import { containsNode } from '../expression/traverse';
 import { formatComputedNumber, formatNumber, UNDEFINED_TEXT } from '../math/formatNumber';
 import type { EvaluatedRow } from './evaluateGraph';
 
@@ -12,16 +12,12 @@ function isLiteral(node: ExpressionNode): boolean {
 
 /** A tiny sum or sine is rounding error, as in sin(π). A tiny product, such as 6.6*10^-34, is not. */
 function canCancelToZero(node: ExpressionNode): boolean {
-  if (node.kind === 'call' && node.name !== 'sqrt') return true;
-  if (node.kind === 'binary' && (node.operator === '+' || node.operator === '-')) return true;
-  for (const child of getChildren(node)) {
-    if (canCancelToZero(child)) return true;
-  }
-  return false;
+  if (node.kind === 'call') return node.name !== 'sqrt' && node.name !== 'exp';
+  return node.kind === 'binary' && (node.operator === '+' || node.operator === '-');
 }
 
 function formatValue(value: number, node: ExpressionNode, digitCount: number): string {
-  return canCancelToZero(node)
+  return containsNode(node, canCancelToZero)
     ? formatComputedNumber(value, digitCount)
     : formatNumber(value, digitCount);
 }

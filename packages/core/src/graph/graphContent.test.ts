@@ -21,6 +21,7 @@ describe('automatic sliders', () => {
     { sources: ['y=v_0 x+omega'], expected: ['v_0', 'ω'] },
     { sources: ['y=sin(x-t)'], expected: ['t'] },
     { sources: ['(k cos t, sin t)'], expected: ['k'] },
+    { sources: ['A=(1, k)'], expected: ['k'] },
     { sources: ['r=nθ'], expected: ['n'] },
     { sources: ['f(u)=u+c', 'y=f(x)'], expected: ['c'] },
     { sources: ['b=2a', 'y=bx'], expected: ['a'] },

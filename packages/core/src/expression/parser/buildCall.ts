@@ -10,7 +10,7 @@ import { ParseError } from './parseError';
 import type { FunctionToken } from './token';
 
 /** The parts of a call as written: `log_base^exponent(operands)` or `f''(operands)`. */
-export interface CallSyntax {
+interface CallSyntax {
   readonly token: FunctionToken;
   readonly derivativeOrder: number;
   readonly base: ExpressionNode | undefined;

@@ -1,6 +1,6 @@
 import type { Span } from '../expressionError';
 
-export interface NormalizedSource {
+interface NormalizedSource {
   readonly text: string;
   /** For each character of `text`, the part of the typed text that produced it. */
   readonly spans: readonly Span[];

@@ -5,7 +5,7 @@ import type { ParsedRow } from './parseRows';
 type DefiningRows = ReadonlyMap<string, ParsedRow>;
 
 /** Maps each defined name to the first row that defines it. */
-export function indexDefiningRows(parsedRows: readonly ParsedRow[]): DefiningRows {
+export function mapNamesToRows(parsedRows: readonly ParsedRow[]): DefiningRows {
   const definingRows = new Map<string, ParsedRow>();
   for (const parsedRow of parsedRows) {
     const { definedName } = parsedRow;

@@ -1,6 +1,6 @@
 import type { Result } from '../../common/result';
 import type { AngleUnit } from '../angleUnit';
-import { checkTreeSize, defineFunction, inlineFunctions } from '../functionTable';
+import { checkTreeSize, defineFunction, expandFunctionCalls } from '../functionTable';
 import { applyRestriction, type ExpressionNode, type Statement } from '../syntaxTree';
 import { mapStatement, substituteVariables } from '../traverse';
 import type { RowSyntax } from './parseRow';
@@ -12,7 +12,7 @@ interface Context extends Definitions {
 }
 
 function expandTree(node: ExpressionNode, context: Context): Result<ExpressionNode> {
-  const inlined = inlineFunctions(node, context.functions, context.angleUnit);
+  const inlined = expandFunctionCalls(node, context.functions, context.angleUnit);
   return inlined.ok
     ? checkTreeSize(substituteVariables(inlined.value, context.constants))
     : inlined;

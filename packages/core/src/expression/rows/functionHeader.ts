@@ -36,7 +36,8 @@ function readFunctionName(stream: TokenStream): string | undefined {
 export function findFunctionHeader(source: string): FunctionHeader | undefined {
   if (source.length > MAX_SOURCE_LENGTH) return undefined;
 
-  const stream = new TokenStream(source, tokenizeSource(source, {}));
+  const headerText = source.slice(0, source.search(/[=＝]/) + 1);
+  const stream = new TokenStream(headerText, tokenizeSource(headerText, {}));
   const firstSpan = stream.getToken().span;
   const name = readFunctionName(stream);
   if (name === undefined || !stream.acceptToken('(')) return undefined;

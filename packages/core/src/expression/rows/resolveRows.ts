@@ -7,7 +7,7 @@ import type { FunctionDefinition } from '../functionTable';
 import type { Reference } from '../parse';
 import type { Scope } from '../scope';
 import { createVariable, type ExpressionNode } from '../syntaxTree';
-import { findDefinitionError, indexDefiningRows } from './definingRows';
+import { findDefinitionError, mapNamesToRows } from './definingRows';
 import { expandRow } from './expandRow';
 import type { RowSyntax } from './parseRow';
 import { parseRows, type ParsedRow } from './parseRows';
@@ -88,7 +88,7 @@ function resolveParsedRows(
   parsedRows: readonly ParsedRow[],
   angleUnit: AngleUnit,
 ): ResolvedRows<SourceRow> {
-  const definingRows = indexDefiningRows(parsedRows);
+  const definingRows = mapNamesToRows(parsedRows);
   const resolvedDefinitions = new Map<string, ResolvedRow>();
 
   function resolveName(name: string): ResolvedRow | undefined {
@@ -105,7 +105,9 @@ function resolveParsedRows(
     if (error !== undefined) return resolveInvalidDefinition(parsedRow, error);
 
     const { row, syntax, definedName, freeReferences } = parsedRow;
-    const targets = freeReferences.map(({ name }) => resolveName(name));
+    // Not `map`: Hermes allows only a few hundred nested calls of built-in functions.
+    const targets: (ResolvedRow | undefined)[] = [];
+    for (const { name } of freeReferences) targets.push(resolveName(name));
     return memoizeRow(row, [syntax, definedName, angleUnit, ...targets], () => {
       const dependencies = freeReferences.map((reference, index) => ({
         ...reference,
