@@ -37,6 +37,8 @@ export interface StrokeSample extends Point {
   readonly pressure?: number;
 }
 
+const coordinatesByStroke = new WeakMap<EncodedSamples, readonly number[]>();
+
 function encodeInteger(value: number): string {
   let remainder = ((value << 1) ^ (value >> 31)) >>> 0;
   let text = '';
@@ -78,8 +80,7 @@ export function encodeSamples(samples: readonly StrokeSample[]): EncodedSamples 
     : { points, pressures: encodePressures(samples, firstPressure) };
 }
 
-/** Returns x0, y0, x1, y1, … in local units. Opening a board is faster without point objects. */
-export function decodeCoordinates({ points }: EncodedSamples): number[] {
+function decodeCoordinates(points: string): number[] {
   const coordinates: number[] = [];
   let count = 0;
   // The latest value on the axis that is being read, and on the other axis.
@@ -106,6 +107,16 @@ export function decodeCoordinates({ points }: EncodedSamples): number[] {
   return coordinates;
 }
 
+/** Returns x0, y0, x1, y1, … in local units. Opening a board is faster without point objects. */
+export function getCoordinates(encoded: EncodedSamples): readonly number[] {
+  let coordinates = coordinatesByStroke.get(encoded);
+  if (coordinates === undefined) {
+    coordinates = decodeCoordinates(encoded.points);
+    coordinatesByStroke.set(encoded, coordinates);
+  }
+  return coordinates;
+}
+
 /** Maps each stored point p to `origin + scale * p`. */
 export function decodeSamples(
   encoded: EncodedSamples,
@@ -113,7 +124,7 @@ export function decodeSamples(
   scale: number,
 ): StrokeSample[] {
   const { pressures = '' } = encoded;
-  const coordinates = decodeCoordinates(encoded);
+  const coordinates = getCoordinates(encoded);
   const samples: StrokeSample[] = [];
   for (let index = 0; 2 * index < coordinates.length; index++) {
     samples.push({

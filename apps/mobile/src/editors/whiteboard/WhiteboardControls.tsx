@@ -4,6 +4,7 @@ import { fitViewToItems, cropViewport } from '@app/core/whiteboard/whiteboardVie
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useServices } from '../../services/appServices';
+import { EmptyBoardHint } from './controls/EmptyBoardHint';
 import { Toolbar } from './controls/Toolbar';
 import { useControlInsets } from './controls/useControlInsets';
 import { ViewControls } from './controls/ViewControls';
@@ -34,6 +35,10 @@ export function WhiteboardControls({ viewport }: { readonly viewport: Viewport }
 
   return (
     <>
+      <EmptyBoardHint
+        onFigurePress={() => setOpenDialog('figure')}
+        onPhotoPress={() => insertPhoto('library')}
+      />
       <ViewControls onFitPress={fitAllItems} onPagePress={() => setOpenDialog('page')} />
       <Toolbar onFormulaPress={beginFormula} onInsertPress={() => setOpenDialog('insert')} />
       {isPending && (

@@ -2,7 +2,7 @@ import { getStroke, type StrokeOptions } from 'perfect-freehand';
 import { ORIGIN } from '../../math/vector';
 import { PATH_UNITS_PER_PIXEL } from '../../scene/pathData';
 import type { StrokeItem } from '../item';
-import { decodeCoordinates, decodeSamples } from '../strokeEncoding';
+import { getCoordinates, decodeSamples } from '../strokeEncoding';
 
 /** Dropping closer points is what simplifies a stroke when the view is zoomed out. */
 const MIN_POINT_DISTANCE_PX = 1;
@@ -72,8 +72,7 @@ export function isDrawnAsOutline(stroke: StrokeItem, zoom: number): boolean {
 /** Returns relative path commands, which start from the stroke's local origin. */
 export function formatStrokePath(stroke: StrokeItem, zoom: number): string {
   const pixelsPerUnit = stroke.scale * zoom;
-  if (!isDrawnAsOutline(stroke, zoom))
-    return formatSpline(decodeCoordinates(stroke), pixelsPerUnit);
+  if (!isDrawnAsOutline(stroke, zoom)) return formatSpline(getCoordinates(stroke), pixelsPerUnit);
 
   const outlineScale = OUTLINE_SIZE / stroke.width;
   const outline = getStroke(decodeSamples(stroke, ORIGIN, outlineScale), OUTLINE_OPTIONS);

@@ -1,6 +1,6 @@
-import { getBoundsCenter } from '@app/core/math/bounds';
+import { areBoundsOverlapping, getBoundsCenter } from '@app/core/math/bounds';
 import { clampNumber } from '@app/core/math/scalar';
-import { toScreenPoint, type Viewport } from '@app/core/math/viewport';
+import { getWorldBounds, toScreenPoint, type Viewport } from '@app/core/math/viewport';
 import { findRecolorableItems } from '@app/core/whiteboard/edits';
 import {
   isFigureItem,
@@ -52,7 +52,7 @@ interface SelectionMenuProps {
   readonly viewport: Viewport;
 }
 
-export function SelectionMenu({ selection, viewport }: SelectionMenuProps): ReactElement {
+export function SelectionMenu({ selection, viewport }: SelectionMenuProps): ReactElement | null {
   const { store, controller } = useWhiteboard();
   const openFigure = useOpenFigure();
   const [isPickingColor, setIsPickingColor] = useState(false);
@@ -60,6 +60,8 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
   useBackButton(true, controller.clearSelection);
 
   const { items, worldBounds } = selection;
+  if (!areBoundsOverlapping(worldBounds, getWorldBounds(viewport))) return null;
+
   const anchor = toScreenPoint(viewport, {
     x: getBoundsCenter(worldBounds).x,
     y: worldBounds.yMin,

@@ -1,5 +1,7 @@
+import { getWorldBounds } from '@app/core/math/viewport';
 import { excludeItems, getItemIds } from '@app/core/whiteboard/edits';
 import { isMediaItem, type WhiteboardItem } from '@app/core/whiteboard/item';
+import { findItemsInBounds } from '@app/core/whiteboard/itemBounds';
 import { buildMediaNodes } from '@app/core/whiteboard/scene/mediaNodes';
 import { buildPaperNodes } from '@app/core/whiteboard/scene/paperNodes';
 import { buildWritingNodes } from '@app/core/whiteboard/scene/writingNodes';
@@ -37,7 +39,8 @@ export const BoardLayers = memo(function BoardLayers({
 }: BoardLayersProps) {
   const { width, height } = viewport;
   const paper = useStore(useWhiteboard().store, ({ content }) => content.page.paper);
-  const items = useStaticItems();
+  // Culled once, so that each layer scans only what is visible.
+  const items = findItemsInBounds(useStaticItems(), getWorldBounds(viewport));
   const paperNodes = useMemo(
     () => buildPaperNodes(paper, viewport, resources.theme),
     [paper, viewport, resources.theme],
