@@ -1,7 +1,7 @@
 // Expo compiles only this file; tsx compiles the TypeScript files that it imports.
 import 'tsx/cjs';
 import { createAppConfig } from './config/createAppConfig';
-import { parseServerUrl } from './config/parseServerUrl';
+import { parseBuildSettings } from './config/parseBuildSettings';
 
 const config = createAppConfig({
   name: 'Dynamic Geometry',
@@ -10,4 +10,4 @@ const config = createAppConfig({
   assetDirectory: './assets',
 });
 
-export default { ...config, extra: { serverUrl: parseServerUrl(process.env.SERVER_URL) } };
+export default { ...config, extra: parseBuildSettings(process.env) };

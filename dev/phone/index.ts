@@ -1,8 +1,8 @@
 import { createNativeServices } from '@app/mobile/src/adapters/createNativeServices';
 import { createXhrTransport } from '@app/mobile/src/adapters/xhrTransport';
-import { registerApp } from '@app/mobile/src/registerApp';
 import { systemClock } from '@app/mobile/src/services/systemClock';
 import Constants from 'expo-constants';
+import { registerAppWithFakeStore } from '../fakes/store/registerAppWithFakeStore';
 
 const DEV_SERVER_PORT = 3000;
 
@@ -10,4 +10,4 @@ const DEV_SERVER_PORT = 3000;
 const devHostName = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
 const sendHttpRequest = createXhrTransport(`http://${devHostName}:${DEV_SERVER_PORT}`, systemClock);
 
-registerApp({ ...createNativeServices(), sendHttpRequest });
+registerAppWithFakeStore({ ...createNativeServices(), sendHttpRequest });

@@ -1,8 +1,10 @@
+import { copyText, readClipboardText } from '@app/mobile/src/adapters/clipboard';
+import { openUrl } from '@app/mobile/src/adapters/openUrl';
 import { openSqliteConnection } from '@app/mobile/src/adapters/sqliteConnection';
 import { computeSha256 } from '@app/mobile/src/adapters/sha256';
 import { createXhrTransport } from '@app/mobile/src/adapters/xhrTransport';
-import { registerApp } from '@app/mobile/src/registerApp';
 import { systemClock } from '@app/mobile/src/services/systemClock';
+import { registerAppWithFakeStore } from '../fakes/store/registerAppWithFakeStore';
 import {
   browserSecureStorage,
   getDevServerUrl,
@@ -14,7 +16,7 @@ import { IframeWebView } from './IframeWebView';
 
 const sendHttpRequest = createXhrTransport(getDevServerUrl(), systemClock);
 
-registerApp({
+registerAppWithFakeStore({
   clock: systemClock,
   createId: () => crypto.randomUUID(),
   computeSha256,
@@ -23,6 +25,9 @@ registerApp({
   secureStorage: browserSecureStorage,
   sendHttpRequest,
   subscribeToReconnect: subscribeToBrowserReconnect,
+  openUrl,
+  copyText,
+  readClipboardText,
   filePicker: browserFilePicker,
   fileSharer: browserFileSharer,
   pdfPrinter: browserPdfPrinter,

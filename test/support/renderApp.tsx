@@ -14,6 +14,9 @@ import { createFakePhotoPicker } from '../../dev/fakes/fakePhotoPicker';
 import { createFakeWebViews } from '../../dev/fakes/fakeWebViews';
 import { createMemoryDatabases } from '../../dev/fakes/memoryDatabases';
 import { computeNodeSha256 } from '../../dev/fakes/nodeSha256';
+import { createFakeStoreClient } from '../../dev/fakes/store/fakeStoreClient';
+import { SAMPLE_LEGAL_URLS } from '../../dev/fakes/store/sampleLegalUrls';
+import { createScriptedStoreUser } from '../../dev/fakes/store/scriptedStoreUser';
 import { layoutCanvas } from './canvas';
 import { createDocumentFileText } from './documentFile';
 
@@ -22,12 +25,20 @@ const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 /** Returns `AppServices` with stand-ins. Render the app with the same value again to restart it. */
 export function createTestServices(backend = createFakeBackend()) {
   const webViews = createFakeWebViews();
+  const device = createFakeDevice(backend);
+  const storeUser = createScriptedStoreUser();
   return {
-    ...createFakeDevice(backend),
+    ...device,
     backend,
     clock: systemClock,
     computeSha256: computeNodeSha256,
     openDatabase: createMemoryDatabases(),
+    storeClient: createFakeStoreClient({ ...device, clock: backend.clock }, storeUser),
+    storeAnswers: storeUser.answers,
+    legalUrls: SAMPLE_LEGAL_URLS,
+    openUrl: jest.fn(async () => undefined),
+    copyText: jest.fn(async () => true),
+    readClipboardText: jest.fn(async () => ''),
     filePicker: createFakeFilePicker(),
     fileSharer: createFakeFileSharer(),
     pdfPrinter: fakePdfPrinter,

@@ -4,7 +4,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CloudProvider } from './cloud/CloudProvider';
 import { DocumentsProvider } from './documents/DocumentsProvider';
+import { FeedbackProvider } from './feedback/FeedbackProvider';
 import { FormulaTypesetterProvider } from './formula/FormulaTypesetterProvider';
+import { MembershipProvider } from './membership/MembershipProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import { ServicesContext, type AppServices } from './services/appServices';
 import { StorageProvider } from './storage/StorageProvider';
@@ -23,7 +25,11 @@ export function App({ services }: { readonly services: AppServices }): ReactElem
                   <FormulaTypesetterProvider>
                     <DocumentsProvider>
                       <CloudProvider>
-                        <AppNavigator />
+                        <MembershipProvider>
+                          <FeedbackProvider>
+                            <AppNavigator />
+                          </FeedbackProvider>
+                        </MembershipProvider>
                       </CloudProvider>
                     </DocumentsProvider>
                   </FormulaTypesetterProvider>

@@ -15,6 +15,7 @@ import type { BackendState } from './backendState';
 import { authenticateRequest, DEVICE_ROUTES } from './deviceRoutes';
 import { createFailure, type FakeRoute, type PublicRequest } from './fakeRoute';
 import { STORAGE_ROUTES } from './storageRoutes';
+import { STORE_ROUTES } from './storeRoutes';
 
 export interface FakeBackend extends BackendState {
   readonly sendHttpRequest: SendHttpRequest;
@@ -32,7 +33,11 @@ function requireSession(route: FakeRoute): FakeRoute<PublicRequest> {
   };
 }
 
-const ROUTES = [...DEVICE_ROUTES, ...[...ACCOUNT_ROUTES, ...STORAGE_ROUTES].map(requireSession)];
+const ROUTES = [
+  ...DEVICE_ROUTES,
+  ...STORE_ROUTES,
+  ...[...ACCOUNT_ROUTES, ...STORAGE_ROUTES].map(requireSession),
+];
 
 function toHttpResponse(result: ApiResult<unknown>, successStatus = 200): HttpResponse {
   if (result.ok) return { status: successStatus, bodyText: JSON.stringify(result.value) ?? '' };

@@ -1,15 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '../services/appServices';
 import { systemClock } from '../services/systemClock';
+import { copyText, readClipboardText } from './clipboard';
 import { playSelectionHaptic } from './haptics';
+import { getLegalUrls } from './legalUrls';
 import { openNativeDatabase } from './nativeDatabase';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileSharer } from './nativeFileSharer';
 import { nativePdfPrinter } from './nativePdfPrinter';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeStoreClient } from './nativeStoreClient';
 import { NativeWebView } from './NativeWebView';
 import { subscribeToReconnect } from './networkState';
+import { openUrl } from './openUrl';
 import { createRandomBytes } from './randomBytes';
 import { getServerUrl } from './serverUrl';
 import { computeSha256 } from './sha256';
@@ -29,6 +33,11 @@ export function createNativeServices(): AppServices {
       ? createXhrTransport(serverUrl, systemClock)
       : () => Promise.resolve(undefined),
     subscribeToReconnect,
+    storeClient: nativeStoreClient,
+    legalUrls: getLegalUrls(),
+    openUrl,
+    copyText,
+    readClipboardText,
     filePicker: nativeFilePicker,
     fileSharer: nativeFileSharer,
     pdfPrinter: nativePdfPrinter,

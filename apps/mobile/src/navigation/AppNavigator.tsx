@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { DocumentScreen } from '../screens/document/DocumentScreen';
+import { MembershipScreen } from '../screens/membership/MembershipScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { useTheme } from '../theme/useTheme';
 import type { StackRoutes } from './routes';
@@ -38,6 +39,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Document" component={DocumentScreen} options={EDITOR_OPTIONS} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+        <Stack.Screen name="Membership" component={MembershipScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -13,6 +13,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Document: { readonly documentId: string };
   RecentlyDeleted: undefined;
+  Membership: { readonly reason: 'document-limit' } | undefined;
 };
 
 export type StackScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
