@@ -3,13 +3,17 @@ import type { RealFunction } from './interval';
 
 const HALVING_COUNT = 36;
 const MAX_EXTRAPOLATION_ORDER = 6;
-/** A finite limit needs estimates that agree to this fraction of the recent values. */
-const CONVERGENCE_TOLERANCE = 1e-9;
+const MIN_RELATIVE_ERROR = 1e-9;
+/** Cancellation leaves few digits at a hole of a high-degree quotient. */
+const NOISY_TOLERANCE_FACTOR = 100;
 const RECENT_VALUE_COUNT = 6;
 /** An infinite limit needs this many steps in one direction that do not shrink. */
 const MIN_DIVERGENT_STEP_COUNT = 7;
+const SHRINKING_STEP_PENALTY = 3;
 /** Steps toward a logarithmic pole are equal, up to the slope of the remaining terms. */
 const MIN_DIVERGENT_RATIO = 0.995;
+/** A step that is smaller than this fraction of the one before is rounding noise. */
+const MIN_STEADY_RATIO = 1e-3;
 const MAX_CONVERGENT_RATIO = 0.9;
 const RATIO_TOLERANCE = 1e-3;
 const MAX_ENVELOPE_RATIO = 1e-3;
@@ -30,21 +34,27 @@ function getSpread(values: readonly number[]): number {
 }
 
 /** Richardson extrapolation. It stops on converging, before cancellation spoils the values. */
-function estimateSmoothLimit(values: readonly number[]): number | undefined {
+function estimateSmoothLimit(
+  values: readonly number[],
+  relativeTolerance: number,
+): number | undefined {
   const estimates = new Array<number>(MAX_EXTRAPOLATION_ORDER).fill(NaN);
   const changes = estimates.slice();
-  let best: { limit: number; error: number; tolerance: number } | undefined;
+  let best: { limit: number; error: number; value: number } | undefined;
   for (const value of values) {
-    const tolerance = CONVERGENCE_TOLERANCE * Math.abs(value);
+    // While the steps grow there is nothing to extrapolate, which makes a pole cheap to examine.
+    const isGrowing = Math.abs((value - (estimates[0] ?? NaN)) / (changes[0] ?? NaN)) >= 1;
+    const orderCount = isGrowing ? 1 : MAX_EXTRAPOLATION_ORDER;
+    const tolerance = relativeTolerance * Math.abs(value);
     const previousBest = best;
     let estimate = value;
-    for (let order = 0; order < MAX_EXTRAPOLATION_ORDER; order++) {
+    for (let order = 0; order < orderCount; order++) {
       const change = estimate - (estimates[order] ?? NaN);
       if (change <= tolerance && change >= -tolerance) {
         // Two successive changes, because one can be small by chance.
         const error = Math.abs(change) + Math.abs(changes[order] ?? NaN);
         if (error <= tolerance && error < (best?.error ?? Infinity)) {
-          best = { limit: estimate, error, tolerance };
+          best = { limit: estimate, error, value };
         }
       }
       estimates[order] = estimate;
@@ -53,7 +63,7 @@ function estimateSmoothLimit(values: readonly number[]): number | undefined {
     }
     if (best && best === previousBest) break;
   }
-  return best && snapToFraction(best.limit, best.tolerance);
+  return best && snapToFraction(best.limit, best.error + MIN_RELATIVE_ERROR * Math.abs(best.value));
 }
 
 /** Recognizes convergence like that of √h, whose steps shrink by a constant ratio. */
@@ -77,19 +87,25 @@ function estimateOscillatingLimit(values: readonly number[]): number | undefined
 }
 
 /** Looks for steady growth that lasts until the values end, overflow or turn into rounding noise. */
-function detectDivergence(values: readonly number[]): number | undefined {
+function detectDivergence(
+  values: readonly number[],
+): { limit: number; endIndex: number } | undefined {
   let growthCount = 0;
   let step = NaN;
   for (let index = 1; index <= values.length; index++) {
     const nextStep = (values[index] ?? NaN) - (values[index - 1] ?? NaN);
     const ratio = nextStep / step;
-    const isSteady = ratio > 0 && ratio < Infinity;
+    const isSteady = ratio > MIN_STEADY_RATIO && ratio < Infinity;
     const hasOverflowed = ratio === Infinity && growthCount > 0;
     if (hasOverflowed || (!isSteady && growthCount >= MIN_DIVERGENT_STEP_COUNT)) {
-      return step * Infinity;
+      return { limit: step * Infinity, endIndex: index };
     }
     if (!isSteady) growthCount = 0;
-    else growthCount = Math.max(0, growthCount + (ratio >= MIN_DIVERGENT_RATIO ? 1 : -1));
+    else
+      growthCount = Math.max(
+        0,
+        growthCount + (ratio >= MIN_DIVERGENT_RATIO ? 1 : -SHRINKING_STEP_PENALTY),
+      );
     step = nextStep;
   }
   return undefined;
@@ -98,16 +114,25 @@ function detectDivergence(values: readonly number[]): number | undefined {
 /**
  * Estimates the limit of `evaluate(offset)` as `offset` halves from `initialOffset` toward 0.
  * Returns a number, ±Infinity, or NaN when there is no limit or the evidence is weak.
+ * A finite limit needs successive estimates that agree to `relativeTolerance`.
  */
-export function estimateLimit(evaluate: RealFunction, initialOffset: number): number {
+export function estimateLimit(
+  evaluate: RealFunction,
+  initialOffset: number,
+  relativeTolerance: number,
+): number {
   const values: number[] = [];
   for (let offset = initialOffset; values.length < HALVING_COUNT; offset /= 2) {
     values.push(evaluate(offset));
   }
+  // Beyond a divergent run the values are noise, which can be constant and so seem to converge.
+  const divergence = detectDivergence(values);
+  const reliableValues = values.slice(0, divergence?.endIndex);
   return (
-    estimateSmoothLimit(values) ??
-    detectDivergence(values) ??
-    estimateGeometricLimit(values) ??
+    estimateSmoothLimit(reliableValues, relativeTolerance) ??
+    estimateGeometricLimit(reliableValues) ??
+    estimateSmoothLimit(reliableValues, NOISY_TOLERANCE_FACTOR * relativeTolerance) ??
+    divergence?.limit ??
     estimateOscillatingLimit(values) ??
     NaN
   );

@@ -1,12 +1,12 @@
 import { createMemoizer } from '../../common/memoize';
 import { containsPoint } from '../../math/bounds';
-import { clipPolyline } from '../../math/clipping';
+import { clipPolyline, type Polyline } from '../../math/clipping';
 import type { Point } from '../../math/vector';
 import { toScreenPoint } from '../../math/viewport';
 import type { Plot } from '../../plot/plotRegion';
 import { getPlotBounds } from '../../plot/screenPolyline';
 import { createStroke, LINE_WIDTHS } from '../../scene/lineStyle';
-import { formatPolygon, formatPolyline } from '../../scene/pathData';
+import { formatCircle, formatPolygon, formatPolyline } from '../../scene/pathData';
 import type { PathNode, SceneNode } from '../../scene/sceneNode';
 import { CONTENT_COLORS, resolveContentColor, type SceneTheme } from '../../scene/sceneTheme';
 import { getTablePoints, type DataTable } from '../dataTable';
@@ -18,6 +18,7 @@ import { buildMarkerNodes, type GraphSceneOptions } from './markerNodes';
 import { getRowPlot, listViewportValues } from './rowPlot';
 
 const REGION_OPACITY = 0.16;
+const SINGLE_POINT_RADIUS_PX = 1.25;
 /** Added to the row's line width. */
 const POINT_BASE_RADIUS_PX = 3;
 const POINT_OUTLINE_WIDTH = 1.5;
@@ -30,6 +31,15 @@ const memoizeNodes = createMemoizer<EvaluatedRow | DataTable, readonly SceneNode
 
 function hasPathData({ pathData }: PathNode): boolean {
   return pathData !== '';
+}
+
+/** A curve that is one point, such as x² + y² = 0, would be lost under the axes as a plain dot. */
+function formatCurve(polylines: readonly Polyline[]): string {
+  const point = polylines[0]?.[0];
+  const isSinglePoint = point && polylines.length === 1 && polylines[0]?.length === 1;
+  return isSinglePoint
+    ? formatCircle(point, SINGLE_POINT_RADIUS_PX)
+    : polylines.map(formatPolyline).join('');
 }
 
 function buildPlotNodes({ id, style }: ExpressionRow, plot: Plot, theme: SceneTheme): SceneNode[] {
@@ -46,7 +56,7 @@ function buildPlotNodes({ id, style }: ExpressionRow, plot: Plot, theme: SceneTh
   const curveNodes = plot.curves.map(({ polylines, isExcluded }, index): PathNode => ({
     kind: 'path',
     id: `${id}:curve${index}`,
-    pathData: polylines.map(formatPolyline).join(''),
+    pathData: formatCurve(polylines),
     stroke: createStroke(isExcluded ? { ...style, dash: 'dashed' } : style, theme),
   }));
   return [regionNode].concat(curveNodes).filter(hasPathData);

@@ -33,7 +33,11 @@ const ASYMPTOTE_STROKE = { width: 1.25, opacity: 0.7, dashPattern: [5, 5] };
 const LABEL_FONT_SIZE = 14;
 const LABEL_GAP_PX = 6;
 
-function clipAsymptote({ subject, slope, intercept }: Asymptote, viewport: Viewport): Point[] {
+/** Returns the two screen ends of the visible part of a line, or no points. */
+export function clipAsymptote(
+  { subject, slope, intercept }: Asymptote,
+  viewport: Viewport,
+): Point[] {
   const origin = subject === 'y' ? { x: 0, y: intercept } : { x: intercept, y: 0 };
   const direction = subject === 'y' ? { x: 1, y: slope } : { x: slope, y: 1 };
   const wholeLine = { min: -Infinity, max: Infinity };

@@ -41,7 +41,8 @@ export function findCurveMarkers(
     openValues.map((value) => createPoint(position, value));
 
   const domain = getAxisDomain(variableName, viewport, quality);
-  const discontinuities = findDiscontinuities(expression, domain);
+  const valuePerPixel = 1 / (variableName === 'x' ? viewport.scaleY : viewport.scaleX);
+  const discontinuities = findDiscontinuities(expression, domain, valuePerPixel);
   const endAsymptotes = memoizeEndAsymptotes(curve, [], () =>
     findEndAsymptotes(curve).map((line) => ({
       ...line,

@@ -1,7 +1,7 @@
 import { compileExpression } from '../../expression/compile';
 import type { ExpressionNode } from '../../expression/syntaxTree';
 import { containsNode } from '../../expression/traverse';
-import type { Interval } from '../../math/interval';
+import type { Interval, RealFunction } from '../../math/interval';
 import { estimateLimit } from '../../math/limit';
 import { clampNumber } from '../../math/scalar';
 import { findBreakpoints } from '../breakpoints';
@@ -26,7 +26,9 @@ const MAX_BREAKPOINT_COUNT = 40;
 /** As a fraction of the position's scale. Irrational, so that no sample is on a round number. */
 const INITIAL_OFFSET_RATIO = Math.SQRT2 / 10;
 const MIN_RANGE_TO_MARGIN_RATIO = 3;
-const VALUE_TOLERANCE = 1e-7;
+const CONTINUITY_OFFSET_RATIO = 1e-9;
+const LIMIT_TOLERANCE = 1e-7;
+const VALUE_TOLERANCE = 1e-5;
 
 export function hasPieces(tree: ExpressionNode): boolean {
   return containsNode(tree, ({ kind }) => kind === 'piecewise');
@@ -34,6 +36,19 @@ export function hasPieces(tree: ExpressionNode): boolean {
 
 function areEqualValues(a: number, b: number): boolean {
   return Number.isFinite(a - b) && Math.abs(a - b) <= VALUE_TOLERANCE * Math.abs(a);
+}
+
+/** Checks continuity first, because the flat foot of a narrow peak looks like a limit. */
+function estimateSideLimit(
+  evaluate: RealFunction,
+  position: number,
+  initialOffset: number,
+  value: number,
+): number {
+  const nearbyValue = evaluate(position + CONTINUITY_OFFSET_RATIO * initialOffset);
+  if (areEqualValues(nearbyValue, value)) return value;
+
+  return estimateLimit((offset) => evaluate(position + offset), initialOffset, LIMIT_TOLERANCE);
 }
 
 /**
@@ -53,8 +68,15 @@ function extendRange(tree: ExpressionNode, domain: ScanDomain): Interval {
   };
 }
 
-/** Classifies each breakpoint of the closed `tree` by its value and its one-sided limits. */
-export function findDiscontinuities(tree: ExpressionNode, domain: ScanDomain): Discontinuity[] {
+/**
+ * Classifies each breakpoint of the closed `tree` by its value and its one-sided limits.
+ * A limit that is within `minJump` of the value counts as equal to it.
+ */
+export function findDiscontinuities(
+  tree: ExpressionNode,
+  domain: ScanDomain,
+  minJump: number,
+): Discontinuity[] {
   const { variableName } = domain;
   const breakpoints = findBreakpoints([tree], domain);
   if (breakpoints.length === 0 || breakpoints.length > MAX_BREAKPOINT_COUNT) return [];
@@ -63,6 +85,7 @@ export function findDiscontinuities(tree: ExpressionNode, domain: ScanDomain): D
   const smoothRange = extendRange(tree, domain);
   const isPiecewise = hasPieces(tree);
   return breakpoints.flatMap((position, index) => {
+    const closedValue = evaluateExactly(tree, variableName, position);
     const maxOffset = INITIAL_OFFSET_RATIO * Math.max(1, Math.abs(position));
     const neighbors = [
       breakpoints[index - 1] ?? smoothRange.min,
@@ -70,15 +93,15 @@ export function findDiscontinuities(tree: ExpressionNode, domain: ScanDomain): D
     ];
     const limits = neighbors
       .map((neighbor) => clampNumber((neighbor - position) / 2, -maxOffset, maxOffset))
-      .map((initialOffset) => estimateLimit((offset) => evaluate(position + offset), initialOffset))
+      .map((initialOffset) => estimateSideLimit(evaluate, position, initialOffset, closedValue))
       .filter((limit) => !Number.isNaN(limit));
 
-    const closedValue = evaluateExactly(tree, variableName, position);
     const isPole = !limits.every(Number.isFinite);
     const [firstLimit = NaN, secondLimit = NaN] = limits;
-    const isRemovable = areEqualValues(firstLimit, secondLimit);
+    const isRemovable =
+      Math.abs(firstLimit - secondLimit) < minJump || areEqualValues(firstLimit, secondLimit);
     const openValues = (isRemovable ? [firstLimit] : limits).filter(
-      (limit) => Number.isFinite(limit) && !areEqualValues(limit, closedValue),
+      (limit) => Number.isFinite(limit) && !(Math.abs(limit - closedValue) < minJump),
     );
     // A closed end is marked where a restriction puts it, but not on a curve such as √x.
     const isClosedEnd = isPiecewise && limits.length === 1 && Number.isFinite(closedValue);

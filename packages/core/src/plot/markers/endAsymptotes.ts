@@ -17,6 +17,7 @@ const START_DISTANCE = Math.E;
 const NEAR_DISTANCE = 1e3 * START_DISTANCE;
 const FAR_DISTANCE = 1e8 * START_DISTANCE;
 const INTERCEPT_SHIFT_RATIO = 4 * Math.E;
+const MIN_INTERCEPT_RATIO = 1e-5;
 /** Wider than the period of tan x. */
 const REPETITION_SEARCH_RADIUS = 2;
 const REPETITION_INTERVAL_COUNT = 24;
@@ -61,6 +62,7 @@ function findEndAsymptote(evaluate: RealFunction, direction: number): EndAsympto
   const slope = estimateLimit(
     (reciprocal) => evaluate(1 / reciprocal) * reciprocal,
     initialReciprocal,
+    EQUALITY_TOLERANCE,
   );
   if (!Number.isFinite(slope)) return undefined;
 
@@ -69,8 +71,11 @@ function findEndAsymptote(evaluate: RealFunction, direction: number): EndAsympto
   const shiftedIntercept = estimateLimit(
     (reciprocal) => evaluate(1 / reciprocal) - slope / reciprocal + shift,
     initialReciprocal,
+    EQUALITY_TOLERANCE,
   );
-  const intercept = snapToFraction(shiftedIntercept - shift, EQUALITY_TOLERANCE * Math.abs(shift));
+  const estimate = shiftedIntercept - shift;
+  const isZero = Math.abs(estimate) < MIN_INTERCEPT_RATIO * Math.abs(slope);
+  const intercept = isZero ? 0 : snapToFraction(estimate, EQUALITY_TOLERANCE * Math.abs(shift));
   const line = { slope, intercept };
   return Number.isFinite(intercept) && isApproaching(evaluate, line, direction) ? line : undefined;
 }

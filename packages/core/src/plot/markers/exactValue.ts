@@ -12,7 +12,7 @@ import { isNearZero } from '../../math/roots';
 /** Values that are farther than this from a multiple of ½ are not examined. */
 const MAX_ROUNDING_ERROR = 1e-8;
 /** The relative error of a breakpoint's position. */
-const POSITION_RESOLUTION = 1e-13;
+const POSITION_RESOLUTION = 1e-10;
 
 /** Rewrites `node` so that each of its discontinuities is where an operand is a multiple of ½. */
 function normalizeOperation(node: ExpressionNode): ExpressionNode {

@@ -41,14 +41,14 @@ export const SAMPLER_SETTINGS: Readonly<Record<PlotQuality, SamplerSettings>> = 
     intervalCount: 400,
     meanProbeCount: 48,
     maxDepth: 30,
-    tolerancePx: 0.2,
+    tolerancePx: 0.1,
     sensitivityPx: 1e-3,
   },
   interactive: {
     intervalCount: 200,
     meanProbeCount: 10,
     maxDepth: 14,
-    tolerancePx: 0.5,
+    tolerancePx: 0.3,
     sensitivityPx: 0.2,
   },
 };
@@ -102,13 +102,15 @@ function subdivideIntervals(
     if (remainingProbeCount < 0) return;
 
     const nextStarts: Sample[] = [];
-    const takeProbe = depth < settings.maxDepth ? takeSample : createUndefinedSample;
     for (const start of pendingStarts) {
       const end = start.next ?? start;
-      const probe = takeProbe(start.t + PROBE_FRACTION * (end.t - start.t));
-      probe.next = start.next;
-      start.next = probe;
-      if (shouldSubdivide(start, probe, end, viewport, settings)) nextStarts.push(start, probe);
+      const probe = takeSample(start.t + PROBE_FRACTION * (end.t - start.t));
+      if (!shouldSubdivide(start, probe, end, viewport, settings)) continue;
+
+      const middle = depth < settings.maxDepth ? probe : createUndefinedSample(probe.t);
+      middle.next = start.next;
+      start.next = middle;
+      nextStarts.push(start, middle);
     }
     pendingStarts = nextStarts;
   }

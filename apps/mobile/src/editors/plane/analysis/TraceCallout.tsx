@@ -72,6 +72,8 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadow,
   },

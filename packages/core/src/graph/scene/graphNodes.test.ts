@@ -1,0 +1,82 @@
+import { createViewport } from '../../plot/test/plotFixtures';
+import { LIGHT_SCENE_THEME } from '../../scene/sceneTheme';
+import { evaluateGraph } from '../evaluateGraph';
+import { createGraphContent } from '../test/createGraphContent';
+import { buildGraphNodes } from './graphNodes';
+
+const TABLE_ROWS = [
+  { x: 0, y: 0 },
+  { x: 1, y: null },
+  { x: 2, y: 3 },
+];
+
+function buildNodes(content, overrides = {}, quality = 'rest') {
+  const options = { viewport: createViewport(), quality, theme: LIGHT_SCENE_THEME };
+  return buildGraphNodes(content, evaluateGraph(content, overrides).rows, options);
+}
+
+function listTexts(nodes) {
+  return nodes.filter(({ kind }) => kind === 'text').map(({ text }) => text);
+}
+
+test('a hidden row draws nothing', () => {
+  const content = createGraphContent(['y=x']);
+  const expressions = [{ ...content.expressions[0], isHidden: true }];
+
+  expect(buildNodes({ ...content, expressions })).toEqual([]);
+});
+
+test('an animation rebuilds only the rows that use its slider', () => {
+  const content = createGraphContent(['y=x^2', 'y=a*x']);
+  const before = buildNodes(content);
+
+  const after = buildNodes(content, { a: 2 }, 'interactive');
+
+  expect(after.map((node, index) => node === before[index])).toEqual([true, false]);
+});
+
+test('only the strict boundary of a chain is dashed', () => {
+  const boundaries = buildNodes(createGraphContent(['1<x<=3'])).filter(({ stroke }) => stroke);
+
+  expect(boundaries.map(({ stroke }) => stroke.dashPattern)).toEqual([
+    expect.any(Array),
+    undefined,
+  ]);
+});
+
+test.each([
+  ['y=(1-2x^2)/(x+1)', 'radians', ['x = −1', 'y = −2x + 2']],
+  ['y=x/3-1+2^x', 'radians', ['y = (1/3)x − 1']],
+  ['y=tan(x/4)', 'radians', ['x = −2π', 'x = 2π']],
+  ['y=tan(15x)', 'degrees', ['x = −6°', 'x = 6°']],
+  ['y=ln(x-2)', 'degrees', ['x = 2']],
+])('the asymptotes of %s in %s read %j', (source, angleUnit, expected) => {
+  expect(listTexts(buildNodes(createGraphContent([source], {}, angleUnit)))).toEqual(expected);
+});
+
+test('a document can turn the markers off', () => {
+  const content = createGraphContent(['y=1/x']);
+  const settings = { ...content.settings, isShowingMarkers: false };
+
+  expect(buildNodes({ ...content, settings }).map(({ id }) => id)).toEqual(['row0:curve0']);
+});
+
+test('a named point is labelled', () => {
+  expect(listTexts(buildNodes(createGraphContent(['A=(1,2)'])))).toEqual(['A']);
+});
+
+test('the points of a table share one path', () => {
+  const table = { rows: TABLE_ROWS, isPlotted: true, isConnected: false };
+
+  const nodes = buildNodes({ ...createGraphContent([]), table });
+
+  expect(nodes.map(({ pathData }) => pathData.match(/M/g).length)).toEqual([2]);
+});
+
+test('the connecting line skips a row with a blank cell', () => {
+  const table = { rows: TABLE_ROWS, isPlotted: true, isConnected: true };
+
+  const [lineNode] = buildNodes({ ...createGraphContent([]), table });
+
+  expect(lineNode.pathData).toBe('M2000 2000L2400 1400');
+});
