@@ -133,7 +133,7 @@ describe('lesson 9: ellipse as a locus', () => {
     editor.applyTool('perpendicularBisector', [3, 8], [3, 0]);
     editor.applyTool('intersection', [0, 4]);
     renameLastObject('P');
-    editor.applyTool('locus', [0, 4], [3, 8]);
+    editor.applyTool('locus', [0, 4]);
   });
 
   function sampleLocus() {

@@ -1,22 +1,11 @@
 import { greatest } from 'd3-array';
 import { findValueType, type Figure } from '../evaluation/figure';
 import { listLabeledRows, type LabeledId } from '../evaluation/rowValues';
-import type { FormulaReference, Measure } from '../model/geometryFormula';
+import { CALLED_MEASURES, type FormulaReference, type Measure } from '../model/geometryFormula';
 import type { GeometryObject } from '../model/geometryObject';
 import { getName } from '../naming/objectNames';
 import type { ValueType } from '../values/geometryValue';
 
-/** Measures that are written as calls, such as `area(ABC)`. */
-const CALLED_MEASURES: readonly Measure[] = [
-  'angle',
-  'area',
-  'perimeter',
-  'radius',
-  'slope',
-  'direction',
-  'x',
-  'y',
-];
 const SIZED_TYPES: readonly (ValueType | undefined)[] = ['segment', 'vector', 'angle', 'number'];
 const CALL_PATTERN = /^([a-z]+)\s*\(\s*([^()\s]+)\s*\)/i;
 

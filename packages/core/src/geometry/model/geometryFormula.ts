@@ -3,9 +3,8 @@ import { idSchema } from '../../common/id';
 
 export const MAX_FORMULA_LENGTH = 200;
 
-const measureSchema = z.enum([
-  'size',
-  'distance',
+/** Measures that are written as calls, such as `area(ABC)`. */
+export const CALLED_MEASURES = [
   'angle',
   'area',
   'perimeter',
@@ -14,7 +13,9 @@ const measureSchema = z.enum([
   'direction',
   'x',
   'y',
-]);
+] as const;
+
+const measureSchema = z.enum(['size', 'distance', ...CALLED_MEASURES]);
 
 const formulaReferenceSchema = z.strictObject({
   /** The spelling in `source`. Renaming an object does not change it. */

@@ -11,10 +11,10 @@ import type { AngleValue, GeometryValue, LinearValue, PointValue } from '../valu
 import { createSegment, getLinePoint } from '../values/lines';
 import { listSides } from '../values/polygons';
 import { getScreenDistance } from '../values/projection';
+import { listAngleArms, listVectorGuides } from './guides';
 import type { PaintedShape } from './paintedShapes';
 import { formatInterior, formatLinear, formatOutline } from './pathOutline';
 import { formatEqualityMarks, getAngleOutline, getArrowhead } from './screenShapes';
-import { listVectorGuides } from './vectorGuides';
 
 const POINT_HALO_RADIUS_PX = 13;
 // The line width is added to these.
@@ -122,7 +122,9 @@ export function drawObject(
     case 'point':
       return drawPoint(object, value, viewport);
     case 'angle':
-      return drawAngle(value, style, viewport);
+      return listAngleArms(figure, object, value)
+        .flatMap((arm) => drawGuide(arm, style, viewport))
+        .concat(drawAngle(value, style, viewport));
     case 'vector':
       return listVectorGuides(figure, object, value)
         .flatMap((guide) => drawGuide(guide, style, viewport))

@@ -110,7 +110,7 @@ test('repeating a construction adds nothing', () => {
 test('cancelling a form discards its preview and its new slider', () => {
   const editor = createTestEditor();
   editor.applyTool('circleByRadius', [0, 0]);
-  editor.controller.previewForm({ texts: ['r'] });
+  editor.controller.showFormPreview({ texts: ['r'] });
 
   editor.controller.selectTool('drag');
 

@@ -50,10 +50,10 @@ export interface GeometryController {
   /** Switches to the Drag tool, with the object selected. */
   readonly selectObject: (id: string) => void;
   /** Shows what `finishTool` would construct, if `input` is valid. */
-  readonly previewForm: (input: FormInput) => void;
+  readonly showFormPreview: (input: FormInput) => void;
   /** Ends a tool that has a form, or that takes a variable number of parents. */
   readonly finishTool: (input?: FormInput) => FieldError | undefined;
-  /** Adds a text or a formula at the position that the Text or Formula tool chose. */
+  /** Adds a text or a formula at the position that the Text tool chose. */
   readonly insertText: (text: string, format: 'plain' | 'latex') => void;
 }
 
@@ -94,7 +94,7 @@ export function createGeometryController<Content extends GeometryContent, View>(
     toolStore.setState({ ...outcome.state, cursor: undefined, notice: findRefusal(outcome) }, true);
   }
 
-  function previewOutcome(outcome: Outcome): void {
+  function showPreview(outcome: Outcome): void {
     store.previewEdit((content) => applyOutcome(content, outcome));
     toolStore.setState({ cursor: outcome.state.cursor });
   }
@@ -125,7 +125,7 @@ export function createGeometryController<Content extends GeometryContent, View>(
     }
     if (!gesture?.isCaptured) return undefined;
 
-    previewOutcome(getGestureOutcome(context, gesture));
+    showPreview(getGestureOutcome(context, gesture));
     return 'capture';
   };
 
@@ -159,9 +159,9 @@ export function createGeometryController<Content extends GeometryContent, View>(
     };
   }
 
-  function previewForm(input: FormInput): void {
+  function showFormPreview(input: FormInput): void {
     const outcome = getFinishOutcome(input);
-    if (outcome.ok) previewOutcome(outcome.value);
+    if (outcome.ok) showPreview(outcome.value);
     else store.cancelPreview();
   }
 
@@ -193,7 +193,7 @@ export function createGeometryController<Content extends GeometryContent, View>(
     handlePointerEvent,
     selectTool: (toolId) => resetState({ toolId, picks: [] }),
     selectObject: (id) => resetState({ ...IDLE_STATE, picks: [{ id }] }),
-    previewForm,
+    showFormPreview,
     finishTool,
     insertText,
   };

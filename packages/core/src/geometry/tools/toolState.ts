@@ -24,8 +24,7 @@ export interface ToolHint {
 }
 
 const FIXED_PROMPTS: Partial<Record<ToolId, string>> = {
-  text: 'Tap where it goes',
-  formula: 'Tap where it goes',
+  text: 'Tap to add text or a formula',
   relation: 'Tap the objects',
 };
 

@@ -9,7 +9,7 @@ import {
   PATH_TYPES,
   POINT_TYPES,
 } from '../../values/geometryValue';
-import { listPathsAt } from '../hitTest';
+import { findPointAt, listPathsAt } from '../hitTest';
 import { addSnappedPoint, snapAlongPath, snapToIntersection } from '../snapping';
 import { createKindTool, type ConstructionTool } from './constructionTool';
 import { withSegmentShortcut } from './segmentShortcut';
@@ -101,6 +101,14 @@ const locus: ConstructionTool = {
         picks.every((pick) => listDriverIds(figure, pick.id).includes(id)),
     },
   ],
+  tryShortcut: (builder, { figure, canvas, candidates, point }) => {
+    const tracedPoint = findPointAt(candidates, point, canvas.viewport);
+    const driverIds = tracedPoint ? listDriverIds(figure, tracedPoint.id) : [];
+    if (tracedPoint === undefined || driverIds.length !== 1) return false;
+
+    builder.addObject({ kind: 'locus', parentIds: [tracedPoint.id, ...driverIds] });
+    return true;
+  },
 };
 
 export const CONSTRUCT_TOOLS = {

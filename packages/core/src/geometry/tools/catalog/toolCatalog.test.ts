@@ -141,11 +141,8 @@ describe('drawing tools', () => {
     expect(editor.getValue('B')).toMatchObject(createPointMatcher([3, 2.25]));
   });
 
-  test.each([
-    ['text', 'plain'],
-    ['formula', 'latex'],
-  ] as const)('the %s tool inserts at the tap', (toolId, format) => {
-    editor.applyTool(toolId, [2, 3]);
+  test.each(['plain', 'latex'] as const)('Text inserts %s text at the tap', (format) => {
+    editor.applyTool('text', [2, 3]);
     editor.controller.insertText('a+b', format);
 
     expect(editor.getObject('t1')).toMatchObject({ position: { x: 2, y: 3 }, text: 'a+b', format });
@@ -253,11 +250,20 @@ describe('construction tools', () => {
   test('Locus of a midpoint is a circle of half the radius', () => {
     editor.applyTool('circle', [0, 0], [4, 0]);
     editor.applyTool('midpoint', [10, 0], [0, 4]);
-    editor.applyTool('locus', [5, 2], [0, 4]);
+    editor.applyTool('locus', [5, 2]);
 
     editor.applyTool('pointOnPath', [7.1, 0]);
 
     expect(editor.getValue('F')).toMatchObject(createPointMatcher([7, 0], 5));
+  });
+
+  test('Locus asks for the driver when two points on paths move the traced point', () => {
+    editor.applyTool('circle', [0, 0], [4, 0]);
+    editor.applyTool('midpoint', [-4, 0], [0, 4]);
+
+    editor.applyTool('locus', [-2, 2], [0, 4]);
+
+    expect(editor.getObject('c2').parentIds[1]).toBe(editor.getObject('D').id);
   });
 
   test('Locus refuses a point that no point on a path moves', () => {

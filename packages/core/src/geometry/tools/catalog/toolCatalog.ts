@@ -17,7 +17,6 @@ const TOOLS = {
   ...CONSTRUCTION_TOOLS,
   drag: { name: 'Drag' },
   text: { name: 'Text' },
-  formula: { name: 'Formula' },
   relation: { name: 'Check relation' },
 };
 
@@ -57,7 +56,6 @@ export const TOOL_GROUPS = {
     'coordinates',
     'segmentByLength',
     'angleBySize',
-    'formula',
   ],
   Transform: ['drag', 'reflect', 'rotate', 'translate', 'dilate', 'vector'],
   Forces: ['drag', 'force', 'forceAlongLine', 'resultant', 'resolve', 'vector', 'angleBySize'],

@@ -8,8 +8,7 @@ import { ToolHintPill } from './ToolHintPill';
 /** The views that the current tool shows over the canvas. */
 export function GeometryOverlay({ viewport }: { readonly viewport: Viewport }): ReactElement {
   const { controller } = useGeometrySession();
-  const { toolId, cursor, textPosition } = useToolState((state) => state);
-  const textFormat = toolId === 'formula' ? 'latex' : 'plain';
+  const { cursor, textPosition } = useToolState((state) => state);
   return (
     <>
       <ToolHintPill />
@@ -22,9 +21,9 @@ export function GeometryOverlay({ viewport }: { readonly viewport: Viewport }): 
       )}
       {textPosition && (
         <TextEditor
-          format={textFormat}
+          initialFormat="plain"
           initialText=""
-          onSubmit={(text) => controller.insertText(text, textFormat)}
+          onSubmit={controller.insertText}
           onClose={() => controller.selectTool('drag')}
         />
       )}

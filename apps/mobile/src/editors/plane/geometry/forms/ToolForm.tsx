@@ -30,7 +30,7 @@ export function ToolForm({ tool }: { readonly tool: ConstructionTool }): ReactEl
       ? createDefaultLabel(figure, { kind: 'force', parentIds: [] })
       : undefined,
   }));
-  useEffect(() => controller.previewForm(input), [controller, input]);
+  useEffect(() => controller.showFormPreview(input), [controller, input]);
 
   const nameIndex = formulaFields.length;
   const fields = [

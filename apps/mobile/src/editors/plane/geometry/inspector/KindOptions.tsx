@@ -61,7 +61,7 @@ function TextOptions({ object }: { readonly object: TextObject }): ReactElement 
       />
       {isEditing && (
         <TextEditor
-          format={object.format}
+          initialFormat={object.format}
           initialText={object.text}
           onSubmit={submitText}
           onClose={() => setIsEditing(false)}

@@ -31,11 +31,10 @@ export function ObjectFields({ object }: { readonly object: GeometryObject }): R
   const figure = useCommittedFigure();
   const [draft, setDraft] = useState<Draft>();
   const [error, setError] = useState<FieldError>();
-  const [inputOwner] = listInputOwners(figure, object);
-  const objectIndex = figure.structure.indexById.get(inputOwner.id);
+  const inputOwner = useMemo(() => listInputOwners(figure, object)[0], [figure, object]);
   const suggestions = useMemo(
-    () => listFormulaSuggestions(figure, objectIndex),
-    [figure, objectIndex],
+    () => listFormulaSuggestions(figure, figure.objects.indexOf(inputOwner)),
+    [figure, inputOwner],
   );
   const fields = [
     createNameField(object.label, findValueType(figure, object.id)),

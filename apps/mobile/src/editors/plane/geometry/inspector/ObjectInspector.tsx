@@ -1,22 +1,36 @@
-import { findObject, findValue } from '@app/core/geometry/evaluation/figure';
+import { findObject } from '@app/core/geometry/evaluation/figure';
+import { describeValue } from '@app/core/geometry/measurements/describeFigure';
 import type { GeometryObject } from '@app/core/geometry/model/geometryObject';
 import { describeObject } from '@app/core/geometry/naming/describeObject';
 import { getDisplayName } from '@app/core/geometry/naming/objectNames';
-import { UNDEFINED_TEXT } from '@app/core/math/formatNumber';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useKeyboardStore } from '../../../../expression/keyboard/keyboardStore';
 import { AppText } from '../../../../ui/AppText';
 import { Button } from '../../../../ui/Button';
 import { IconButton } from '../../../../ui/IconButton';
+import { usePlaneSession } from '../../planeSession';
 import { useCommittedFigure, useGeometrySession } from '../geometrySession';
 import { DeleteButton } from './DeleteButton';
 import { KindOptions } from './KindOptions';
 import { ObjectFields } from './ObjectFields';
 import { StyleOptions } from './StyleOptions';
 import { VisibilityButton } from './VisibilityButton';
+
+function LiveValue({ objectId }: { readonly objectId: string }): ReactNode {
+  const text = useStore(usePlaneSession().evaluationStore, ({ figure }) =>
+    describeValue(figure, objectId),
+  );
+  return (
+    text !== undefined && (
+      <AppText variant="number" numberOfLines={1}>
+        {text}
+      </AppText>
+    )
+  );
+}
 
 /** The style and label sheet of the selected object. */
 export function ObjectInspector({ object }: { readonly object: GeometryObject }): ReactElement {
@@ -25,7 +39,6 @@ export function ObjectInspector({ object }: { readonly object: GeometryObject })
   // Above a keyboard the sheet has room for the fields only.
   const isTyping = useStore(useKeyboardStore(), ({ target }) => target !== undefined);
   const name = getDisplayName(figure, object.id);
-  const description = describeObject(figure, object);
   const parents = [...new Set(object.parentIds)].flatMap((id) => findObject(figure, id) ?? []);
 
   return (
@@ -35,14 +48,12 @@ export function ObjectInspector({ object }: { readonly object: GeometryObject })
           <AppText role="heading" variant="math" numberOfLines={1} style={styles.name}>
             {name}
           </AppText>
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={2}
-            style={styles.description}
-          >
-            {findValue(figure, object.id) ? description : `${UNDEFINED_TEXT} · ${description}`}
-          </AppText>
+          <View style={styles.description}>
+            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+              {describeObject(figure, object)}
+            </AppText>
+            <LiveValue objectId={object.id} />
+          </View>
           <VisibilityButton objectId={object.id} name={name} isHidden={object.style.isHidden} />
           <DeleteButton objectId={object.id} />
           <IconButton

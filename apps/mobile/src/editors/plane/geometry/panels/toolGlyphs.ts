@@ -22,7 +22,6 @@ export const TOOL_GLYPHS: Readonly<Record<ToolId, ToolGlyph>> = {
   polygon: { lines: 'M4 20L10 4L21 17Z', dots: 'M4 20h0M10 4h0M21 17h0' },
   angle: { lines: 'M16 4L3 20H21M12 20A9 9 0 0 0 8.7 13' },
   text: { lines: 'M5 7V4H19V7M12 4V20M9 20H15' },
-  formula: { lines: 'M18 7V4H6L13 12L6 20H18V17' },
   midpoint: { lines: 'M3 21L21 3M5 15L9 19M15 5L19 9', dots: 'M12 12h0' },
   perpendicular: { lines: 'M2 19H22M11 2V22M11 14H16V19', dots: 'M11 7h0' },
   parallel: { lines: 'M2 15L17 2M7 22L22 9', dots: 'M9.5 8.5h0' },

@@ -1,7 +1,12 @@
 import { addVectors } from '../../math/vector';
 import { findTypedValue, type Figure } from '../evaluation/figure';
 import type { GeometryObject, ObjectOfKind } from '../model/geometryObject';
-import { VECTOR_TYPES, type LinearValue } from '../values/geometryValue';
+import {
+  POINT_TYPES,
+  VECTOR_TYPES,
+  type AngleValue,
+  type LinearValue,
+} from '../values/geometryValue';
 import { createSegment, getLinePoint } from '../values/lines';
 
 /** Adds the vectors one at a time, each to the sum of those before it. */
@@ -47,4 +52,16 @@ export function listVectorGuides(
   return isComponent && parents[0]
     ? [createSegment(getLinePoint(vector, 1), getLinePoint(parents[0], 1))]
     : [];
+}
+
+/** The arms of an angle between three points. A drawn segment or side covers its arm. */
+export function listAngleArms(
+  figure: Figure,
+  object: GeometryObject,
+  { vertex }: AngleValue,
+): LinearValue[] {
+  return object.parentIds
+    .flatMap((id) => findTypedValue(figure, id, POINT_TYPES) ?? [])
+    .filter((point) => point !== vertex)
+    .map((point) => createSegment(vertex, point));
 }
