@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme/useTheme';
+import type { IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   readonly label: string;
   readonly description?: string;
+  readonly icon?: IconComponent;
   readonly value: boolean;
   readonly onChange: (value: boolean) => void;
   readonly isDisabled?: boolean;
@@ -16,6 +18,7 @@ interface SwitchRowProps {
 export function SwitchRow({
   label,
   description,
+  icon,
   value,
   onChange,
   isDisabled,
@@ -33,6 +36,7 @@ export function SwitchRow({
       <View aria-hidden style={styles.content}>
         <ListRow
           label={label}
+          icon={icon}
           description={description}
           accessory={
             <Switch value={value} trackColor={{ true: colors.accent }} thumbColor="white" />
