@@ -12,7 +12,7 @@ import { drawObject } from './objectDrawing';
 /** In display units. Keeps a surface that lies on a face of the box from flickering. */
 const CLIPPING_MARGIN = 1e-3;
 
-export interface FigureScene {
+interface FigureScene {
   readonly scene: Scene;
   /** Redraws only the objects that changed, and returns the markers of all. */
   readonly updateScene: (figure: Figure, theme: SceneTheme) => Marker[];

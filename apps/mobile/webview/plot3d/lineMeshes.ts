@@ -11,7 +11,7 @@ const DASH_LENGTH = 0.04;
 const GAP_LENGTH = 0.03;
 const HIDDEN_WIDTH_RATIO = 0.75;
 
-export interface LineOptions {
+interface LineOptions {
   readonly color: string;
   /** In points. */
   readonly width: number;

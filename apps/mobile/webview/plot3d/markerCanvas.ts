@@ -22,7 +22,7 @@ const ARROWHEAD_HALF_WIDTH = 4;
 const MIN_DIRECTION_LENGTH = 6;
 const UPWARD: Vector = { x: 0, y: -1 };
 
-export interface MarkerCanvas {
+interface MarkerCanvas {
   readonly context: CanvasRenderingContext2D;
   readonly haloColor: string;
   readonly toScreenPoint: (worldPoint: Point3) => Point;

@@ -17,13 +17,13 @@ export type OrbitInput =
   | { readonly type: 'up'; readonly pointerId: number }
   | { readonly type: 'wheel'; readonly zoomFactor: number };
 
-export interface OrbitOptions {
+interface OrbitOptions {
   readonly requestRedraw: () => void;
   /** Called on the frame after a gesture or auto-rotation ends, with the camera of that frame. */
   readonly onCameraChange: (camera: Camera) => void;
 }
 
-export interface OrbitController {
+interface OrbitController {
   /** Ends auto-rotation, and moves smoothly to every camera but the first. */
   readonly setCamera: (camera: Camera) => void;
   readonly setAutoRotation: (isEnabled: boolean) => void;

@@ -29,14 +29,18 @@ export interface PageHost {
   readonly sendMessage: (message: PageMessage) => void;
 }
 
-export interface PageController {
+interface PageController {
   readonly handleMessage: (message: AppMessage) => void;
   readonly handleInput: (input: OrbitInput) => void;
   readonly requestRedraw: () => void;
 }
 
-/** The same bitmap measured in larger points, which enlarges whatever has a size in points. */
-function scalePointSize({ width, height, pixelRatio }: CanvasSize, factor: number): CanvasSize {
+/** On a canvas with a shorter side, such as a thumbnail, labels and lines shrink with the figure. */
+const MIN_FULL_SCALE_SIDE = 260;
+
+/** The same bitmap measured in larger or smaller points, which scales every label and line. */
+function scalePointSize({ width, height, pixelRatio }: CanvasSize, magnification = 1): CanvasSize {
+  const factor = magnification * Math.min(1, Math.min(width, height) / MIN_FULL_SCALE_SIDE);
   return { width: width / factor, height: height / factor, pixelRatio: pixelRatio * factor };
 }
 
@@ -84,6 +88,7 @@ export function createPageController(host: PageHost): PageController {
     if (!host.renderer) return;
     const dataUri = host.renderer.captureFigure({
       ...request,
+      size: scalePointSize(request.size),
       figure: buildFigure(request.content, {}).figure,
     });
     host.sendMessage(

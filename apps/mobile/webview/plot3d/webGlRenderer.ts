@@ -39,7 +39,8 @@ export function createWebGlRenderer(
   };
 
   const drawFigure = ({ figure, camera, theme, size }: RenderRequest): void => {
-    if (size.width === 0 || size.height === 0) return;
+    const hasArea = size.width > 0 && size.height > 0;
+    if (!hasArea) return;
 
     resizeCanvases(size);
     const markers = updateScene(figure, theme);

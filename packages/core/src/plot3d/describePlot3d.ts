@@ -4,7 +4,7 @@ import type { RowForm3d } from './rows/classifyRow3d';
 import { getSolidName } from './solids/solidDefinitions';
 
 /** The name that the user sees for each object, by the object's id. */
-export type ObjectNames = Readonly<Record<string, string>>;
+type ObjectNames = Readonly<Record<string, string>>;
 
 function getRowNames(content: Plot3dContent, kinds: readonly RowForm3d['kind'][]): ObjectNames {
   const rows = evaluatePlot3d(content).rows.filter(({ form }) => kinds.includes(form.kind));

@@ -6,7 +6,7 @@ import { createRequiredContext } from '../../ui/createRequiredContext';
 import { usePendingJobs, type PendingJob } from '../../ui/usePendingJobs';
 import { usePlot3dPage } from './viewport/usePlot3dPage';
 
-export const SNAPSHOT_TIMEOUT_MS = 30_000;
+const SNAPSHOT_TIMEOUT_MS = 30_000;
 
 /** Resolves to a PNG data URI. Rejects without WebGL, or after `SNAPSHOT_TIMEOUT_MS`. */
 type RenderSnapshot = (request: SnapshotRequest) => Promise<string>;
@@ -22,12 +22,12 @@ function SnapshotPage({
   readonly job: PendingJob<SnapshotRequest, string>;
 }): ReactElement {
   const { clock } = useServices();
-  const { webView, connection, restartPage } = usePlot3dPage((message) => {
-    if (message.type === 'snapshotRendered' && message.requestId === job.id)
+  const { webView, connection } = usePlot3dPage((message) => {
+    if (message.type === 'snapshotRendered' && message.requestId === job.id) {
       job.resolve(message.dataUri);
+    }
     if (message.type === 'webGlUnavailable' || message.type === 'contextLost') {
       job.reject(new Error(`Snapshot ${job.id} failed: ${message.type}`));
-      restartPage();
     }
   });
 
@@ -52,7 +52,7 @@ export function SnapshotRenderer({ children }: { readonly children: ReactNode })
   const { jobs, submitJob } = usePendingJobs<SnapshotRequest, string>();
   return (
     <RenderSnapshotContext value={submitJob}>
-      {jobs[0] && <SnapshotPage job={jobs[0]} />}
+      {jobs[0] && <SnapshotPage key={jobs[0].id} job={jobs[0]} />}
       {children}
     </RenderSnapshotContext>
   );

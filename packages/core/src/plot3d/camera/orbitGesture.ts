@@ -6,7 +6,7 @@ const DEGREES_PER_PIXEL = 0.45;
 const MIN_PINCH_DISTANCE_PX = 10;
 
 /** The screen position of each pointer that is down, by pointer id. */
-export type PointerPositions = ReadonlyMap<number, Point>;
+type PointerPositions = ReadonlyMap<number, Point>;
 
 function getPinchDistance(a: Point, b: Point): number {
   return Math.max(getDistance(a, b), MIN_PINCH_DISTANCE_PX);

@@ -18,7 +18,7 @@ import { createKeyedCache, type KeyedCache } from './keyedCache';
 import { getGeometryBox } from './geometryBox';
 import type { Measurements, ObjectMeasurement } from './measurements';
 
-export interface MeasuredFigure {
+interface MeasuredFigure {
   readonly figure: Figure;
   readonly measurements: Measurements;
 }

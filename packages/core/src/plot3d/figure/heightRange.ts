@@ -22,7 +22,7 @@ const MIN_POLE_QUANTILE = 0.96;
 const MAX_POLE_QUANTILE = 0.995;
 
 /** Takes fractions in [0, 1] of the two variables' ranges. */
-export type UnitSquareFunction = (point: Point) => number;
+type UnitSquareFunction = (point: Point) => number;
 
 /** A pattern search for the local maximum near `start`. */
 function findPeakValue(getValue: UnitSquareFunction, start: Point): number {

@@ -56,7 +56,7 @@ function findDiscontinuity(getValue: (fraction: number) => number): Interval | u
   return { min: start.fraction, max: end.fraction };
 }
 
-function bracketBreak(arc: Arc, roughAxisMask: number): Interval | undefined {
+function findBreakBracket(arc: Arc, roughAxisMask: number): Interval | undefined {
   if (!isFinitePoint3(arc(0))) return { min: 0, max: 0 };
   if (!isFinitePoint3(arc(1))) return { min: 1, max: 1 };
 
@@ -82,21 +82,21 @@ function findBorder(
   // An edge near a corner of floor(x) + floor(y) crosses two jumps.
   const toArcFraction = (fraction: number): number =>
     endFraction + (breakFraction - endFraction) * fraction;
-  const nearerBreak = bracketBreak((fraction) => arc(toArcFraction(fraction)), roughAxisMask);
+  const nearerBreak = findBreakBracket((fraction) => arc(toArcFraction(fraction)), roughAxisMask);
   const isValid = (fraction: number): boolean =>
     getDistanceOutsideBox(box, arc(fraction)) <= endDistance;
   return findBoundary(isValid, endFraction, toArcFraction(nearerBreak?.min ?? 1), BISECTION_COUNT);
 }
 
 /** The fractions at which the pieces of a broken arc stop. An undefined end has no piece. */
-export interface ArcBreak {
+interface ArcBreak {
   readonly startBorder: number | undefined;
   readonly endBorder: number | undefined;
 }
 
 /** Returns undefined when `arc` is continuous. `roughAxisMask` comes from `findRoughVertices`. */
 export function findArcBreak(arc: Arc, roughAxisMask: number, box: Box): ArcBreak | undefined {
-  const bracket = bracketBreak(arc, roughAxisMask);
+  const bracket = findBreakBracket(arc, roughAxisMask);
   return (
     bracket && {
       startBorder: findBorder(arc, 0, bracket.min, roughAxisMask, box),

@@ -15,7 +15,7 @@ export interface BorderVertex {
 /** The index of the border vertex that belongs to each end of a broken edge, if it is defined. */
 type EdgeBorders = readonly [start: number | undefined, end: number | undefined];
 
-export interface BorderTriangulator {
+interface BorderTriangulator {
   /** They are numbered after the grid's own vertices. */
   readonly vertices: readonly BorderVertex[];
   readonly indices: readonly number[];

@@ -25,7 +25,7 @@ import type { Plot3dRow } from './plot3dRow';
 /** A lattice costs the cube of its cell count, so it is coarser than a surface's grid. */
 const LATTICE_CELLS_PER_RESOLUTION = 2 / 3;
 
-export interface GeometryContext {
+interface GeometryContext {
   readonly scope: Scope;
   readonly box: Box;
   readonly resolution: number;

@@ -13,7 +13,7 @@ const MAX_REFINED_POINT_COUNT = 20_000;
 /** A corner is looked for up to this many chord lengths from the chord that cuts it off. */
 const MAX_SEARCH_CHORDS = 2;
 
-export type RegionPredicate = (point: Point) => boolean;
+type RegionPredicate = (point: Point) => boolean;
 
 /** Marching squares. Each loop has the region on its left, so a hole's loop is clockwise. */
 function traceLoops(containsPoint: RegionPredicate, bounds: Bounds): Point[][] {

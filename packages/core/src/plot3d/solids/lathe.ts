@@ -42,6 +42,6 @@ export function joinPolylines(polylines: readonly Polyline3[]): TriangleMesh {
 }
 
 /** It faces outward when the solid is on the left of `profile`, with `radial` to the right. */
-export function revolveProfile(lathe: Lathe, profile: readonly ProfilePoint[]): TriangleMesh {
+export function buildLatheMesh(lathe: Lathe, profile: readonly ProfilePoint[]): TriangleMesh {
   return joinPolylines(profile.map((point) => traceArc(lathe, point)));
 }

@@ -7,7 +7,7 @@ import type { Point3, Polyline3 } from '../space/vector3';
 import {
   FULL_TURN,
   joinPolylines,
-  revolveProfile,
+  buildLatheMesh,
   traceArc,
   type Lathe,
   type ProfilePoint,
@@ -50,7 +50,7 @@ function buildRevolvedSurfaces(revolution: Revolution): Pick<CurvedSolid, 'meshe
 
   return {
     meshes: [
-      ...outline.map((profile) => revolveProfile(lathe, profile)),
+      ...outline.map((profile) => buildLatheMesh(lathe, profile)),
       ...endAngles.map((angle) =>
         joinPolylines([rotateProfile(baseline, angle), rotateProfile(curve, angle)]),
       ),

@@ -1,7 +1,7 @@
 import { getMeshBox, type SolidMeasures } from '../mesh/triangleMesh';
 import { mergeBoxes } from '../space/box';
 import type { Point3 } from '../space/vector3';
-import { FULL_TURN, revolveProfile, traceArc, type Lathe, type ProfilePoint } from './lathe';
+import { FULL_TURN, buildLatheMesh, traceArc, type Lathe, type ProfilePoint } from './lathe';
 import type { CurvedSolid } from './solidGeometry';
 
 const MERIDIAN_STEP_COUNT = 48;
@@ -26,7 +26,7 @@ function createRoundSolid(origin: Point3, definition: RoundSolidDefinition): Cur
       z: origin.z + axial,
     }),
   };
-  const meshes = profiles.map((profile) => revolveProfile(lathe, profile));
+  const meshes = profiles.map((profile) => buildLatheMesh(lathe, profile));
   return {
     kind: 'curved',
     meshes,

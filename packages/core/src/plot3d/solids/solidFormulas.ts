@@ -1,7 +1,7 @@
 import type { Result } from '../../common/result';
 import { isCoordinateName } from '../../expression/coordinates';
 import { createFailure, getFullSpan, type ExpressionError } from '../../expression/expressionError';
-import { inlineFunctions, type FunctionTable } from '../../expression/functionTable';
+import { expandFunctionCalls, type FunctionTable } from '../../expression/functionTable';
 import { parseFieldExpression } from '../../expression/numberInput';
 import { parseStatement } from '../../expression/parse';
 import { matchAssignment } from '../../expression/rows/parseRows';
@@ -12,7 +12,7 @@ import type { PlaneAxis } from './revolution';
 import type { Solid, SolidFieldName } from './solid';
 import { listSolidFieldNames } from './solidDefinitions';
 
-export interface SolidFormula {
+interface SolidFormula {
   readonly tree: ExpressionNode;
   /** The variable of a curve. A dimension has none. */
   readonly variable?: PlaneAxis;
@@ -67,7 +67,7 @@ export function parseSolidFormula(
     fieldName === 'curve' ? parseCurve(source, symbols) : parseDimension(source, symbols);
   if (!parsed.ok) return parsed;
 
-  const inlined = inlineFunctions(parsed.value.tree, functions, 'radians');
+  const inlined = expandFunctionCalls(parsed.value.tree, functions, 'radians');
   return inlined.ok
     ? { ok: true, value: { ...parsed.value, tree: inlined.value } }
     : createFailure('invalidDependency', getFullSpan(source), inlined.error);
