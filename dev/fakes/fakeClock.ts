@@ -1,7 +1,6 @@
 import type { Clock } from '@app/core/common/clock';
-
-/** Enough microtask turns for the longest promise chain that a timer callback starts. */
-const MICROTASK_TURN_COUNT = 50;
+// An immediate runs after the microtask queue is empty, however long a promise chain is.
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 
 interface Timer {
   readonly dueTimeMs: number;
@@ -11,10 +10,6 @@ interface Timer {
 export interface FakeClock extends Clock {
   /** Runs the timers that become due, in order, and lets promises settle after each. */
   readonly advanceTime: (durationMs: number) => Promise<void>;
-}
-
-async function flushMicrotasks(): Promise<void> {
-  for (let turn = 0; turn < MICROTASK_TURN_COUNT; turn += 1) await Promise.resolve();
 }
 
 export function createFakeClock(startTimeMs = Date.UTC(2027, 0, 1)): FakeClock {

@@ -4,15 +4,15 @@ import type {
   SqlConnection,
   SqlValue,
 } from '@app/mobile/src/services/sqlConnection';
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Statement } from 'sql.js';
 
-function readRows<Row>(database: Database, sql: string, parameters: readonly SqlValue[]): Row[] {
-  const statement = database.prepare(sql, [...parameters]);
+function readRows<Row>(statement: Statement, parameters: readonly SqlValue[]): Row[] {
   const rows: Row[] = [];
   try {
+    statement.bind([...parameters]);
     while (statement.step()) rows.push(statement.getAsObject() as Row);
   } finally {
-    statement.free();
+    statement.reset();
   }
   return rows;
 }
@@ -24,12 +24,20 @@ function runAsynchronously<Value>(operation: () => Value): Promise<Value> {
 
 async function openMemoryConnection(): Promise<SqlConnection> {
   const database = new (await initSqlJs()).Database();
+  // Avoids the emulated file system's cost of a journal file for each transaction.
+  database.exec('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
+  // Preparing a statement costs more than running it, and the sync simulation runs millions.
+  const statements: Record<string, Statement> = {};
+  const getStatement = (sql: string): Statement => (statements[sql] ??= database.prepare(sql));
   return {
     executeScript: (sql) => runAsynchronously(() => void database.exec(sql)),
     runStatement: (sql, parameters = []) =>
-      runAsynchronously(() => database.run(sql, [...parameters]).getRowsModified()),
+      runAsynchronously(() => {
+        readRows(getStatement(sql), parameters);
+        return database.getRowsModified();
+      }),
     queryRows: (sql, parameters = []) =>
-      runAsynchronously(() => readRows(database, sql, parameters)),
+      runAsynchronously(() => readRows(getStatement(sql), parameters)),
   };
 }
 

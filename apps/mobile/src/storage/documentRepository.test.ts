@@ -8,11 +8,11 @@ async function createStoredDocument() {
 
 async function createSyncedDocument() {
   const storage = await createStoredDocument();
-  const connection = await storage.openDatabase('documents');
-  await connection.runStatement(
-    'INSERT INTO sync_records (document_id, synced_revision, has_conflict) VALUES (?, 1, 0)',
-    [storage.documentId],
-  );
+  await storage.sync.runTransaction(async ({ writeSettings, records }) => {
+    const account = { accountId: 'account', syncEpoch: 'epoch', cloudDataDeletedAt: null };
+    await writeSettings({ ...account, isEnabled: true, cursor: 1 });
+    await records.writeRow(storage.documentId, { baseVersion: 1, syncedRevision: 1 });
+  });
   return storage;
 }
 

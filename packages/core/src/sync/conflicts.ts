@@ -1,7 +1,9 @@
 import type { CreateId } from '../common/id';
 import { createUniqueTitle } from '../document/documentTitle';
 import { replaceLocalVersion, setBaseVersion, type DocumentScope } from './applyChange';
+import { hasEqualContent } from './equalContent';
 import type { CloudVersion, LocalVersion, SyncTransaction } from './syncRepository';
+import { updateDocument, type LocalDependencies } from './syncRun';
 
 const COPY_TITLE_SUFFIX = ' (my copy)';
 
@@ -28,18 +30,13 @@ export async function findConflict(
   return cloud && local && { documentId, local, cloud };
 }
 
-/** Needs no network. The version that is not kept goes to Recently Deleted. */
-export async function resolveConflict(
+async function applyChoice(
   scope: DocumentScope,
-  shownVersion: number,
+  { local, cloud }: Conflict,
   choice: ConflictChoice,
   createId: CreateId,
 ): Promise<ResolutionOutcome> {
-  const { transaction, documentId } = scope;
-  const conflict = await findConflict(transaction, documentId);
-  if (conflict?.cloud.version !== shownVersion) return 'outdated';
-
-  const { local, cloud } = conflict;
+  const { transaction } = scope;
   if (choice === 'mine') {
     await transaction.addToRecentlyDeleted(cloud);
     await setBaseVersion(scope, cloud.version);
@@ -54,4 +51,29 @@ export async function resolveConflict(
     await transaction.writeDocument(createId(), { ...local, title });
   }
   return 'resolved';
+}
+
+/**
+ * Needs no network. The version that is not kept goes to Recently Deleted. The caller must keep
+ * the user from editing the document until the promise settles.
+ */
+export async function resolveConflict(
+  dependencies: LocalDependencies,
+  shownConflict: Conflict,
+  choice: ConflictChoice,
+): Promise<ResolutionOutcome> {
+  const { documentId } = shownConflict;
+  let conflict: Conflict | undefined;
+  try {
+    return await updateDocument(dependencies, documentId, async (scope) => {
+      conflict = await findConflict(scope.transaction, documentId);
+      // Not by version number, which a restored database can issue again.
+      if (!conflict || !hasEqualContent(conflict.cloud, shownConflict.cloud)) return 'outdated';
+      return applyChoice(scope, conflict, choice, dependencies.createId);
+    });
+  } catch (error) {
+    // After the rollback, an editor that shows the cloud version would save it over the local one.
+    if (conflict) dependencies.editors.tryReload(documentId, conflict.local.bodyText);
+    throw error;
+  }
 }

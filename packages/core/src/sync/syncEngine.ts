@@ -12,7 +12,6 @@ import {
   type ResolutionOutcome,
 } from './conflicts';
 import { createDocumentFailureLog } from './documentFailures';
-import { updateDocument } from './syncRun';
 import {
   createSyncRunner,
   type SyncDependencies,
@@ -38,7 +37,6 @@ export interface SyncEngine extends ReadonlyStore<SyncEngineState> {
   readonly linkAccount: (credential: LinkCredential) => Promise<ApiResult<Account>>;
   /** Works after a lapse and while sync is off. The value is the number of downloaded documents. */
   readonly downloadCloudCopies: () => Promise<ApiResult<number>>;
-  readonly listConflictIds: () => Promise<string[]>;
   readonly findConflict: (documentId: string) => Promise<Conflict | undefined>;
   /** `shownConflict` is what the user saw when choosing. */
   readonly resolveConflict: (
@@ -58,7 +56,7 @@ function getRunOutcome(status: SyncStatus): RunOutcome {
 }
 
 export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
-  const { session, repository, clock, createId } = dependencies;
+  const { session, repository, clock } = dependencies;
   const enqueueTask = createTaskQueue();
   const failureLog = createDocumentFailureLog();
   const runner = createSyncRunner(dependencies, failureLog);
@@ -118,13 +116,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     disableSync: runner.disableSync,
     linkAccount: (credential) => enqueueTask(() => linkAccount(credential)),
     downloadCloudCopies: () => enqueueTask(runner.downloadCloudCopies),
-    listConflictIds: () =>
-      repository.runTransaction((transaction) => transaction.listConflictIds()),
     findConflict: (documentId) =>
       repository.runTransaction((transaction) => findConflict(transaction, documentId)),
-    resolveConflict: ({ documentId, cloud }, choice) =>
-      updateDocument(dependencies, documentId, (scope) =>
-        resolveConflict(scope, cloud.version, choice, createId),
-      ),
+    resolveConflict: (conflict, choice) => resolveConflict(dependencies, conflict, choice),
   };
 }

@@ -79,8 +79,6 @@ export interface SyncTransaction extends LocalDocuments {
   readonly deleteMetadata: () => Promise<void>;
   /** Deletions first. Omits a document that has a stored write, and an edit that has a conflict. */
   readonly listLocalChanges: () => Promise<LocalChange[]>;
-  /** Omits a conflict whose local document has been deleted. */
-  readonly listConflictIds: () => Promise<string[]>;
   /** Resolves to the newest cloud version that a record or conflict holds, by document id. */
   readonly readKnownVersions: (documentIds: readonly string[]) => Promise<Map<string, number>>;
 }

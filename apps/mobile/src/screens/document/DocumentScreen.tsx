@@ -7,6 +7,7 @@ import { DraftLockContext } from '../../ui/draftLock';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ConflictPrompt } from './ConflictPrompt';
 import { OpenDocument } from './OpenDocument';
 import { UnreadableDocument } from './UnreadableDocument';
 import { useDocumentSession } from './useDocumentSession';
@@ -24,9 +25,12 @@ export function DocumentScreen({ route, navigation }: StackScreenProps<'Document
 
   if (document && session) {
     return session.ok ? (
-      <DraftLockContext value={lockDocument}>
-        <OpenDocument document={document} session={session.value} />
-      </DraftLockContext>
+      <>
+        <DraftLockContext value={lockDocument}>
+          <OpenDocument document={document} session={session.value} />
+        </DraftLockContext>
+        {document.syncState === 'conflict' && <ConflictPrompt documentId={document.id} />}
+      </>
     ) : (
       <UnreadableDocument document={document} failure={session.error} />
     );

@@ -8,13 +8,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DOCUMENT_TYPE_ICONS } from '../../documents/documentTypeIcons';
+import { formatModifiedTime } from '../../documents/formatModifiedTime';
 import { Thumbnail } from '../../documents/Thumbnail';
 import { RADII, type ThemeColors } from '../../theme/theme';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
-import { formatModifiedTime } from './formatModifiedTime';
 
 /** Half of the gap between two cards. */
 export const CARD_MARGIN = 6;

@@ -16,6 +16,8 @@ import { Menu } from '../../ui/Menu';
 import { DocumentGrid } from './DocumentGrid';
 import { LibraryHeader } from './LibraryHeader';
 import { NewDocumentButton } from './NewDocumentButton';
+import { SyncNotices } from './SyncNotices';
+import { useConflictPrompt } from './useConflictPrompt';
 import { useImportDocument } from './useImportDocument';
 
 const NO_FILTER: DocumentFilter = { searchText: '', type: 'all' };
@@ -27,6 +29,7 @@ export function LibraryScreen(): ReactElement {
   const { data: documents, isError, refetch } = useDocumentSummaries();
   const actions = useDocumentActions();
   const documentImport = useImportDocument();
+  const conflictPrompt = useConflictPrompt(documents ?? []);
   const [filter, setFilter] = useState(NO_FILTER);
   const [menuDocument, setMenuDocument] = useState<DocumentSummary>();
 
@@ -72,11 +75,14 @@ export function LibraryScreen(): ReactElement {
         <DocumentGrid
           documents={visibleDocuments}
           header={
-            <LibraryHeader
-              filter={hasDocuments ? filter : undefined}
-              onFilterChange={setFilter}
-              onImport={documentImport.startImport}
-            />
+            <>
+              <LibraryHeader
+                filter={hasDocuments ? filter : undefined}
+                onFilterChange={setFilter}
+                onImport={documentImport.startImport}
+              />
+              <SyncNotices>{conflictPrompt.notice}</SyncNotices>
+            </>
           }
           emptyState={renderEmptyState()}
           onOpen={openDocument}
@@ -93,6 +99,7 @@ export function LibraryScreen(): ReactElement {
       )}
       {actions.overlay}
       {documentImport.overlay}
+      {conflictPrompt.dialog}
     </View>
   );
 }

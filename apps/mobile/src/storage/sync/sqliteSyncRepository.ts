@@ -1,5 +1,6 @@
 import type { Clock } from '@app/core/common/clock';
-import type { SyncRepository } from '@app/core/sync/syncRepository';
+import type { SyncRepository, SyncTransaction } from '@app/core/sync/syncRepository';
+import memoizeOne from 'memoize-one';
 import type { SqlConnection } from '../../services/sqlConnection';
 import type { AssetRepository } from '../assetRepository';
 import type { CacheRepository } from '../cacheRepository';
@@ -40,24 +41,28 @@ export function createSqliteSyncRepository(
     clock,
   );
 
+  let changedRowCount = 0;
+
+  // Every transaction uses the same connection.
+  const openTransaction = memoizeOne((transaction: SqlConnection): SyncTransaction => {
+    const connection: SqlConnection = {
+      ...transaction,
+      runStatement: async (sql, parameters) => {
+        const rowCount = await transaction.runStatement(sql, parameters);
+        changedRowCount += rowCount;
+        return rowCount;
+      },
+    };
+    return { ...openLocalDocuments(connection, cache, clock), ...openSyncMetadata(connection) };
+  });
+
   return {
     runTransaction: async (operation) => {
-      let hasChangedRows = false;
-      const value = await database.runTransaction((transaction) => {
-        const connection: SqlConnection = {
-          ...transaction,
-          runStatement: async (sql, parameters) => {
-            const rowCount = await transaction.runStatement(sql, parameters);
-            hasChangedRows ||= rowCount > 0;
-            return rowCount;
-          },
-        };
-        return operation({
-          ...openLocalDocuments(connection, cache, clock),
-          ...openSyncMetadata(connection),
-        });
-      });
-      if (hasChangedRows) notifySubscribers();
+      const previousRowCount = changedRowCount;
+      const value = await database.runTransaction((connection) =>
+        operation(openTransaction(connection)),
+      );
+      if (changedRowCount > previousRowCount) notifySubscribers();
       return value;
     },
     findAsset: async (hash) => (await assets.readAssets([hash])).get(hash),

@@ -107,12 +107,6 @@ export function openSyncMetadata(
     writeSettings: (settings) => writeSettings(connection, settings),
     readKnownVersions: (documentIds) => readKnownVersions(connection, documentIds),
     listLocalChanges: () => connection.queryRows<LocalChange>(SELECT_LOCAL_CHANGES),
-    listConflictIds: async () => {
-      const rows = await connection.queryRows<{ id: string }>(
-        'SELECT id FROM sync_conflicts JOIN documents ON id = document_id ORDER BY id',
-      );
-      return rows.map(({ id }) => id);
-    },
     deleteMetadata: async () => {
       for (const name of ['sync_settings', RECORDS.name, WRITES.name, CONFLICTS.name]) {
         await connection.runStatement(`DELETE FROM ${name}`);
