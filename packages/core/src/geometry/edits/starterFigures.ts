@@ -42,7 +42,7 @@ const buildCircleAngles: BuildFigure = (builder, center) => {
 };
 
 const buildTwoForces: BuildFigure = (builder, center) => {
-  const originId = addFreePoint(builder, center);
+  const originId = addFreePoint(builder, addVectors(center, { x: -2, y: -1 }));
   const addForce = (...sources: readonly string[]): string =>
     builder.addObject({
       kind: 'force',

@@ -101,7 +101,8 @@ export function applyTap(
   const nextPicks = [...picks, part];
   const isComplete = listPendingSteps(builder.getFigure(), tool, nextPicks).length === 0;
   const repeatedIndex = picks.findIndex((pick) => isSamePart(pick, part));
-  if (repeatedIndex === 0 && canFinish(tool, picks)) {
+  const isClosingPolygon = repeatedIndex === 0 && snap !== undefined && canFinish(tool, picks);
+  if (isClosingPolygon) {
     return { ...completeConstruction(builder, tool, picks, { canvas }), snap };
   }
   if (repeatedIndex >= 0 && !(isComplete && tool.canRepeatLastPick)) {

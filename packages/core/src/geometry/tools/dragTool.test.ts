@@ -122,3 +122,16 @@ test('the hit radius is measured on the screen when the axes have unequal scales
 
   expect(editor.getValue('A')).toMatchObject(createPointMatcher([2, 0]));
 });
+
+test.each([
+  ['sets a force given by numbers', '30', '50.00 N at 53.0°'],
+  ['keeps a force given by a formula', '3*10', '30.00 N at 0.0°'],
+])('dragging its tip %s', (_, magnitude, expected) => {
+  const editor = createTestEditor();
+  editor.applyTool('force', [0, 0]);
+  editor.submitForm([magnitude, '0']);
+
+  editor.dragObject([3, 0], [3, 4]);
+
+  expect(editor.readPanel()['F₁']).toBe(expected);
+});

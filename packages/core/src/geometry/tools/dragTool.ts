@@ -1,29 +1,20 @@
 import type { PointerSample } from '../../editor/pointerEvent';
-import {
-  addVectors,
-  getDistance,
-  isFinitePoint,
-  subtractVectors,
-  type Point,
-  type Vector,
-} from '../../math/vector';
+import { getDistance, subtractVectors, type Point, type Vector } from '../../math/vector';
 import { toScreenPoint } from '../../math/viewport';
 import { collectAncestorIds, collectDependentIds } from '../evaluation/dependencies';
 import { findObject, findTypedValue, type Figure } from '../evaluation/figure';
 import type { GeometryObject } from '../model/geometryObject';
-import { PATH_TYPES, POINT_TYPES, SHAPE_TYPES } from '../values/geometryValue';
-import { projectOntoPath } from '../values/projection';
+import { POINT_TYPES, SHAPE_TYPES } from '../values/geometryValue';
+import { getLinePoint } from '../values/lines';
+import { findForceTipAt } from './forceTip';
 import { findPartAt, findPointAt, listCandidates, type Candidate } from './hitTest';
 import { findLabelAt, findTextObjectAt, type LabelHit } from './hitTestText';
-import { findSnap, snapAlongPath, type Snap } from './snapping';
 import type { ToolCanvas } from './toolCanvas';
-
-/** Smaller than the hit radius, so that a dragged point does not stick to all that it passes. */
-const DRAG_SNAP_RADIUS_PX = 9;
 
 /** `grabOffset` leads from the finger to what it holds: in pixels for a label, else in world units. */
 export type Drag = { readonly objectId: string; readonly grabOffset: Vector } & (
   | { readonly type: 'label' }
+  | { readonly type: 'forceTip'; readonly origin: Point }
   | { readonly type: 'alongPath'; readonly pathId: string }
   | {
       readonly type: 'translation';
@@ -38,12 +29,6 @@ export interface DragToolHit {
   readonly objectId: string;
   /** Absent when the object is fixed by its parents. */
   readonly drag?: Drag;
-}
-
-export interface DragFrame {
-  readonly objects: readonly GeometryObject[];
-  /** Where the dragged point is. Absent for a label, a text or a whole shape. */
-  readonly snap?: Snap;
 }
 
 /**
@@ -92,6 +77,11 @@ function createObjectDrag(figure: Figure, object: GeometryObject, point: Point):
     : undefined;
 }
 
+function getHandlePosition({ value }: Candidate): Point | undefined {
+  if (value.type === 'vector') return getLinePoint(value, 1);
+  return value.type === 'point' ? value : undefined;
+}
+
 /** A label lies within the hit radius of its point, and takes only touches that are clearly on it. */
 function isLabelPreferred(label: LabelHit, screenPoint: Point, pointOnScreen?: Point): boolean {
   if (pointOnScreen === undefined) return true;
@@ -107,14 +97,31 @@ export function findDragToolHit(
   const { viewport } = canvas;
   const candidates = listCandidates(figure).filter(({ object }) => object !== undefined);
   const pointHit = findPointAt(candidates, worldPoint, viewport);
-  const pointOnScreen =
-    pointHit?.value.type === 'point' ? toScreenPoint(viewport, pointHit.value) : undefined;
+  const handle = pointHit ?? findForceTipAt(candidates, worldPoint, viewport);
+  const handlePosition = handle && getHandlePosition(handle);
+  const pointOnScreen = handlePosition && toScreenPoint(viewport, handlePosition);
 
   const label = findLabelAt(figure, screenPoint, viewport);
   if (label && isLabelPreferred(label, screenPoint, pointOnScreen)) {
     const { objectId, center, anchor } = label;
     const grabOffset = subtractVectors(subtractVectors(center, anchor), screenPoint);
     return { objectId, drag: { type: 'label', objectId, grabOffset } };
+  }
+
+  if (handle?.value.type === 'vector' && handlePosition) {
+    const {
+      id: objectId,
+      value: { origin },
+    } = handle;
+    return {
+      objectId,
+      drag: {
+        type: 'forceTip',
+        objectId,
+        origin,
+        grabOffset: subtractVectors(handlePosition, worldPoint),
+      },
+    };
   }
 
   const hit =
@@ -127,65 +134,4 @@ export function findDragToolHit(
     );
   const object = findObject(figure, hit?.id);
   return object && { objectId: object.id, drag: createObjectDrag(figure, object, worldPoint) };
-}
-
-/** Returns the objects with the dragged one at `sample`. `figure` is as it was before the drag. */
-export function applyDrag(
-  figure: Figure,
-  canvas: ToolCanvas,
-  drag: Drag,
-  sample: PointerSample,
-): DragFrame {
-  const mapDraggedObject = (update: (object: GeometryObject) => GeometryObject): GeometryObject[] =>
-    figure.objects.map((object) => (object.id === drag.objectId ? update(object) : object));
-  const point = addVectors(sample.worldPoint, drag.grabOffset);
-
-  switch (drag.type) {
-    case 'label': {
-      const labelOffset = addVectors(sample.screenPoint, drag.grabOffset);
-      return {
-        objects: mapDraggedObject((object) => ({
-          ...object,
-          style: { ...object.style, labelOffset },
-        })),
-      };
-    }
-    case 'alongPath': {
-      const path = findTypedValue(figure, drag.pathId, PATH_TYPES);
-      if (path === undefined) return { objects: figure.objects };
-
-      const pathParameter = projectOntoPath(path, point, canvas.viewport);
-      const snap = snapAlongPath(figure, canvas, {
-        part: { id: drag.pathId },
-        path,
-        pathParameter,
-      });
-      if (!isFinitePoint(snap.position)) return { objects: figure.objects };
-      return {
-        objects: mapDraggedObject((object) => ({ ...object, pathParameter: snap.pathParameter })),
-        snap,
-      };
-    }
-    case 'translation': {
-      const snap = findSnap({
-        figure,
-        canvas,
-        point,
-        candidates: drag.snapCandidates,
-        radiusPx: DRAG_SNAP_RADIUS_PX,
-      });
-      const objects = figure.objects.map((object) =>
-        'position' in object && drag.movedIds.includes(object.id)
-          ? {
-              ...object,
-              position: addVectors(snap.position, subtractVectors(object.position, drag.anchor)),
-            }
-          : object,
-      );
-      return {
-        objects,
-        snap: findObject(figure, drag.objectId)?.kind === 'point' ? snap : undefined,
-      };
-    }
-  }
 }

@@ -32,7 +32,7 @@ interface DisplayState {
   readonly formulaLayouts: FormulaLayouts;
 }
 
-export interface GeometrySession {
+interface GeometrySession {
   readonly controller: GeometryController;
   /** Ignores animated values. */
   readonly evaluateContent: EvaluateContent<PlaneContent>;

@@ -1,7 +1,7 @@
 import type { ToolId } from '@app/core/geometry/tools/catalog/toolCatalog';
 
 /** SVG path data on a 24 × 24 grid. */
-export interface ToolGlyph {
+interface ToolGlyph {
   readonly lines?: string;
   readonly dashedLines?: string;
   /** Zero-length subpaths, which a wide round stroke draws as dots. */
