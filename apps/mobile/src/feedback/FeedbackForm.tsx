@@ -55,7 +55,7 @@ export function FeedbackForm(): ReactElement {
         <TextField
           label="Contact (optional)"
           placeholder="Email address or phone number"
-          hint="Used only to reply, and saved on this device for next time."
+          hint="Used only to reply. Saved on this device."
           value={contact}
           errorMessage={errors.contact}
           inputMode="email"

@@ -30,7 +30,8 @@ export function LinkDialog({ offer, onClose }: LinkDialogProps): ReactNode {
   }
 
   const { startAction, isRunning, dialog } = useReportedAction(linkAccount, onClose);
-  const credentialName = offer.credential.kind === 'purchase' ? 'Your purchase' : 'This code';
+  const isPurchase = offer.credential.kind === 'purchase';
+  const credentialName = isPurchase ? 'Your purchase' : 'This code';
   const membership = isMember(offer.entitlement) ? 'an active' : 'no active';
 
   return (
@@ -50,6 +51,7 @@ export function LinkDialog({ offer, onClose }: LinkDialogProps): ReactNode {
         <AppText color="secondaryText">
           If you join, the documents on this device become part of that library, and sync to every
           device that uses it. No document is deleted.
+          {isPurchase && ' To join later, tap Restore purchases.'}
         </AppText>
       </Dialog>
     )

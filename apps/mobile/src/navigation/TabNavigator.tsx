@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useTheme } from '../theme/useTheme';
@@ -9,11 +10,20 @@ import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** The default on a landscape iPhone, 32, is smaller than a touch target. */
+const TAB_BAR_HEIGHT = 54;
+
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, tabBarInactiveTintColor: colors.secondaryText }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: { fontSize: 12 },
+      }}
     >
       <Tab.Screen
         name="Library"

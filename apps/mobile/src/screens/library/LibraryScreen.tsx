@@ -89,7 +89,10 @@ export function LibraryScreen(): ReactElement {
           onShowMenu={setMenuDocument}
         />
       </View>
-      <NewDocumentButton onImport={documentImport.startImport} />
+      <NewDocumentButton
+        documentCount={documents?.length ?? 0}
+        onImport={documentImport.startImport}
+      />
       {menuDocument && (
         <Menu
           title={menuDocument.title}

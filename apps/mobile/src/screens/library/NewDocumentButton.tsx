@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DOCUMENT_TYPE_ICONS } from '../../documents/documentTypeIcons';
 import { useCreateDocument } from '../../documents/useCreateDocument';
 import { useStorageAction } from '../../documents/useStorageAction';
+import { useDocumentLimit } from '../../membership/useDocumentLimit';
 import { RADII } from '../../theme/theme';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../../ui/Button';
@@ -24,11 +25,20 @@ const TYPE_TEXTS: Readonly<Record<DocumentType, { title: string; description: st
   whiteboard: { title: 'Untitled board', description: 'Ink, formulas and live figures' },
 };
 
+interface NewDocumentButtonProps {
+  readonly documentCount: number;
+  readonly onImport: () => void;
+}
+
 /** Floats over the bottom right corner of its parent. */
-export function NewDocumentButton({ onImport }: { readonly onImport: () => void }): ReactElement {
+export function NewDocumentButton({
+  documentCount,
+  onImport,
+}: NewDocumentButtonProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const createDocument = useCreateDocument();
+  const checkDocumentLimit = useDocumentLimit();
   const runStorageAction = useStorageAction();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -49,7 +59,7 @@ export function NewDocumentButton({ onImport }: { readonly onImport: () => void 
       <Button
         label="New"
         icon={Plus}
-        onPress={() => setIsMenuOpen(true)}
+        onPress={() => setIsMenuOpen(checkDocumentLimit(documentCount))}
         style={[styles.button, { marginRight: insets.right }]}
       />
       {isMenuOpen && (

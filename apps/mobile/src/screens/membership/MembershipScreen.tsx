@@ -5,13 +5,12 @@ import { LegalLinks } from '../../membership/LegalLinks';
 import { useEntitlementService } from '../../membership/MembershipProvider';
 import { useEntitlement } from '../../membership/useEntitlement';
 import type { StackScreenProps } from '../../navigation/routes';
-import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Benefits } from './Benefits';
-import { LimitNotice } from './LimitNotice';
 import { PlanPicker } from './PlanPicker';
+import { StatusHeader } from './StatusHeader';
 import { SyncOffNotice } from './SyncOffNotice';
 import { usePurchaseActions } from './usePurchaseActions';
 
@@ -20,7 +19,7 @@ export function MembershipScreen({
   route,
 }: StackScreenProps<'Membership'>): ReactElement {
   const { checkEntitlement } = useEntitlementService();
-  const { entitlement, statusReport } = useEntitlement();
+  const { entitlement } = useEntitlement();
   const { purchase, restore, manage, overlay } = usePurchaseActions();
 
   useEffect(() => void checkEntitlement(), [checkEntitlement]);
@@ -28,13 +27,7 @@ export function MembershipScreen({
   return (
     <>
       <Screen header={<ScreenHeader title="Membership" onBack={() => navigation.goBack()} />}>
-        {route.params?.reason === 'document-limit' && <LimitNotice />}
-        <View style={styles.status}>
-          <AppText role="heading" variant="title">
-            {statusReport.title}
-          </AppText>
-          <AppText color="secondaryText">{statusReport.message}</AppText>
-        </View>
+        <StatusHeader isOpenedByLimit={route.params?.reason === 'document-limit'} />
         {isMember(entitlement) && !purchase.isRunning && <SyncOffNotice />}
         <Benefits />
         {entitlement.status !== 'lifetime' && (
@@ -69,7 +62,6 @@ export function MembershipScreen({
 }
 
 const styles = StyleSheet.create({
-  status: { gap: 4, paddingHorizontal: 4 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   action: { paddingHorizontal: 8 },
 });

@@ -52,6 +52,7 @@ function PlanOptions({
       </View>
       <Button
         label={describePlan(selectedPlan).buttonLabel}
+        variant={isSubscribed ? 'secondary' : 'primary'}
         isBusy={isPurchasing}
         onPress={() => onPurchase(selectedPlan)}
         style={styles.button}

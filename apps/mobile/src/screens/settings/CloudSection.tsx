@@ -1,5 +1,6 @@
 import { formatCount } from '@app/core/common/formatCount';
 import { isMember } from '@app/core/membership/entitlementRules';
+import Cloud from 'lucide-react-native/icons/cloud';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Database from 'lucide-react-native/icons/database';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -24,10 +25,11 @@ export function CloudSection(): ReactElement {
   const account = useStore(session, (state) => state.account);
   const syncState = useStore(sync);
   const syncToggle = useSyncToggle();
+  const hasBeenMember = entitlement.status !== 'none';
   const isSyncOn = syncState.status !== 'off';
   // A lapsed member can still turn sync off.
   const canToggle = isMember(entitlement) || isSyncOn;
-  const isSyncing = isMember(entitlement) && isSyncOn;
+  const canSync = isMember(entitlement) && isSyncOn;
 
   async function downloadCloudCopies(): Promise<Report> {
     const documentCount = await sync.downloadCloudCopies();
@@ -47,17 +49,20 @@ export function CloudSection(): ReactElement {
   return (
     <Section title="Cloud">
       <SwitchRow
+        icon={Cloud}
         label="Cloud sync"
         description={canToggle ? describeSyncState(syncState) : 'For members only'}
         value={isSyncOn}
         isDisabled={syncToggle.isRunning}
         onChange={canToggle ? syncToggle.startAction : () => navigation.navigate('Membership')}
       />
-      <ListRow icon={Database} label="Storage used" description={describeStorage(account)} />
-      {isSyncing && (
-        <ListRow icon={RefreshCw} label="Sync now" onPress={() => void sync.syncNow()} />
-      )}
-      {!isSyncing && entitlement.status !== 'none' && (
+      <ListRow
+        icon={Database}
+        label="Storage used"
+        description={describeStorage(account, hasBeenMember)}
+      />
+      {canSync && <ListRow icon={RefreshCw} label="Sync now" onPress={() => void sync.syncNow()} />}
+      {!canSync && hasBeenMember && (
         <ActionRow
           icon={CloudDownload}
           label="Download cloud copies"

@@ -9,13 +9,13 @@ import { Section } from '../../ui/Section';
 
 export function MembershipSection(): ReactElement {
   const navigation = useAppNavigation();
-  const { title, message } = useEntitlement().statusReport;
+  const { statusReport } = useEntitlement();
   return (
     <Section title="Your plan">
       <ListRow
         icon={BadgeCheck}
         label="Membership"
-        description={`${title}. ${message}`}
+        description={statusReport.title}
         accessory={<Icon icon={ChevronRight} color="secondaryText" />}
         onPress={() => navigation.navigate('Membership')}
       />

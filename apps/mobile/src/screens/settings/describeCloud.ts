@@ -20,9 +20,10 @@ function formatByteCount(byteCount: number): string {
 /** `usage` is undefined until the server has answered. */
 export function describeStorage(
   usage: Pick<Account, 'usedBytes' | 'quotaBytes' | 'documentCount'> | undefined,
+  hasBeenMember: boolean,
 ): string {
-  if (usage === undefined) return 'Connect to the internet to see this';
-  if (usage.documentCount === 0) return 'Nothing in the cloud';
+  if (usage === undefined && hasBeenMember) return 'Connect to the internet to see this';
+  if (usage === undefined || usage.documentCount === 0) return 'Nothing in the cloud';
 
   const { usedBytes, quotaBytes, documentCount } = usage;
   return `${formatByteCount(usedBytes)} of ${formatByteCount(quotaBytes)}, ${formatCount(documentCount, 'document')} in the cloud`;
