@@ -17,6 +17,7 @@ import {
   getDrawnPaths,
   getDrawnTexts,
   layoutCanvas,
+  parsePathPoints,
   sendTouch,
   tapCanvas,
 } from '../support/canvas';
@@ -225,9 +226,12 @@ describe('live figures', () => {
 
     await incrementSlider();
     await pressControl('Back');
+    await screen.findByLabelText('Add to board');
 
-    expect(screen.getByLabelText('Add to board')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Slider a')).toHaveAccessibilityValue({ text: '1.1' });
+    const line = getDrawnPaths().find(({ stroke }) => stroke === CONTENT_COLORS.blue.color);
+    const [start, ...otherPoints] = parsePathPoints(line.d);
+    const end = otherPoints.at(-1);
+    expect((start.y - end.y) / (end.x - start.x)).toBeCloseTo(1.1);
   });
 
   test('an editor’s menu adds its graph to a new board', async () => {

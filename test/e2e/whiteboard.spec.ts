@@ -1,7 +1,6 @@
 import { parseDocumentFile } from '@app/core/document/documentFile';
 import { createTestLine, parsePoints, RED } from '@app/core/whiteboard/test/testItems';
 import { expect, type Page } from '@playwright/test';
-import { range } from 'd3-array';
 import { PNG } from 'pngjs';
 import { createGraphBody } from '../support/graphBody';
 import { createWhiteboardBody } from '../support/whiteboardBody';
@@ -90,19 +89,19 @@ test('a pinch whose second finger lands late zooms and adds no stroke', async ({
 });
 
 test('a shared image shows a board that is 200,000 units wide', async ({ page, openDocument }) => {
-  const items = range(10_000).map((index) =>
+  const items = Array.from({ length: 10_000 }, (_, index) =>
     createTestLine(`line-${index}`, 2000 * (index % 100), 2000 * Math.floor(index / 100), {
       color: RED,
     }),
   );
   await openDocument(createWhiteboardBody(items));
 
-  const image = PNG.sync.read(await downloadFromMenu(page, 'Share as image'));
+  const { data } = PNG.sync.read(await downloadFromMenu(page, 'Share as image'));
 
-  const reddishOffsets = range(0, image.data.length, 4).filter(
-    (offset) => image.data[offset] - image.data[offset + 1] > 30,
+  const reddishPixels = data.filter(
+    (red, offset) => offset % 4 === 0 && red - data[offset + 1] > 30,
   );
-  expect(reddishOffsets.length).toBeGreaterThanOrEqual(items.length);
+  expect(reddishPixels.length).toBeGreaterThanOrEqual(items.length);
 });
 
 for (const [deviceName, viewport] of Object.entries(WINDOW_SIZES)) {

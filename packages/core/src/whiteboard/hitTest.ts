@@ -1,7 +1,8 @@
 import { least } from 'd3-array';
 import { containsPoint, expandBounds, getPointBounds, type Bounds } from '../math/bounds';
+import { getDistanceToPolylines } from '../math/nearestPoint';
 import { clampNumber } from '../math/scalar';
-import { getDistance, getDistanceToSegment, type Point } from '../math/vector';
+import { getDistance, type Point } from '../math/vector';
 import { getInkPolylines, getInkRadius } from './ink';
 import { isInkItem, isMediaItem, type WhiteboardItem } from './item';
 import { findItemsInBounds, getItemBounds } from './itemBounds';
@@ -28,13 +29,7 @@ function getDistanceToItem(point: Point, item: WhiteboardItem): number {
     return getDistance(point, nearestPoint);
   }
 
-  let distance = Infinity;
-  for (const polyline of getInkPolylines(item)) {
-    polyline.forEach((end, index) => {
-      distance = Math.min(distance, getDistanceToSegment(point, polyline[index - 1] ?? end, end));
-    });
-  }
-  return Math.max(0, distance - getInkRadius(item));
+  return Math.max(0, getDistanceToPolylines(getInkPolylines(item), point) - getInkRadius(item));
 }
 
 /** Returns the nearest ink, text or formula within `hitRadius`, else the media under `point`. */

@@ -10,7 +10,7 @@ import { useToast } from '../../ui/Toast';
 import { useFigureFactory } from './figures/useFigureFactory';
 import { useWhiteboard } from './whiteboardContext';
 
-export interface Insertion {
+interface Insertion {
   readonly insertPhoto: (source: PhotoSource) => void;
   readonly insertFigure: (document: DocumentSummary) => void;
   readonly isPending: boolean;
@@ -41,20 +41,19 @@ export function useInsertion(viewport: Viewport): Insertion {
 
   const photoMutation = useMutation({
     mutationFn: pickPhoto,
-    onSuccess: insertItem,
     onError: () => showToast('That picture couldn’t be added. Try another, or free up some space.'),
   });
   const figureMutation = useMutation({
     mutationFn: async ({ id, title }: DocumentSummary) =>
       createFigure(title, await documents.readBodyText(id)),
-    onSuccess: insertItem,
     onError: () =>
       showToast('That document couldn’t be added. Check that it opens in the Library.'),
   });
 
+  // A callback that is passed to `mutate` is dropped on unmount, so a closed board is never edited.
   return {
-    insertPhoto: photoMutation.mutate,
-    insertFigure: figureMutation.mutate,
+    insertPhoto: (source) => photoMutation.mutate(source, { onSuccess: insertItem }),
+    insertFigure: (document) => figureMutation.mutate(document, { onSuccess: insertItem }),
     isPending: photoMutation.isPending || figureMutation.isPending,
   };
 }

@@ -1,7 +1,7 @@
 import type { Clock } from '../../common/clock';
 import { createEditorStore, type EditorStore } from '../../editor/editorStore';
 import { replaceItems } from '../edits';
-import type { FigureItem, PlaneFigureItem, Plot3dFigureItem } from '../item';
+import type { FigureItem, PlaneFigureItem } from '../item';
 import type { WhiteboardContent, WhiteboardStore } from '../whiteboardContent';
 
 export type FigureStore<Item extends FigureItem> = EditorStore<Item['content'], Item['view']>;
@@ -15,25 +15,14 @@ export function findFigure<Item extends FigureItem>(
 }
 
 /** Returns `content` itself when `figure` has left the board. */
-function updateFigure<Item extends FigureItem>(
+export function updateFigure<Item extends FigureItem, Key extends keyof Item>(
   content: WhiteboardContent,
   figure: Item,
-  updateItem: (currentFigure: Item) => Item,
+  changes: Pick<Item, Key>,
 ): WhiteboardContent {
   const currentFigure = findFigure(content, figure);
   if (currentFigure === undefined) return content;
-  return { ...content, items: replaceItems(content.items, [updateItem(currentFigure)]) };
-}
-
-/** Does nothing if `figure` has been edited again since `assetHash` was drawn from it. */
-export function setFigureSnapshot(
-  content: WhiteboardContent,
-  figure: Plot3dFigureItem,
-  assetHash: string,
-): WhiteboardContent {
-  const currentFigure = findFigure(content, figure);
-  const isCurrent = currentFigure?.content === figure.content && currentFigure.view === figure.view;
-  return isCurrent ? updateFigure(content, figure, (item) => ({ ...item, assetHash })) : content;
+  return { ...content, items: replaceItems(content.items, [{ ...currentFigure, ...changes }]) };
 }
 
 /** For a figure in its full editor. It has its own undo history, and it saves into the board. */
@@ -52,10 +41,9 @@ export function createFigureEditorStore<Item extends FigureItem>(
       // A retry after a failed write must not commit again: the user may have undone it since.
       if (content !== committedState.content || view !== committedState.view) {
         committedState = { content, view };
-        boardStore.commitEdit(
-          (board) => updateFigure(board, figure, (item) => ({ ...item, content, view })),
-          { mergeKey: figure.id },
-        );
+        boardStore.commitEdit((board) => updateFigure(board, figure, { content, view }), {
+          mergeKey: figure.id,
+        });
       }
       if (!(await boardStore.flushSave())) {
         throw new Error(`the board that holds figure.id (${figure.id}) was not saved`);
@@ -84,10 +72,7 @@ export function createLiveFigureStore(
     const isCommit =
       content !== previousState.history.present &&
       content !== findFigure(boardStore.getState().content, figure)?.content;
-    if (isCommit)
-      boardStore.commitEdit((board) =>
-        updateFigure(board, figure, (item) => ({ ...item, content })),
-      );
+    if (isCommit) boardStore.commitEdit((board) => updateFigure(board, figure, { content }));
   });
   return store;
 }

@@ -30,12 +30,20 @@ function getCardTheme(pageTheme: SceneTheme): SceneTheme {
   return pageTheme.isDark ? DARK_SCENE_THEME : LIGHT_SCENE_THEME;
 }
 
-export function buildCardNodes(size: Size, pageTheme: SceneTheme, content: SceneNode): SceneNode[] {
+export function formatFrame(size: Size): string {
+  return formatPolygon(getBoundsCorners(getScreenBounds(size)));
+}
+
+export function buildCardNodes(
+  size: Size,
+  pageTheme: SceneTheme,
+  ...content: SceneNode[]
+): SceneNode[] {
   const { background, majorGrid } = getCardTheme(pageTheme);
-  const pathData = formatPolygon(getBoundsCorners(getScreenBounds(size)));
+  const pathData = formatFrame(size);
   return [
     { kind: 'path', id: 'background', pathData, fill: { color: background } },
-    content,
+    ...content,
     { kind: 'path', id: 'border', pathData, stroke: { color: majorGrid, width: 1.5 } },
   ];
 }

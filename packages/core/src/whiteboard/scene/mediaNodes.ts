@@ -1,18 +1,20 @@
 import { createMemoizer } from '../../common/memoize';
 import { getWorldBounds, type Size, type Viewport } from '../../math/viewport';
 import { evaluatePlane } from '../../plane/evaluatePlane';
-import type { SceneNode } from '../../scene/sceneNode';
+import type { Fill, SceneNode } from '../../scene/sceneNode';
 import type { SceneTheme } from '../../scene/sceneTheme';
 import { isMediaItem, type MediaItem, type WhiteboardItem } from '../item';
 import { findItemsInBounds } from '../itemBounds';
-import { buildCardNodes, buildPlaneFigureNodes } from './figureNodes';
+import { buildCardNodes, buildPlaneFigureNodes, formatFrame } from './figureNodes';
 import { buildItemGroup } from './itemGroup';
 import type { SceneResources } from './sceneResources';
 
+/** Ink is light on a dark page, and would be invisible over an undimmed picture of white paper. */
+const DARK_PAGE_SCRIM: Fill = { color: '#000000', opacity: 0.45 };
+
 const memoizeLocalNodes = createMemoizer<MediaItem, SceneNode[]>();
 
-function buildImageNode(uri: string | undefined, size: Size, theme: SceneTheme): SceneNode {
-  if (uri !== undefined) return { kind: 'image', id: 'image', uri, x: 0, y: 0, ...size };
+function buildMissingImageNode(size: Size, theme: SceneTheme): SceneNode {
   return {
     kind: 'text',
     id: 'message',
@@ -26,16 +28,25 @@ function buildImageNode(uri: string | undefined, size: Size, theme: SceneTheme):
   };
 }
 
+function buildImageNodes(uri: string, size: Size, theme: SceneTheme): SceneNode[] {
+  const imageNode: SceneNode = { kind: 'image', id: 'image', uri, x: 0, y: 0, ...size };
+  if (!theme.isDark) return [imageNode];
+  return [
+    imageNode,
+    { kind: 'path', id: 'scrim', pathData: formatFrame(size), fill: DARK_PAGE_SCRIM },
+  ];
+}
+
 function buildLocalNodes(item: MediaItem, resources: SceneResources): SceneNode[] {
   if (item.kind === 'planeFigure') {
     return buildPlaneFigureNodes(item, evaluatePlane(item.content), resources, 'rest');
   }
+  const { size } = item;
   const { theme, assetUris } = resources;
-  return buildCardNodes(
-    item.size,
-    theme,
-    buildImageNode(assetUris.get(item.assetHash), item.size, theme),
-  );
+  const uri = assetUris.get(item.assetHash);
+  const nodes =
+    uri === undefined ? [buildMissingImageNode(size, theme)] : buildImageNodes(uri, size, theme);
+  return buildCardNodes(size, theme, ...nodes);
 }
 
 /** Draws the visible photos and figures. */

@@ -1,5 +1,11 @@
 import { range } from 'd3-array';
-import { createTestLine, createTestPhoto, flattenNodes, RESOURCES } from '../test/testItems';
+import {
+  ASSET_HASH,
+  createTestLine,
+  createTestPhoto,
+  flattenNodes,
+  RESOURCES,
+} from '../test/testItems';
 import { buildWhiteboardScene } from './whiteboardScene';
 
 const SIZE = { width: 240, height: 172 };
@@ -33,6 +39,20 @@ test('draws a photo below ink that is older', () => {
   const nodes = buildBoardNodes([createTestLine('line', 0, 0), createTestPhoto()]);
 
   expect(nodes.map(({ id }) => id)).toEqual(['photo', 'line']);
+});
+
+test('dims a photo on a dark page, so that light ink shows on it', () => {
+  const content = { page: { color: 'black', paper: 'plain' }, items: [createTestPhoto()] };
+  const assetUris = new Map([[ASSET_HASH, 'data:image/png;base64,AA==']]);
+
+  const scene = buildWhiteboardScene(content, SIZE, { ...RESOURCES, assetUris });
+
+  expect(flattenNodes(scene.layers[0].nodes).map(({ id }) => id)).toEqual([
+    'background',
+    'image',
+    'scrim',
+    'border',
+  ]);
 });
 
 test('marks a photo whose image has not arrived', () => {

@@ -20,7 +20,7 @@ export function saveItem(item: WhiteboardItem, { items }: ToolContext): ToolResu
   };
 }
 
-export function recolorSelection(color: string, { items, selectedIds }: ToolContext): ToolResult {
+export function setSelectionColor(color: string, { items, selectedIds }: ToolContext): ToolResult {
   const recoloredItems = findRecolorableItems(findItemsById(items, selectedIds))
     .filter((item) => item.color !== color)
     .map((item) => ({ ...item, color }));

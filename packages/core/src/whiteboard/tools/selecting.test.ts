@@ -140,7 +140,7 @@ describe('a lassoed group of ink, text and formula', () => {
   test('is recoloured', () => {
     const board = createBoardWithSelectedGroup();
 
-    board.controller.recolorSelection(RED);
+    board.controller.setSelectionColor(RED);
 
     expect(board.getItems().map(({ color }) => color)).toEqual([RED, RED, RED, BLACK]);
   });
@@ -169,7 +169,7 @@ test('recolouring writing leaves its highlight', () => {
   const board = createTestBoard({ items: [createTestText(), highlight], tool: 'select' });
   board.dragPointer(LASSO);
 
-  board.controller.recolorSelection(RED);
+  board.controller.setSelectionColor(RED);
 
   expect(board.getItems().map(({ color }) => color)).toEqual([RED, '#FACC15']);
 });

@@ -12,7 +12,7 @@ import { isFigureItem, type TypedItem, type WhiteboardItem } from '../item';
 import { MAX_ITEM_COUNT, type WhiteboardStore } from '../whiteboardContent';
 import { getTextDraft } from './drafts';
 import { advanceGesture, beginGesture, finishGesture, type Gesture } from './gesture';
-import { deleteSelection, duplicateSelection, recolorSelection, saveItem } from './itemCommands';
+import { deleteSelection, duplicateSelection, setSelectionColor, saveItem } from './itemCommands';
 import { selectItemAtPoint } from './lassoGesture';
 import type { ToolContext, ToolResult } from './toolContext';
 import { DEFAULT_TOOL_SETTINGS, type ToolName, type ToolSettings } from './toolSettings';
@@ -35,7 +35,7 @@ export interface WhiteboardController extends ReadonlyStore<WhiteboardSession> {
   readonly updateSettings: (changes: Partial<ToolSettings>) => void;
   readonly setDraft: (draft: TypedItem | undefined) => void;
   readonly saveItem: (item: WhiteboardItem) => void;
-  readonly recolorSelection: (color: string) => void;
+  readonly setSelectionColor: (color: string) => void;
   readonly duplicateSelection: () => void;
   readonly deleteSelection: () => void;
   readonly clearSelection: () => void;
@@ -138,7 +138,7 @@ export function createWhiteboardController({
     updateSettings,
     setDraft: (draft) => setState({ draft }),
     saveItem: (item) => applyResult(saveItem(item, getContext())),
-    recolorSelection: (color) => applyResult(recolorSelection(color, getContext())),
+    setSelectionColor: (color) => applyResult(setSelectionColor(color, getContext())),
     duplicateSelection: () => applyResult(duplicateSelection(getContext())),
     deleteSelection: () => applyResult(deleteSelection(getContext())),
     clearSelection: () => applyResult({ selectedIds: NO_ITEM_IDS }),

@@ -78,7 +78,7 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
   }
 
   function handleColorChange(color: string): void {
-    controller.recolorSelection(color);
+    controller.setSelectionColor(color);
     setIsPickingColor(false);
   }
 

@@ -99,7 +99,10 @@ function EraserOptions(): ReactElement {
 }
 
 function ToolHint({ text }: { readonly text: string }): ReactNode {
-  if (useSelection()) return null;
+  const selection = useSelection();
+  const hasGesture = useStore(useWhiteboard().controller, ({ gesture }) => gesture !== undefined);
+  if (selection || hasGesture) return null;
+
   return (
     <FloatingBar label="Hint">
       <AppText

@@ -15,6 +15,7 @@ import { useStore } from 'zustand';
 import { useIsPresenting } from '../../../presentation/presentationContext';
 import type { IconComponent } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
+import { useLayoutMode } from '../../common/useLayoutMode';
 import { useWhiteboard } from '../whiteboardContext';
 import { FloatingBar } from './FloatingBar';
 import { ToolOptions } from './ToolOptions';
@@ -39,7 +40,7 @@ interface ToolbarProps {
 }
 
 /**
- * The tools, with the selected tool's options beside them or, on a narrow screen, above them.
+ * The tools, with the selected tool's options above them or, on a low screen, beside them.
  * A presentation keeps the tools for writing, and shows options on a second press of the tool.
  */
 export function Toolbar({ onFormulaPress, onInsertPress }: ToolbarProps): ReactElement {
@@ -48,6 +49,7 @@ export function Toolbar({ onFormulaPress, onInsertPress }: ToolbarProps): ReactE
   const isPresenting = useIsPresenting();
   const [areOptionsRequested, setAreOptionsRequested] = useState(false);
   const selectedTool = useStore(controller, ({ settings }) => settings.tool);
+  const isLandscapePhone = useLayoutMode() === 'landscapePhone';
   const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_TOOLS;
   const tools = TOOLS.filter(({ tool }) =>
     isPresenting ? PRESENTATION_TOOLS.includes(tool) : isWide || tool !== 'text',
@@ -59,7 +61,7 @@ export function Toolbar({ onFormulaPress, onInsertPress }: ToolbarProps): ReactE
   }
 
   return (
-    <View style={[styles.container, { left, right, bottom }]}>
+    <View style={[styles.container, isLandscapePhone && styles.row, { left, right, bottom }]}>
       <FloatingBar label="Tools">
         {tools.map(({ tool, label, icon }) => (
           <IconButton
@@ -87,13 +89,13 @@ export function Toolbar({ onFormulaPress, onInsertPress }: ToolbarProps): ReactE
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
+    flexDirection: 'column-reverse',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 8,
     paddingHorizontal: 2,
     paddingBottom: 12,
     pointerEvents: 'box-none',
   },
+  // Not centred, or the tools would move whenever the options change.
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', paddingHorizontal: 12 },
 });

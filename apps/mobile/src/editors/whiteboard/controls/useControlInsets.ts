@@ -8,9 +8,9 @@ const MARGIN_PX = 24;
 /** Returns the edges of the canvas that bars and the safe area cover, with a margin. */
 export function useControlInsets(): Insets {
   const { left, right, bottom } = useSafeAreaInsets();
-  const layoutMode = useLayoutMode();
-  const topBarCount = layoutMode === 'landscapePhone' ? 0 : 1;
-  const bottomBarCount = layoutMode === 'portraitPhone' ? 2 : 1;
+  const isLandscapePhone = useLayoutMode() === 'landscapePhone';
+  const topBarCount = isLandscapePhone ? 0 : 1;
+  const bottomBarCount = isLandscapePhone ? 1 : 2;
   return {
     left: MARGIN_PX + left,
     right: MARGIN_PX + right,

@@ -1,13 +1,15 @@
 import {
   createFigureEditorStore,
   findFigure,
-  setFigureSnapshot,
+  updateFigure,
   type FigureStore,
 } from '@app/core/whiteboard/figures/figureStores';
 import type { FigureItem, Plot3dFigureItem } from '@app/core/whiteboard/item';
-import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../../services/appServices';
+import { useDraftLock } from '../../../ui/draftLock';
+import { ProgressOverlay } from '../../../ui/ProgressOverlay';
 import { useToast } from '../../../ui/Toast';
 import { useBackButton } from '../../../ui/useBackButton';
 import { EditorFrame } from '../../common/EditorFrame';
@@ -23,28 +25,36 @@ interface FigureEditorProps extends OpenedFigure {
 interface NestedEditorProps<Item extends FigureItem> extends FigureEditorProps {
   readonly figure: Item;
   readonly Editor: ComponentType<{ readonly store: FigureStore<Item> }>;
-  /** Called once the editor has closed and its last edit is on the board. */
-  readonly onFinish?: () => void;
+  /** Runs once the last edit is on the board. The editor stays open until it resolves. */
+  readonly prepareToClose?: () => Promise<void>;
 }
 
 function NestedEditor<Item extends FigureItem>(props: NestedEditorProps<Item>): ReactElement {
-  const { boardStore, figure, Editor, onClose, onFinish } = props;
+  const { boardStore, figure, Editor, onClose, prepareToClose } = props;
   const { clock } = useServices();
   const [store] = useState(() => createFigureEditorStore(boardStore, figure, clock));
-  const finishEditing = useEffectEvent(() => void store.flushSave().then(onFinish));
-  useBackButton(true, onClose);
+  const [isClosing, setIsClosing] = useState(false);
+  useDraftLock();
+  useBackButton(true, closeEditor);
+
+  function closeEditor(): void {
+    setIsClosing(true);
+    void store.flushSave().then(prepareToClose).then(onClose);
+  }
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => void store.flushSave());
     return () => {
       subscription.remove();
-      finishEditing();
+      // An editor may commit while it unmounts.
+      void store.flushSave();
     };
   }, [store]);
 
   return (
-    <EditorFrame store={store} title={figure.title} menuItems={[]} onBack={onClose}>
+    <EditorFrame store={store} title={figure.title} menuItems={[]} onBack={closeEditor}>
       <Editor store={store} />
+      {isClosing && prepareToClose && <ProgressOverlay label="Updating the board…" />}
     </EditorFrame>
   );
 }
@@ -61,7 +71,7 @@ export function FigureEditor(props: FigureEditorProps): ReactElement {
 
     try {
       const assetHash = await saveSnapshot(editedFigure, editedFigure.size);
-      boardStore.commitEdit((board) => setFigureSnapshot(board, editedFigure, assetHash), {
+      boardStore.commitEdit((board) => updateFigure(board, editedFigure, { assetHash }), {
         mergeKey: figure.id,
       });
     } catch {
@@ -75,7 +85,7 @@ export function FigureEditor(props: FigureEditorProps): ReactElement {
         {...props}
         figure={figure}
         Editor={Plot3dEditor}
-        onFinish={() => void refreshSnapshot(figure)}
+        prepareToClose={() => refreshSnapshot(figure)}
       />
     );
   }

@@ -9,7 +9,7 @@ const MAX_VISIBLE_ROW_COUNT = 2.5;
 /** Leaves the figure's resize handles free. */
 const GAP_PX = 22;
 
-export interface CardFrame {
+interface CardFrame {
   readonly left: number;
   readonly top: number;
   readonly width: number;

@@ -6,6 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { useCloud } from '../../../cloud/CloudProvider';
 import { useCreateDocument } from '../../../documents/useCreateDocument';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useStorage } from '../../../storage/StorageProvider';
@@ -26,6 +27,7 @@ export function useAddToWhiteboard(
   readBodyText: () => string,
 ): AddToWhiteboardAction {
   const { documents } = useStorage();
+  const { editors } = useCloud();
   const { createFigure } = useFigureFactory();
   const createDocument = useCreateDocument();
   const navigation = useAppNavigation();
@@ -52,8 +54,13 @@ export function useAddToWhiteboard(
       return;
     }
 
-    const bodyText = await addFigureToBody(await documents.readBodyText(boardId));
-    await documents.saveBody(boardId, { bodyText, hasContentChanged: true });
+    const releaseLock = editors.lockDocument(boardId);
+    try {
+      const bodyText = await addFigureToBody(await documents.readBodyText(boardId));
+      await documents.saveBody(boardId, { bodyText, hasContentChanged: true });
+    } finally {
+      releaseLock();
+    }
     navigation.push('Document', { documentId: boardId });
   }
 

@@ -16,7 +16,7 @@ import { useRenderSnapshot } from '../../plot3d/SnapshotRenderer';
 
 const SNAPSHOT_PIXEL_RATIO = 2;
 
-export interface FigureFactory {
+interface FigureFactory {
   /** Copies a stored Graph, Geometry or 3D document. Rejects for any other `bodyText`. */
   readonly createFigure: (title: string, bodyText: string) => Promise<FigureItem>;
   /** Draws a 3D document and resolves to the hash of the stored image. */
