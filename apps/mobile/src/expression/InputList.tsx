@@ -39,6 +39,9 @@ export function InputList<Item>({ renderItem, ...listProps }: InputListProps<Ite
   }
 
   function handleFocus({ target, currentTarget }: FocusEvent, itemIndex: number): void {
+    // Focus events also bubble up from the dialogs that an item renders.
+    if (!currentTarget.contains(target)) return;
+
     target.measureLayout(currentTarget, (_x, offsetInItem) => {
       inputPositionRef.current = { itemIndex, offsetInItem };
       centerFocusedInput();

@@ -20,9 +20,11 @@ export function validateParameterRange({ min, max, step }: ParameterRange): stri
   return undefined;
 }
 
+export const parameterNameSchema = z.string().min(1).max(32);
+
 const parameterSchema = z
   .strictObject({
-    name: z.string().min(1).max(32),
+    name: parameterNameSchema,
     value: z.number(),
     min: z.number(),
     max: z.number(),

@@ -19,6 +19,8 @@ import { classifyRow, listBoundNames, type RowForm } from './classifyRow';
 import type { ExpressionRow } from './expressionRow';
 import type { GraphContent } from './graphContent';
 import { evaluateRowRange, listRangeParameterNames } from './rowRange';
+import { evaluateTransformation, type Transformation } from './transform/transformation';
+import { isTransformable, transformForm, type TransformableForm } from './transform/transformForm';
 
 export type RowResult =
   | { readonly kind: 'empty' }
@@ -29,10 +31,18 @@ export type RowResult =
   | { readonly kind: 'curve'; readonly curve: CurveDefinition }
   | { readonly kind: 'region'; readonly region: RegionDefinition };
 
+interface EvaluatedTransform {
+  readonly transformation: Transformation;
+  readonly originalResult: RowResult;
+  readonly imageForm: TransformableForm;
+}
+
 export interface EvaluatedRow {
   readonly row: ExpressionRow;
   readonly form: RowForm;
+  /** For a transformed row, this is the image: it is what is drawn, traced and constructed on. */
   readonly result: RowResult;
+  readonly transform?: EvaluatedTransform;
 }
 
 export interface GraphEvaluation {
@@ -45,6 +55,7 @@ export interface GraphEvaluation {
 
 const memoizeForm = createMemoizer<ResolvedRow, RowForm>();
 const memoizeEvaluation = createMemoizer<ResolvedRow, EvaluatedRow>();
+const memoizeImage = createMemoizer<EvaluatedRow, EvaluatedRow>();
 
 function evaluateRangedCurve(
   form: Extract<RowForm, { kind: 'parametric' | 'polar' }>,
@@ -101,6 +112,19 @@ function evaluateRow(row: ExpressionRow, resolved: ResolvedRow, scope: Scope): E
   });
 }
 
+function applyRowTransform(original: EvaluatedRow, scope: Scope): EvaluatedRow {
+  const { row, form, result: originalResult } = original;
+  if (row.transform === undefined || !isTransformable(form)) return original;
+
+  const transformation = evaluateTransformation(row.transform, scope.values);
+  const { stretch, shift } = transformation;
+  return memoizeImage(original, [stretch.x, stretch.y, shift.x, shift.y], () => {
+    const imageForm = transformForm(form, transformation, scope);
+    const result = evaluateForm(imageForm, row, scope);
+    return { row, form, result, transform: { transformation, originalResult, imageForm } };
+  });
+}
+
 /**
  * An `EvaluatedRow` keeps its identity while its row, the definitions and the slider values that it
  * uses stay the same, so callers can cache plots and skip renders by identity.
@@ -112,6 +136,8 @@ export function evaluateGraph(
   const resolvedRows = resolveRows(expressions, listBoundNames, angleUnit);
   const values = getParameterValues(parameters, parameterOverrides);
   const scope = addConstantsToScope({ values, angleUnit }, resolvedRows);
-  const rows = resolvedRows.rows.map(({ row, resolved }) => evaluateRow(row, resolved, scope));
+  const rows = resolvedRows.rows.map(({ row, resolved }) =>
+    applyRowTransform(evaluateRow(row, resolved, scope), scope),
+  );
   return { scope, functions: resolvedRows.functions, rows };
 }

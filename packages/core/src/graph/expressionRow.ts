@@ -3,8 +3,11 @@ import { idSchema } from '../common/id';
 import { sourceSchema } from '../expression/rows/sourceRow';
 import { LINE_WIDTHS, lineStyleSchema } from '../scene/lineStyle';
 import { getLeastUsedCurveColor } from '../scene/curveColor';
+import { areaSettingsSchema, tangentSettingsSchema } from './calculus/calculusSettings';
+import { rangeSourcesSchema } from './rowRange';
+import { transformSettingsSchema } from './transform/transformation';
 
-export const rangeSourcesSchema = z.strictObject({ min: sourceSchema, max: sourceSchema });
+export { rangeSourcesSchema };
 
 export const expressionRowSchema = z.strictObject({
   id: idSchema,
@@ -13,6 +16,10 @@ export const expressionRowSchema = z.strictObject({
   style: lineStyleSchema,
   /** Formulas for the ends of t or θ. Without them, a curve covers one full turn. */
   range: rangeSourcesSchema.optional(),
+  transform: transformSettingsSchema.optional(),
+  tangent: tangentSettingsSchema.optional(),
+  area: areaSettingsSchema.optional(),
+  isShowingSymmetry: z.boolean().optional(),
 });
 
 export type ExpressionRow = Readonly<z.infer<typeof expressionRowSchema>>;

@@ -4,7 +4,8 @@ import type { Parameter } from '../expression/parameter';
 import type { ListRules } from '../expression/rows/rowEdits';
 import { MAX_ROW_COUNT } from '../expression/rows/sourceRow';
 import { listBoundNames } from './classifyRow';
-import type { DataTable } from './dataTable';
+import { listToolParameterNames, listToolSliderNames } from './curveTools/toolSliders';
+import type { DataTable } from './table/dataTable';
 import { expressionRowSchema, type ExpressionRow } from './expressionRow';
 import { listRangeParameterNames } from './rowRange';
 
@@ -21,5 +22,7 @@ export interface GraphContent {
 export const GRAPH_LIST_RULES: ListRules<GraphContent> = {
   listBoundNames,
   getAngleUnit: ({ settings }) => settings.angleUnit,
-  listOtherParameterNames: ({ expressions }) => expressions.flatMap(listRangeParameterNames),
+  listOtherParameterNames: ({ expressions }) =>
+    expressions.flatMap((row) => listToolParameterNames(row).concat(listRangeParameterNames(row))),
+  listPanelSliderNames: ({ expressions }) => expressions.flatMap(listToolSliderNames),
 };

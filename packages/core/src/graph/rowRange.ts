@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Result } from '../common/result';
 import type { AngleUnit } from '../expression/angleUnit';
 import { evaluateExpression } from '../expression/compile';
@@ -5,16 +6,20 @@ import { isCoordinateName } from '../expression/coordinates';
 import { createFailure } from '../expression/expressionError';
 import { parseFieldExpression } from '../expression/numberInput';
 import type { ParseResult } from '../expression/parse';
+import { sourceSchema } from '../expression/rows/sourceRow';
 import type { Scope } from '../expression/scope';
 import { createNumber, type ExpressionNode } from '../expression/syntaxTree';
 import { listVariableNames } from '../expression/traverse';
 import type { Interval } from '../math/interval';
 import { createMemoizer } from '../common/memoize';
-import type { ExpressionRow } from './expressionRow';
 
-export type RangeSources = NonNullable<ExpressionRow['range']>;
+export const rangeSourcesSchema = z.strictObject({ min: sourceSchema, max: sourceSchema });
 
-type RangedRow = Pick<ExpressionRow, 'range'>;
+export type RangeSources = z.infer<typeof rangeSourcesSchema>;
+
+interface RangedRow {
+  readonly range?: RangeSources;
+}
 
 interface ParsedRange {
   readonly min: ExpressionNode;
@@ -43,7 +48,7 @@ export function parseRangeEnd(source: string): ParseResult<ExpressionNode> {
   return createFailure('unknownName', coordinate.span, message);
 }
 
-function parseRange(sources: RangeSources): ParsedRange {
+export function parseRange(sources: RangeSources): ParsedRange {
   const parseEnd = (source: string): ExpressionNode => {
     const parsed = parseRangeEnd(source);
     return parsed.ok ? parsed.value.tree : createNumber(NaN);

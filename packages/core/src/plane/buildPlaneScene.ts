@@ -1,6 +1,8 @@
 import { createMemoizer } from '../common/memoize';
 import { buildFigureNodes, listFigureLatex } from '../geometry/scene/buildFigureNodes';
+import { buildCurveToolNodes } from '../graph/curveTools/curveToolNodes';
 import { buildGraphNodes } from '../graph/scene/graphNodes';
+import { buildTableNodes } from '../graph/table/tableNodes';
 import type { Viewport } from '../math/viewport';
 import type { PlotQuality } from '../plot/plotQuality';
 import { buildAxesNodes } from '../scene/axes';
@@ -27,12 +29,13 @@ export function listPlaneLatex(content: PlaneContent): string[] {
 }
 
 export function buildPlaneScene(evaluation: PlaneEvaluation, options: PlaneSceneOptions): Scene {
-  const { content, graph, figure } = evaluation;
+  const { content, graph, table, figure } = evaluation;
   const { axes, angleUnit } = content.settings;
   const { viewport, theme } = options;
   const axesNodes = memoizeAxesNodes(viewport, [axes, angleUnit, theme], () =>
     buildAxesNodes(viewport, { ...axes, xTickUnit: getXTickUnit(axes, angleUnit) }, theme),
   );
+  const { belowCurves, aboveCurves } = buildCurveToolNodes(graph, options);
 
   return {
     width: viewport.width,
@@ -40,7 +43,11 @@ export function buildPlaneScene(evaluation: PlaneEvaluation, options: PlaneScene
     backgroundColor: theme.background,
     layers: [
       { id: 'axes', nodes: axesNodes },
-      { id: 'graph', nodes: buildGraphNodes(content, graph.rows, options) },
+      {
+        id: 'graph',
+        nodes: belowCurves.concat(buildGraphNodes(content, graph.rows, options), aboveCurves),
+      },
+      { id: 'table', nodes: buildTableNodes(content.table, table, options) },
       { id: 'figure', nodes: buildFigureNodes(figure, options) },
     ],
   };

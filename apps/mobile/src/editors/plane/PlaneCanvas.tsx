@@ -7,28 +7,41 @@ import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Canvas } from '../../canvas/Canvas';
 import { CanvasControls } from '../../canvas/CanvasControls';
+import { useIsPresenting } from '../../presentation/presentationContext';
 import { TraceCallout } from './analysis/TraceCallout';
 import { TraceLayer } from './analysis/TraceLayer';
 import { useTraceSession } from './analysis/traceSession';
+import { useHandleDrag } from './calculus/useHandleDrag';
 import { GeometryControls } from './geometry/canvas/GeometryControls';
 import { GeometryLayer } from './geometry/canvas/GeometryLayer';
 import { GeometryOverlay } from './geometry/canvas/GeometryOverlay';
 import { useGeometrySession } from './geometry/geometrySession';
 import { PlaneScene } from './PlaneScene';
 import { usePlaneSession } from './planeSession';
+import { PlayTableButton } from './table/PlayTableButton';
+import { TouchedPointLayer } from './table/TouchedPointLayer';
+import { usePointDrag } from './table/usePointDrag';
 import { ViewControls } from './view/ViewControls';
 
 export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
   const { store, canvasStore } = usePlaneSession();
   const { controller } = useGeometrySession();
   const traceSession = useTraceSession();
+  const dragHandle = useHandleDrag();
+  const pointDrag = usePointDrag();
+  const isPresenting = useIsPresenting();
   const isDragTool = useStore(controller.toolStore, ({ toolId }) => toolId === 'drag');
   const handlePointerEvent = useMemo(
     () =>
       isDragTool
-        ? combinePointerHandlers([controller.handlePointerEvent, traceSession.handlePointerEvent])
+        ? combinePointerHandlers([
+            controller.handlePointerEvent,
+            dragHandle,
+            pointDrag.handlePointerEvent,
+            traceSession.handlePointerEvent,
+          ])
         : controller.handlePointerEvent,
-    [controller, isDragTool, traceSession],
+    [controller, dragHandle, isDragTool, pointDrag, traceSession],
   );
 
   const view = useStore(store, (state) => state.view);
@@ -52,11 +65,13 @@ export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
         <PlaneScene viewport={viewport} />
         <GeometryLayer viewport={viewport} />
         <TraceLayer traceSession={traceSession} viewport={viewport} />
+        <TouchedPointLayer pointDrag={pointDrag} viewport={viewport} />
       </Canvas>
       <GeometryOverlay viewport={viewport} />
       <CanvasControls>
         <GeometryControls />
         <ViewControls />
+        {isPresenting && <PlayTableButton isFloating />}
       </CanvasControls>
       <TraceCallout traceSession={traceSession} viewport={viewport} />
     </>

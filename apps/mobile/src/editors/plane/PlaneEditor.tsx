@@ -1,17 +1,18 @@
 import type { Size } from '@app/core/math/viewport';
-import { useMemo, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useMemo, useState, type ReactElement } from 'react';
+import { createStore, useStore } from 'zustand';
 import { SliderList } from '../../expression/sliders/SliderList';
 import { SliderProvider } from '../../expression/sliders/SliderProvider';
 import type { EditorTab } from '../common/EditorLayout';
 import { MathEditorLayout } from '../common/MathEditorLayout';
+import { OpenToolStoreContext, type CurveToolKey } from './curveTools/curveToolSession';
+import { useCurveToolInspector } from './curveTools/useCurveToolInspector';
 import { GeometryProvider } from './geometry/GeometryProvider';
 import { useGeometryInspector } from './geometry/useGeometryInspector';
 import { MeasurementsTab } from './geometry/panels/MeasurementsTab';
 import { StepsTab } from './geometry/panels/StepsTab';
 import { ToolsTab } from './geometry/panels/ToolsTab';
 import { ExpressionsTab } from './graph/ExpressionsTab';
-import { TableTab } from './graph/TableTab';
 import { PlaneCanvas } from './PlaneCanvas';
 import {
   createPlaneSession,
@@ -19,6 +20,7 @@ import {
   usePlaneSession,
   type PlaneStore,
 } from './planeSession';
+import { TableTab } from './table/TableTab';
 
 const GRAPH_TABS: readonly EditorTab[] = [
   { label: 'Expressions', content: <ExpressionsTab /> },
@@ -51,11 +53,13 @@ function PlaneSliders(): ReactElement {
 }
 
 function PlaneLayout({ tabs }: LayoutProps): ReactElement {
+  const geometryInspector = useGeometryInspector();
+  const curveToolInspector = useCurveToolInspector();
   return (
     <MathEditorLayout
       keyboardVariant="2d"
       renderCanvas={renderCanvas}
-      inspector={useGeometryInspector()}
+      inspector={geometryInspector ?? curveToolInspector}
       sliders={<PlaneSliders />}
       tabs={tabs}
     />
@@ -64,11 +68,14 @@ function PlaneLayout({ tabs }: LayoutProps): ReactElement {
 
 function PlaneEditor({ store, tabs }: EditorProps & LayoutProps): ReactElement {
   const session = useMemo(() => createPlaneSession(store), [store]);
+  const [openToolStore] = useState(() => createStore<CurveToolKey | undefined>(() => undefined));
   return (
     <PlaneSessionContext value={session}>
       <SliderProvider store={store} overrideStore={session.overrideStore}>
         <GeometryProvider>
-          <PlaneLayout tabs={tabs} />
+          <OpenToolStoreContext value={openToolStore}>
+            <PlaneLayout tabs={tabs} />
+          </OpenToolStoreContext>
         </GeometryProvider>
       </SliderProvider>
     </PlaneSessionContext>

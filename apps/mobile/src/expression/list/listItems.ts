@@ -42,6 +42,7 @@ export function buildListItems<Content extends ListContent>(
     items.push({ kind: 'row', row, rowNumber: index + 1, latex: resolved.latex });
     resolved.parameterNames.forEach(appendSlider);
   });
+  rules.listPanelSliderNames?.(content).forEach((name) => unlistedParameters.delete(name));
   content.parameters.forEach(({ name }) => appendSlider(name));
   return items;
 }

@@ -25,6 +25,8 @@ export interface ListRules<Content> {
   readonly getAngleUnit: (content: Content) => AngleUnit;
   /** Names used by formulas outside the rows' text: ranges, radii, dimensions. */
   readonly listOtherParameterNames: (content: Content) => readonly string[];
+  /** Sliders that another panel shows. The list has one only below a row whose text uses it. */
+  readonly listPanelSliderNames?: (content: Content) => readonly string[];
   /** Whether something, such as a geometry object, refers to the row by its id. */
   readonly hasDependents?: (content: Content, rowId: string) => boolean;
 }

@@ -1,10 +1,12 @@
+import { clipLineRange } from '../../math/clipping';
 import type { Line } from '../../math/line';
-import type { Viewport } from '../../math/viewport';
+import { addVectors, scaleVector } from '../../math/vector';
+import { getWorldBounds, toScreenPoint, type Viewport } from '../../math/viewport';
 import type { Asymptote } from '../../plot/markers/curveMarkers';
 import { formatPolyline } from '../../scene/pathData';
-import { clipAsymptote } from './markerNodes';
 
 const ROUNDING_TOLERANCE = 1e-12;
+const WHOLE_LINE = { min: -Infinity, max: Infinity };
 
 /** Returns the form that `formatAsymptote` prints. */
 export function toSlopeInterceptForm({ origin, direction }: Line): Asymptote {
@@ -17,6 +19,10 @@ export function toSlopeInterceptForm({ origin, direction }: Line): Asymptote {
 }
 
 /** Returns the path data of the part of the world `line` that is in view. */
-export function formatLinePath(line: Line, viewport: Viewport): string {
-  return formatPolyline(clipAsymptote(toSlopeInterceptForm(line), viewport));
+export function formatLinePath({ origin, direction }: Line, viewport: Viewport): string {
+  const range = clipLineRange(origin, direction, WHOLE_LINE, getWorldBounds(viewport));
+  if (range === undefined) return '';
+
+  const ends = [range.min, range.max].map((t) => addVectors(origin, scaleVector(direction, t)));
+  return formatPolyline(ends.map((end) => toScreenPoint(viewport, end)));
 }

@@ -3,6 +3,7 @@ import { countDependents, deleteWithDependents } from '@app/core/geometry/edits/
 import type { RowForm } from '@app/core/graph/classifyRow';
 import type { ExpressionRow } from '@app/core/graph/expressionRow';
 import { getRangeSources } from '@app/core/graph/rowRange';
+import { deleteToolSliders } from '@app/core/plane/curveTools/curveToolEdits';
 import { PLANE_LIST_RULES } from '@app/core/plane/planeListRules';
 import { memo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -11,6 +12,8 @@ import type { RowProps } from '../../../expression/list/rowProps';
 import { RangeFields } from '../../../expression/RangeFields';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { LineStylePicker } from '../../../ui/LineStylePicker';
+import { CurveToolButtons } from '../curveTools/CurveToolButtons';
+import { useCurveToolMenuItems } from '../curveTools/useCurveToolMenuItems';
 import { usePlaneSession } from '../planeSession';
 import { RowValue } from './RowValue';
 import { useEvaluatedRow } from './useEvaluatedRow';
@@ -28,6 +31,7 @@ export const GraphRow = memo(function GraphRow(props: RowProps<ExpressionRow>): 
   const error = useEvaluatedRow(rowNumber, ({ result }) =>
     result.kind === 'error' ? result.error : undefined,
   );
+  const menuItems = useCurveToolMenuItems(row, rowNumber);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isDrawn = formKind !== 'value' && (formKind !== 'empty' || row.source === '');
   const rangeVariableName = RANGE_VARIABLE_NAMES[formKind];
@@ -44,7 +48,10 @@ export const GraphRow = memo(function GraphRow(props: RowProps<ExpressionRow>): 
 
   function deleteRowWithDependents(): void {
     store.commitEdit((content) =>
-      deleteRow(deleteWithDependents(content, row.id), row.id, PLANE_LIST_RULES),
+      deleteToolSliders(
+        deleteRow(deleteWithDependents(content, row.id), row.id, PLANE_LIST_RULES),
+        row,
+      ),
     );
   }
 
@@ -66,6 +73,7 @@ export const GraphRow = memo(function GraphRow(props: RowProps<ExpressionRow>): 
           />
         )
       }
+      menuItems={menuItems}
       onToggleHidden={() => changeRow({ isHidden: !row.isHidden })}
       onDelete={requestDeletion}
     >
@@ -77,6 +85,7 @@ export const GraphRow = memo(function GraphRow(props: RowProps<ExpressionRow>): 
           onChange={(range) => changeRow({ range }, `${row.id}:range`)}
         />
       )}
+      <CurveToolButtons row={row} />
       {isConfirmingDeletion && (
         <ConfirmDialog
           title={`Delete ${getDependentCount() + 1} objects?`}
