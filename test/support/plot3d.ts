@@ -20,8 +20,6 @@ export async function openPlot3d(description: ContentDescription) {
     { type: '3d', content: createPlot3dContent(description), view: DEFAULT_CAMERA },
     services,
   );
-  // Lets the rows' formulas finish typesetting.
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
 
   function sendToApp(message: PageMessage) {
     act(() => services.webViews.sendToApp('plot3d', message));

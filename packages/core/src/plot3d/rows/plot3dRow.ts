@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../common/id';
 import { sourceSchema } from '../../expression/rows/sourceRow';
-import { rangeSourcesSchema } from '../../graph/expressionRow';
-import { listRangeParameterNames } from '../../graph/rowRange';
+import { listRangeParameterNames, rangeSourcesSchema } from '../../graph/rowRange';
 import { surfaceStyleSchema } from '../surfaceStyle';
 
 /** A tuple with one of these variables is a curve, and with two it is a surface. */

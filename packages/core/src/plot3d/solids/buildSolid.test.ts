@@ -38,6 +38,7 @@ describe('a solid of revolution', () => {
     [{ curve: 'y=sin(x)', rangeStart: '0', rangeEnd: '2pi' }, PI ** 2],
     [{ curve: 'sqrt(4-x^2)', rangeStart: '-2', rangeEnd: '2' }, (32 * PI) / 3],
     [{ curve: 'sqrt(2-x^2)', rangeStart: '0', rangeEnd: 'sqrt(2)' }, (4 * sqrt(2) * PI) / 3],
+    [{ curve: 'y=floor(x)', rangeStart: '0', rangeEnd: '2.7' }, 3.8 * PI],
     [{ curve: 'y=2', rangeStart: '0', rangeEnd: '3', sweepDegrees: '90°' }, 3 * PI],
     [{ curve: 'x=sqrt(y)', rangeStart: '0', rangeEnd: '2', axis: 'y' }, 2 * PI],
     [{ curve: 'y=x^3', rangeStart: '0', rangeEnd: '1', axis: 'y' }, 0.4 * PI],

@@ -1,15 +1,12 @@
+import { integrateFunction } from '../../math/integration';
 import type { Interval, RealFunction } from '../../math/interval';
 import { getModulo } from '../../math/scalar';
-import type { SolidMeasures } from '../mesh/triangleMesh';
 import { interpolateInterval } from '../space/box';
 import { listPolygonEdges } from '../space/polygon3';
 import type { Point3 } from '../space/vector3';
 import { FULL_TURN, type ProfilePoint } from './lathe';
 
 export const MEASURE_STEP_COUNT = 4096;
-const COARSE_STEP_COUNT = 3001;
-/** An unbounded region's volume differs by more than this fraction between the two step counts. */
-const CONVERGENCE_TOLERANCE = 0.02;
 
 export type PlaneAxis = 'x' | 'y';
 
@@ -40,47 +37,37 @@ export function listPositions(range: Interval, stepCount: number): number[] {
   );
 }
 
-/** Sums the frustums that the edges of the region's outline sweep. */
-function sumFrustums(revolution: Revolution, stepCount: number): SolidMeasures {
+/** Discs about the variable's own axis, and shells about the other. Undefined if it diverges. */
+export function getRevolvedVolume(revolution: Revolution): number | undefined {
+  const { variable, evaluateCurve, range, axis, sweepRadians } = revolution;
+  const volumePerRadian = integrateFunction((position) => {
+    const value = evaluateCurve(position);
+    return variable === axis ? value ** 2 / 2 : Math.abs(position * value);
+  }, range);
+  return volumePerRadian.ok ? sweepRadians * volumePerRadian.value : undefined;
+}
+
+/** Pappus's theorem on the region's outline, which unlike an integral includes the curve's jumps. */
+export function getRevolvedArea(revolution: Revolution): number {
   const { evaluateCurve, range, sweepRadians } = revolution;
   const outline = [
     toProfilePoint(revolution, range.min, 0),
-    ...listPositions(range, stepCount).map((position) =>
+    ...listPositions(range, MEASURE_STEP_COUNT).map((position) =>
       toProfilePoint(revolution, position, Math.abs(evaluateCurve(position))),
     ),
     toProfilePoint(revolution, range.max, 0),
   ];
 
-  let volumePerRadian = 0;
   let areaPerRadian = 0;
   let regionArea = 0;
   for (const [a, b] of listPolygonEdges(outline)) {
     const height = b.axial - a.axial;
     const meanRadius = (a.radial + b.radial) / 2;
-    volumePerRadian += ((a.radial ** 2 + a.radial * b.radial + b.radial ** 2) * height) / 6;
     areaPerRadian += Math.abs(meanRadius) * Math.hypot(b.radial - a.radial, height);
     regionArea += meanRadius * height;
   }
   const endFaceArea = sweepRadians < FULL_TURN ? 2 * Math.abs(regionArea) : 0;
-  return {
-    volume: sweepRadians * Math.abs(volumePerRadian),
-    surfaceArea: sweepRadians * areaPerRadian + endFaceArea,
-  };
-}
-
-/** Returns undefined when the region is unbounded. */
-export function measureRevolution(revolution: Revolution): SolidMeasures | undefined {
-  const fine = sumFrustums(revolution, MEASURE_STEP_COUNT);
-  const coarse = sumFrustums(revolution, COARSE_STEP_COUNT);
-  const hasConverged = Math.abs(fine.volume - coarse.volume) <= CONVERGENCE_TOLERANCE * fine.volume;
-  if (!hasConverged) return undefined;
-
-  // Richardson extrapolation: the error of a sum is proportional to 1 / stepCount².
-  const weight = 1 / ((MEASURE_STEP_COUNT / COARSE_STEP_COUNT) ** 2 - 1);
-  return {
-    volume: fine.volume + weight * (fine.volume - coarse.volume),
-    surfaceArea: fine.surfaceArea + weight * (fine.surfaceArea - coarse.surfaceArea),
-  };
+  return sweepRadians * areaPerRadian + endFaceArea;
 }
 
 export function containsRevolvedPoint(revolution: Revolution, point: Point3): boolean {

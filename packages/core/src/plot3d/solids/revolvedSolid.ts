@@ -14,9 +14,10 @@ import {
 } from './lathe';
 import {
   containsRevolvedPoint,
+  getRevolvedArea,
+  getRevolvedVolume,
   listPositions,
   MEASURE_STEP_COUNT,
-  measureRevolution,
   toProfilePoint,
   type Revolution,
 } from './revolution';
@@ -92,13 +93,20 @@ export function createRevolvedSolid(definition: Revolution): Result<CurvedSolid>
   const error = findRegionError(revolution);
   if (error) return { ok: false, error };
 
-  const measures = measureRevolution(revolution);
-  if (!measures) {
-    return { ok: false, error: 'The curve goes to infinity in this range. Change the range.' };
+  const volume = getRevolvedVolume(revolution);
+  const surfaceArea = getRevolvedArea(revolution);
+  if (volume === undefined || !Number.isFinite(volume + surfaceArea)) {
+    return {
+      ok: false,
+      error: 'The curve goes to infinity or oscillates too fast. Change the range.',
+    };
   }
 
   const surfaces = buildRevolvedSurfaces(revolution);
   const box = mergeBoxes(surfaces.meshes.map(getMeshBox));
   const containsPoint = (point: Point3): boolean => containsRevolvedPoint(revolution, point);
-  return { ok: true, value: { kind: 'curved', ...surfaces, ...measures, box, containsPoint } };
+  return {
+    ok: true,
+    value: { kind: 'curved', ...surfaces, volume, surfaceArea, box, containsPoint },
+  };
 }
