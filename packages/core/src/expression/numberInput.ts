@@ -1,26 +1,31 @@
 import type { Result } from '../common/result';
 import type { AngleUnit } from './angleUnit';
 import { evaluateExpression } from './compile';
+import { createFailure, getFullSpan } from './expressionError';
+import { toNumberLiteral } from './numberLiteral';
 import { MAX_SOURCE_LENGTH, parseExpression, type ParseResult } from './parse';
 import { normalizeSource } from './parser/normalizeSource';
 import type { SymbolTable } from './symbolTable';
 import type { ExpressionNode } from './syntaxTree';
 
-/** One number as spreadsheets and calculators write it: `-2,5`, `1e-3`, `6.02E+23`. */
-const PLAIN_NUMBER_PATTERN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const NOT_A_NUMBER_MESSAGE = 'Type a number, such as 2.5 or pi/4.';
 
-/** In a field, unlike in a row, a comma is a decimal separator and `1e-3` is 0.001. */
+/**
+ * In a field, unlike in a row, `2,5` is 2.5 and `1e-3` is 0.001. `1,000` is rejected, because its
+ * comma is a decimal separator in some regions and a thousands separator in others.
+ */
 export function parseFieldExpression(
   text: string,
   symbols?: SymbolTable,
 ): ParseResult<ExpressionNode> {
   const normalizedText = text.length > MAX_SOURCE_LENGTH ? '' : normalizeSource(text).text.trim();
-  const isPlainNumber = PLAIN_NUMBER_PATTERN.test(normalizedText);
-  return parseExpression(
-    isPlainNumber ? normalizedText.replace(',', '.').toUpperCase() : text,
-    symbols,
-  );
+  const pointLiteral = toNumberLiteral(normalizedText, '.');
+  const commaLiteral = toNumberLiteral(normalizedText, ',');
+  if (normalizedText.includes(',') && pointLiteral !== undefined && commaLiteral !== undefined) {
+    const message = `The comma could mark thousands or decimals. Type ${pointLiteral} or ${commaLiteral}.`;
+    return createFailure('invalidNumber', getFullSpan(text), message);
+  }
+  return parseExpression(pointLiteral ?? commaLiteral ?? text, symbols);
 }
 
 /** Reads a numeric field: a number or a constant expression. A returned value is finite. */
