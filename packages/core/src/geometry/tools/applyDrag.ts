@@ -1,6 +1,6 @@
 import type { PointerSample } from '../../editor/pointerEvent';
 import { addVectors, isFinitePoint, subtractVectors } from '../../math/vector';
-import { findTypedValue, type Figure } from '../evaluation/figure';
+import { findObject, findTypedValue, type Figure } from '../evaluation/figure';
 import type { GeometryObject } from '../model/geometryObject';
 import { PATH_TYPES } from '../values/geometryValue';
 import { projectOntoPath } from '../values/projection';
