@@ -2,6 +2,7 @@ import type { DocumentBody } from '@app/core/document/documentBody';
 import { App } from '@app/mobile/src/App';
 import { systemClock } from '@app/mobile/src/services/systemClock';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import { Dimensions } from 'react-native';
 import { createFakeBackend } from '../../dev/fakes/backend/fakeBackend';
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
@@ -50,10 +51,13 @@ export function createTestServices(backend = createFakeBackend()) {
   };
 }
 
-/** Waits for the control, presses it, and lets the resulting storage calls finish. */
+/** Waits for the control, presses it, and lets the resulting storage and API calls finish. */
 export async function pressControl(name: string | RegExp, role: string | RegExp = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+    await setImmediate();
+  });
 }
 
 /** Renders the full app and waits for the Library. */

@@ -48,13 +48,14 @@ export async function openStorage({
   }
 
   const database = createObservableDatabase(await openMigratedDatabase('documents'));
+  const preferences = await loadPreferenceRepository(database);
   const assets = createAssetRepository(database, computeSha256);
   const cache = createCacheRepository(openMigratedDatabase('cache'));
   const storage: AppStorage = {
     documents: createDocumentRepository(database, clock, createId),
     deletedDocuments: createDeletedDocumentRepository(database, clock),
     assets,
-    preferences: await loadPreferenceRepository(database),
+    preferences,
     cache,
     sync: createSqliteSyncRepository(database, { assets, cache }, clock),
   };
