@@ -23,7 +23,7 @@ const ISOLATION_RADIUS_RATIO = 1e-3;
 const SNAPPED_DIGIT_COUNT = 3;
 
 /** Returns the magnitude to which tolerances on a position near `x` in `range` are relative. */
-export function getPositionScale(x: number, range: Interval): number {
+function getPositionScale(x: number, range: Interval): number {
   return Math.max(Math.abs(x), Math.min(1, range.max - range.min));
 }
 

@@ -12,7 +12,7 @@ import { hasVariable, visitNodes } from '../expression/traverse';
 import { findExpressionRoots, type ScanDomain } from './expressionRoots';
 
 /** Each guard costs a scan. Subdivision still finds the plain jumps and poles of the others. */
-const MAX_GUARD_COUNT = 32;
+const MAX_GUARD_COUNT = 24;
 
 function createHalfTurns(node: ExpressionNode): ExpressionNode {
   return createBinary('*', createNumber(Math.PI), node);
@@ -98,6 +98,7 @@ function listGuards(node: ExpressionNode): ExpressionNode[] {
 /**
  * Returns, in ascending order, where one of the closed `trees` may have a pole, a hole, a jump,
  * a corner or a domain end. Sampling alone misses those that are narrower than its step.
+ * Returns none when they are closer together than the samples, and so cannot be told apart.
  */
 export function findBreakpoints(trees: readonly ExpressionNode[], domain: ScanDomain): number[] {
   const guards = new Set<ExpressionNode>();
@@ -110,5 +111,6 @@ export function findBreakpoints(trees: readonly ExpressionNode[], domain: ScanDo
       }
     });
   }
-  return findExpressionRoots(Array.from(guards), domain);
+  const breakpoints = findExpressionRoots(Array.from(guards), domain);
+  return breakpoints.length <= domain.intervalCount ? breakpoints : [];
 }

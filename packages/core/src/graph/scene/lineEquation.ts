@@ -1,6 +1,6 @@
 import { clipLineRange } from '../../math/clipping';
 import type { Line } from '../../math/line';
-import { addVectors, scaleVector } from '../../math/vector';
+import { addVectors, scaleVector, type Point } from '../../math/vector';
 import { getWorldBounds, toScreenPoint, type Viewport } from '../../math/viewport';
 import type { Asymptote } from '../../plot/markers/curveMarkers';
 import { formatPolyline } from '../../scene/pathData';
@@ -18,11 +18,15 @@ export function toSlopeInterceptForm({ origin, direction }: Line): Asymptote {
   return { subject: 'y', slope, intercept: isRoundingError ? 0 : intercept };
 }
 
-/** Returns the path data of the part of the world `line` that is in view. */
-export function formatLinePath({ origin, direction }: Line, viewport: Viewport): string {
+/** Returns the two screen ends of the part of the world `line` that is in view, or no points. */
+export function clipLineToScreen({ origin, direction }: Line, viewport: Viewport): Point[] {
   const range = clipLineRange(origin, direction, WHOLE_LINE, getWorldBounds(viewport));
-  if (range === undefined) return '';
+  if (range === undefined) return [];
 
   const ends = [range.min, range.max].map((t) => addVectors(origin, scaleVector(direction, t)));
-  return formatPolyline(ends.map((end) => toScreenPoint(viewport, end)));
+  return ends.map((end) => toScreenPoint(viewport, end));
+}
+
+export function formatLinePath(line: Line, viewport: Viewport): string {
+  return formatPolyline(clipLineToScreen(line, viewport));
 }

@@ -1,9 +1,9 @@
 import type { AngleUnit } from '../../expression/angleUnit';
 import { areBoundsOverlapping, type Bounds } from '../../math/bounds';
-import { clipLineRange } from '../../math/clipping';
+import type { Line } from '../../math/line';
 import { clampNumber } from '../../math/scalar';
-import { addVectors, scaleVector, type Point } from '../../math/vector';
-import { getWorldBounds, toScreenPoint, type Viewport } from '../../math/viewport';
+import type { Point } from '../../math/vector';
+import type { Viewport } from '../../math/viewport';
 import type { ExplicitCurve } from '../../plot/curveDefinition';
 import { findCurveMarkers, type Asymptote } from '../../plot/markers/curveMarkers';
 import type { PlotQuality } from '../../plot/plotQuality';
@@ -13,6 +13,7 @@ import type { SceneTheme } from '../../scene/sceneTheme';
 import { estimateTextWidth } from '../../scene/textWidth';
 import { formatAsymptote, getUnitSymbol } from './coordinateText';
 import { buildDotNodes } from './dotNodes';
+import { clipLineToScreen } from './lineEquation';
 
 export interface GraphSceneOptions {
   readonly viewport: Viewport;
@@ -33,18 +34,10 @@ const ASYMPTOTE_STROKE = { width: 1.25, opacity: 0.7, dashPattern: [5, 5] };
 const LABEL_FONT_SIZE = 14;
 const LABEL_GAP_PX = 6;
 
-/** Returns the two screen ends of the visible part of a line, or no points. */
-export function clipAsymptote(
-  { subject, slope, intercept }: Asymptote,
-  viewport: Viewport,
-): Point[] {
-  const origin = subject === 'y' ? { x: 0, y: intercept } : { x: intercept, y: 0 };
-  const direction = subject === 'y' ? { x: 1, y: slope } : { x: slope, y: 1 };
-  const wholeLine = { min: -Infinity, max: Infinity };
-  const range = clipLineRange(origin, direction, wholeLine, getWorldBounds(viewport));
-  return (range ? [range.min, range.max] : []).map((t) =>
-    toScreenPoint(viewport, addVectors(origin, scaleVector(direction, t))),
-  );
+function toLine({ subject, slope, intercept }: Asymptote): Line {
+  return subject === 'y'
+    ? { origin: { x: 0, y: intercept }, direction: { x: 1, y: slope } }
+    : { origin: { x: intercept, y: 0 }, direction: { x: slope, y: 1 } };
 }
 
 /** Labels each segment near its start, unless the label would overlap an earlier one. */
@@ -92,7 +85,7 @@ export function buildMarkerNodes(
   const { viewport, quality, theme } = options;
   const { asymptotes, holes, openEnds, closedPoints } = findCurveMarkers(curve, viewport, quality);
   const segments = asymptotes.flatMap((asymptote) => {
-    const [start, end] = clipAsymptote(asymptote, viewport);
+    const [start, end] = clipLineToScreen(toLine(asymptote), viewport);
     const unitSymbol = getUnitSymbol(curve, asymptote.subject, angleUnit);
     return start && end ? [{ equation: formatAsymptote(asymptote, unitSymbol), start, end }] : [];
   });

@@ -19,6 +19,7 @@ const BISECTION_COUNT = 10;
 /** After bisection, the gap in value shrinks below this fraction at a root, even of x^(1/5). */
 const MAX_ROOT_GAP_RATIO = 0.5;
 const MAX_HIDDEN_ROOT_RATIO = 1e-3;
+const EDGE_HALVING_COUNT = 24;
 const EDGE_RANGE = { min: 0, max: 1 };
 
 export function sampleNode(field: Field, x: number, y: number): FieldNode {
@@ -93,7 +94,7 @@ export function findHiddenCrossing(
   const getHeight = (fraction: number): number =>
     sign * sampleEdge(field, start, end, fraction).value;
   const lowerEnd = isEndLower ? 1 : 0;
-  const lowest = findMinimum(getHeight, EDGE_RANGE, lowerEnd);
+  const lowest = findMinimum(getHeight, EDGE_RANGE, lowerEnd, EDGE_HALVING_COUNT);
   if (!(getHeight(lowest) < 0)) return undefined;
 
   const { x, y, value } = sampleEdge(

@@ -50,7 +50,7 @@ function findNextTipPoint(
 export function traceCuspTips(
   field: Field,
   contours: readonly Polyline[],
-  { columnCount, rowCount }: Lattice,
+  { columnCount, rowCount, maxSearchCount }: Lattice,
   fineCellSize: number,
 ): Polyline[] {
   const visitedCellIds = new Set<number>();
@@ -84,6 +84,7 @@ export function traceCuspTips(
       const widthX = after.x - before.x;
       const widthY = after.y - before.y;
       if (widthX * widthX + widthY * widthY > maxSquaredWidth) continue;
+      if (tips.length >= maxSearchCount) break;
       tips.push(traceTip(interpolatePoints(before, after, 0.5), turn));
     }
   }

@@ -15,8 +15,8 @@ interface LatticeSettings {
   readonly maxDivisionCount: number;
   /** The budget in fine cells. A curve that would exceed it gets larger fine cells. */
   readonly maxFineCellCount: number;
-  /** The number of local minima of |f| that are searched for small loops and isolated points. */
-  readonly maxMinimumCount: number;
+  /** The budget for each kind of local search: at minima of |f|, at dead ends and at sharp turns. */
+  readonly maxSearchCount: number;
 }
 
 /** A grid of coarse cells that covers the canvas. */
@@ -35,14 +35,14 @@ const LATTICE_SETTINGS: Readonly<Record<LatticeQuality, LatticeSettings>> = {
     cellSizePx: 4,
     maxDivisionCount: 4,
     maxFineCellCount: 80_000,
-    maxMinimumCount: 1000,
+    maxSearchCount: 2000,
   },
-  rest: { cellSizePx: 8, maxDivisionCount: 8, maxFineCellCount: 32_000, maxMinimumCount: 1000 },
-  interactive: { cellSizePx: 16, maxDivisionCount: 4, maxFineCellCount: 2000, maxMinimumCount: 64 },
+  rest: { cellSizePx: 8, maxDivisionCount: 8, maxFineCellCount: 32_000, maxSearchCount: 2000 },
+  interactive: { cellSizePx: 16, maxDivisionCount: 4, maxFineCellCount: 2000, maxSearchCount: 100 },
 };
 
 /** A larger tree gets larger cells, so that the cost of the coarse grid stays bounded. */
-const MAX_FULL_RESOLUTION_NODE_COUNT = 150;
+const MAX_FULL_RESOLUTION_NODE_COUNT = 80;
 
 /** Keeps nodes off the axes and diagonals, where many functions are exactly 0 or undefined. */
 const NODE_OFFSET_PX: Point = { x: 0.0137, y: 0.0291 };
@@ -71,7 +71,7 @@ export function createLattice(
     cellSizePx,
     maxDivisionCount: settings.maxDivisionCount,
     maxFineCellCount: settings.maxFineCellCount / costRatio,
-    maxMinimumCount: settings.maxMinimumCount / costRatio,
+    maxSearchCount: settings.maxSearchCount / costRatio,
     viewport,
     screenOrigin,
     columnCount: Math.ceil((viewport.width - screenOrigin.x) / cellSizePx),

@@ -22,6 +22,8 @@ const MAX_VALLEY_ZERO_RATIO = 0.02;
 const DOMAIN_TOLERANCE_PX = 0.25;
 /** Each factor costs a pass over the coarse grid. */
 const MAX_FACTOR_COUNT = 16;
+const MIN_INTRICATE_EDGE_DENSITY = 1;
+const MAX_RESOLVED_EDGE_DENSITY = 1.75;
 
 /** Returns the runs of consecutive points of `polylines` that satisfy `isKept`. */
 function filterPolylines(
@@ -64,14 +66,22 @@ function traceZeros(field: Field, lattice: Lattice): Polyline[] {
   );
 }
 
-function chooseLattice(tree: ExpressionNode, viewport: Viewport, quality: PlotQuality): Lattice {
-  const lattice = createLattice(tree, viewport, 'interactive');
-  if (quality === 'interactive') return lattice;
-
+/** Returns the number of edges that need a finer search, for each coarse cell. */
+function measureEdgeDensity(tree: ExpressionNode, lattice: Lattice): number {
   const field = createField(compileExpression(tree, COORDINATE_NAMES), lattice);
-  const cellCount = lattice.columnCount * lattice.rowCount;
-  const isIntricate = scanCoarseGrid(field, lattice).edges.length > cellCount;
-  return createLattice(tree, viewport, isIntricate ? 'intricate' : 'rest');
+  return scanCoarseGrid(field, lattice).edges.length / (lattice.columnCount * lattice.rowCount);
+}
+
+/** At rest, a dense curve gets the finest lattice, unless even that cannot resolve it. */
+function chooseLattice(tree: ExpressionNode, viewport: Viewport, quality: PlotQuality): Lattice {
+  const coarsest = createLattice(tree, viewport, 'interactive');
+  if (quality === 'interactive') return coarsest;
+
+  const finest = createLattice(tree, viewport, 'intricate');
+  const isIntricate =
+    measureEdgeDensity(tree, coarsest) > MIN_INTRICATE_EDGE_DENSITY &&
+    measureEdgeDensity(tree, finest) < MAX_RESOLVED_EDGE_DENSITY;
+  return isIntricate ? finest : createLattice(tree, viewport, 'rest');
 }
 
 export function plotImplicitCurve(

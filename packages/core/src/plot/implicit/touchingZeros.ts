@@ -68,7 +68,7 @@ export function searchMinima(
   const touchingZeros: Point[] = [];
   const tinyLoops: Point[] = [];
   const loopEdges: SeedEdge[] = [];
-  for (const { x, y } of minima.slice(0, lattice.maxMinimumCount)) {
+  for (const { x, y } of minima.slice(0, lattice.maxSearchCount)) {
     const start = sampleNode(field, x, y);
     const sign = Math.sign(start.value);
     const lowest = findLowestNode(field, start, sign);

@@ -8,6 +8,7 @@ interface Tracer {
   readonly lattice: Lattice;
   readonly findCrossing: FindCrossing;
   readonly visitedEdgeIds: Set<number>;
+  deadEndCount: number;
 }
 
 const MIN_DIVISION_COUNT = 2;
@@ -32,7 +33,8 @@ function getEdgeId({ start, end }: Crossing, lattice: Lattice): number {
 }
 
 /** One step of marching squares: returns where the contour leaves the cell that `entry` leads into. */
-function findExit({ field, lattice, findCrossing }: Tracer, entry: Crossing): Crossing | undefined {
+function findExit(tracer: Tracer, entry: Crossing): Crossing | undefined {
+  const { field, lattice, findCrossing } = tracer;
   const { start, end } = entry;
   const forwardX = start.y - end.y;
   const forwardY = end.x - start.x;
@@ -50,10 +52,11 @@ function findExit({ field, lattice, findCrossing }: Tracer, entry: Crossing): Cr
     const isStartConnectedToCenter = field(centerX, centerY) > 0 === start.value > 0;
     return isStartConnectedToCenter ? endSideExit : startSideExit;
   }
+  const exit = startSideExit ?? endSideExit ?? findCrossing(field, farStart, farEnd);
+  if (exit || tracer.deadEndCount >= lattice.maxSearchCount) return exit;
+
+  tracer.deadEndCount++;
   return (
-    startSideExit ??
-    endSideExit ??
-    findCrossing(field, farStart, farEnd) ??
     findHiddenCrossing(field, farStart, farEnd) ??
     findHiddenCrossing(field, start, farStart) ??
     findHiddenCrossing(field, farEnd, end)
@@ -94,7 +97,13 @@ export function traceContours(
   seedEdges: readonly SeedEdge[],
   findCrossing: FindCrossing,
 ): Polyline[] {
-  const tracer: Tracer = { field, lattice, findCrossing, visitedEdgeIds: new Set() };
+  const tracer: Tracer = {
+    field,
+    lattice,
+    findCrossing,
+    visitedEdgeIds: new Set(),
+    deadEndCount: 0,
+  };
   const step = getFineCellSize(seedEdges.length, lattice);
   const contours: Polyline[] = [];
   for (const edge of seedEdges) {

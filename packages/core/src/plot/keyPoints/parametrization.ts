@@ -59,9 +59,8 @@ export function findNearestParameter(
     const t = range.min + index * step;
     const end = toScreenPoint(viewport, getPoint(t));
     const distancePx = getDistanceToSegment(screenPoint, start, end);
-    const isChordOfBranch =
-      distancePx < nearest.distancePx && getDistance(start, end) < viewport.width;
-    if (isChordOfBranch) nearest = { t, distancePx };
+    const isAcrossPole = getDistance(start, end) > viewport.width;
+    if (distancePx < nearest.distancePx && !isAcrossPole) nearest = { t, distancePx };
     start = end;
   }
   return findMinimum(getDistancePx, { min: nearest.t - step, max: nearest.t }, nearest.t);

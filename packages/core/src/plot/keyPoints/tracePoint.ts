@@ -4,16 +4,9 @@ import type { Point } from '../../math/vector';
 import { getWorldBounds, toScreenPoint, toWorldPoint, type Viewport } from '../../math/viewport';
 import type { CurveDefinition } from '../curveDefinition';
 import type { PlottedCurve } from '../plotCurve';
+import { roundCoordinate } from '../roundCoordinate';
 import { compileImplicitForm, projectOntoCurve } from './implicitPoints';
 import { createParametrization, findNearestParameter, getExactPoint } from './parametrization';
-
-/** A traced coordinate is a multiple of the largest power of ten that is narrower than this. */
-const MAX_TRACE_STEP_PX = 4;
-
-function roundCoordinate(value: number, scale: number): number {
-  const multiplier = 10 ** Math.ceil(Math.log10(scale / MAX_TRACE_STEP_PX));
-  return Math.round(value * multiplier) / multiplier;
-}
 
 /** Lists points of `curve` in order of preference. `nearest` is on its plot. */
 function listCandidates(

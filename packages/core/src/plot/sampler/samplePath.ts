@@ -95,7 +95,9 @@ function subdivideIntervals(
   viewport: Viewport,
   settings: SamplerSettings,
 ): void {
-  let remainingProbeCount = settings.meanProbeCount * intervalStarts.length;
+  let remainingProbeCount =
+    intervalStarts.length +
+    settings.meanProbeCount * Math.min(intervalStarts.length, settings.intervalCount);
   let pendingStarts = intervalStarts;
   for (let depth = 0; depth <= settings.maxDepth && pendingStarts.length > 0; depth++) {
     remainingProbeCount -= pendingStarts.length;
