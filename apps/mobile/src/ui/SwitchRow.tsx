@@ -39,7 +39,11 @@ export function SwitchRow({
           icon={icon}
           description={description}
           accessory={
-            <Switch value={value} trackColor={{ true: colors.accent }} thumbColor="white" />
+            <Switch
+              value={value}
+              trackColor={{ true: colors.accent, false: colors.secondaryText }}
+              thumbColor="white"
+            />
           }
         />
       </View>
