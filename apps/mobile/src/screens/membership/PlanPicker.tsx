@@ -77,9 +77,10 @@ export function PlanPicker(props: PlanPickerProps): ReactElement {
     refetch,
   } = useQuery({ queryKey: ['plans', props.entitlement.status], queryFn: loadPlans });
 
-  if (isFetching) {
+  // A busy Lifetime button would suggest to a new subscriber that a second purchase had started.
+  if (isFetching || (props.isPurchasing && isMember(props.entitlement))) {
     return (
-      <ActivityIndicator aria-label="Loading plans" color={colors.accent} style={styles.progress} />
+      <ActivityIndicator aria-label="Please wait" color={colors.accent} style={styles.progress} />
     );
   }
   if (plans?.ok) return <PlanOptions {...props} plans={plans.value} />;
