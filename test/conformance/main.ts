@@ -4,6 +4,7 @@ import { checkExpressionCase } from './expressionSuite';
 import { checkGeometryCase } from './geometrySuite';
 import { checkLatexCase } from './latexSuite';
 import { checkPlotCase } from './plotSuite';
+import { checkRegressionCase } from './regressionSuite';
 import { formatReport, runCases, type CaseResult, type Suites } from './runCases';
 
 const SUITES: Suites = {
@@ -11,6 +12,7 @@ const SUITES: Suites = {
   geometry: checkGeometryCase,
   latex: checkLatexCase,
   plot: checkPlotCase,
+  regression: checkRegressionCase,
 };
 
 async function runFiles(filePaths: readonly string[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { getFigureBounds } from '../geometry/scene/figureBounds';
-import { getTablePoints } from '../graph/dataTable';
+import { getTablePoints } from '../graph/table/dataTable';
 import { getPointBounds, mergeBounds } from '../math/bounds';
 import type { Size, View2d } from '../math/viewport';
 import type { PlaneEvaluation } from './evaluatePlane';

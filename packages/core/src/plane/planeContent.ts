@@ -7,7 +7,7 @@ import {
   geometrySettingsSchema,
 } from '../geometry/model/geometryContent';
 import { geometryObjectsSchema } from '../geometry/model/geometryObject';
-import { dataTableSchema, EMPTY_TABLE } from '../graph/dataTable';
+import { dataTableSchema, EMPTY_TABLE } from '../graph/table/dataTable';
 import { expressionRowsSchema } from '../graph/graphContent';
 import { axesSettingsSchema, type AxesSettings } from './axesSettings';
 

@@ -7,7 +7,6 @@ import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Canvas } from '../../canvas/Canvas';
 import { CanvasControls } from '../../canvas/CanvasControls';
-import { useIsPresenting } from '../../presentation/presentationContext';
 import { TraceCallout } from './analysis/TraceCallout';
 import { TraceLayer } from './analysis/TraceLayer';
 import { useTraceSession } from './analysis/traceSession';
@@ -18,7 +17,6 @@ import { GeometryOverlay } from './geometry/canvas/GeometryOverlay';
 import { useGeometrySession } from './geometry/geometrySession';
 import { PlaneScene } from './PlaneScene';
 import { usePlaneSession } from './planeSession';
-import { PlayTableButton } from './table/PlayTableButton';
 import { TouchedPointLayer } from './table/TouchedPointLayer';
 import { usePointDrag } from './table/usePointDrag';
 import { ViewControls } from './view/ViewControls';
@@ -29,7 +27,6 @@ export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
   const traceSession = useTraceSession();
   const dragHandle = useHandleDrag();
   const pointDrag = usePointDrag();
-  const isPresenting = useIsPresenting();
   const isDragTool = useStore(controller.toolStore, ({ toolId }) => toolId === 'drag');
   const handlePointerEvent = useMemo(
     () =>
@@ -71,7 +68,6 @@ export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
       <CanvasControls>
         <GeometryControls />
         <ViewControls />
-        {isPresenting && <PlayTableButton isFloating />}
       </CanvasControls>
       <TraceCallout traceSession={traceSession} viewport={viewport} />
     </>

@@ -20,6 +20,7 @@ import {
   usePlaneSession,
   type PlaneStore,
 } from './planeSession';
+import { PlayTableRow } from './table/PlayTableButton';
 import { TableTab } from './table/TableTab';
 
 const GRAPH_TABS: readonly EditorTab[] = [
@@ -49,7 +50,12 @@ function renderCanvas(size: Size): ReactElement {
 
 function PlaneSliders(): ReactElement {
   const parameters = useStore(usePlaneSession().store, ({ content }) => content.parameters);
-  return <SliderList parameters={parameters} />;
+  return (
+    <>
+      <SliderList parameters={parameters} />
+      <PlayTableRow />
+    </>
+  );
 }
 
 function PlaneLayout({ tabs }: LayoutProps): ReactElement {

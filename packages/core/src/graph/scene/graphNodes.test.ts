@@ -4,12 +4,6 @@ import { evaluateGraph } from '../evaluateGraph';
 import { createGraphContent } from '../test/createGraphContent';
 import { buildGraphNodes } from './graphNodes';
 
-const TABLE_ROWS = [
-  { x: 0, y: 0 },
-  { x: 1, y: null },
-  { x: 2, y: 3 },
-];
-
 function buildNodes(content, overrides = {}, quality = 'rest') {
   const options = { viewport: createViewport(), quality, theme: LIGHT_SCENE_THEME };
   return buildGraphNodes(content, evaluateGraph(content, overrides).rows, options);
@@ -63,20 +57,4 @@ test('a document can turn the markers off', () => {
 
 test('a named point is labelled', () => {
   expect(listTexts(buildNodes(createGraphContent(['A=(1,2)'])))).toEqual(['A']);
-});
-
-test('the points of a table share one path', () => {
-  const table = { rows: TABLE_ROWS, isPlotted: true, isConnected: false };
-
-  const nodes = buildNodes({ ...createGraphContent([]), table });
-
-  expect(nodes.map(({ pathData }) => pathData.match(/M/g).length)).toEqual([2]);
-});
-
-test('the connecting line skips a row with a blank cell', () => {
-  const table = { rows: TABLE_ROWS, isPlotted: true, isConnected: true };
-
-  const [lineNode] = buildNodes({ ...createGraphContent([]), table });
-
-  expect(lineNode.pathData).toBe('M2000 2000L2400 1400');
 });

@@ -1,15 +1,14 @@
 import { createMemoizer } from '../../common/memoize';
 import { containsPoint } from '../../math/bounds';
-import { clipPolyline, type Polyline } from '../../math/clipping';
+import type { Polyline } from '../../math/clipping';
 import type { Point } from '../../math/vector';
 import { toScreenPoint } from '../../math/viewport';
 import type { Plot } from '../../plot/plotRegion';
 import { getPlotBounds } from '../../plot/screenPolyline';
-import { createStroke, LINE_WIDTHS } from '../../scene/lineStyle';
+import { createStroke } from '../../scene/lineStyle';
 import { formatCircle, formatPolygon, formatPolyline } from '../../scene/pathData';
 import type { PathNode, SceneNode } from '../../scene/sceneNode';
-import { CONTENT_COLORS, resolveContentColor, type SceneTheme } from '../../scene/sceneTheme';
-import { getTablePoints, type DataTable } from '../dataTable';
+import { resolveContentColor, type SceneTheme } from '../../scene/sceneTheme';
 import type { EvaluatedRow } from '../evaluateGraph';
 import type { ExpressionRow } from '../expressionRow';
 import type { GraphContent } from '../graphContent';
@@ -24,10 +23,8 @@ const POINT_BASE_RADIUS_PX = 3;
 const POINT_OUTLINE_WIDTH = 1.5;
 const POINT_LABEL_OFFSET_PX = 8;
 const POINT_LABEL_FONT_SIZE = 17;
-const TABLE_COLOR = CONTENT_COLORS.purple.color;
-const TABLE_POINT_RADIUS_PX = 4.5;
 
-const memoizeNodes = createMemoizer<EvaluatedRow | DataTable, readonly SceneNode[]>();
+const memoizeNodes = createMemoizer<EvaluatedRow, readonly SceneNode[]>();
 
 function hasPathData({ pathData }: PathNode): boolean {
   return pathData !== '';
@@ -116,33 +113,13 @@ function buildRowNodes(
   });
 }
 
-function buildTableNodes(table: DataTable, { viewport, theme }: GraphSceneOptions): SceneNode[] {
-  if (!table.isPlotted) return [];
-
-  const color = resolveContentColor(TABLE_COLOR, theme);
-  const points = getTablePoints(table);
-  const linePoints = table.isConnected ? points.map((point) => toScreenPoint(viewport, point)) : [];
-  const lineNode: PathNode = {
-    kind: 'path',
-    id: 'table:line',
-    pathData: clipPolyline(linePoints, getPlotBounds(viewport)).map(formatPolyline).join(''),
-    stroke: { color, width: LINE_WIDTHS.thin },
-  };
-  const dotStyle = { radiusPx: TABLE_POINT_RADIUS_PX, fill: { color } };
-  return [lineNode]
-    .filter(hasPathData)
-    .concat(buildDotNodes('table:points', points, dotStyle, viewport));
-}
-
-/** Returns the nodes of the visible rows and the table. Those of an unchanged row are reused. */
+/** Returns the nodes of the visible rows. Those of an unchanged row are reused. */
 export function buildGraphNodes(
-  { table, settings }: Pick<GraphContent, 'table' | 'settings'>,
+  { settings }: Pick<GraphContent, 'settings'>,
   rows: readonly EvaluatedRow[],
   options: GraphSceneOptions,
 ): SceneNode[] {
-  const tableDependencies = [options.theme, ...listViewportValues(options.viewport)];
   return rows
     .filter(({ row }) => !row.isHidden)
-    .flatMap((row) => buildRowNodes(row, settings, options))
-    .concat(memoizeNodes(table, tableDependencies, () => buildTableNodes(table, options)));
+    .flatMap((row) => buildRowNodes(row, settings, options));
 }

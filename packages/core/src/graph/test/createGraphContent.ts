@@ -2,7 +2,7 @@ import type { AngleUnit } from '../../expression/angleUnit';
 import { setParameterValue } from '../../expression/parameterEdits';
 import { addRow } from '../../expression/rows/rowEdits';
 import type { ParameterValues } from '../../expression/scope';
-import { EMPTY_TABLE } from '../dataTable';
+import { EMPTY_TABLE } from '../table/dataTable';
 import { createExpressionRow } from '../expressionRow';
 import { GRAPH_LIST_RULES, type GraphContent } from '../graphContent';
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import type { Result } from '../common/result';
-import { parseNumberInput } from '../expression/numberInput';
-import type { Point } from '../math/vector';
+import type { Result } from '../../common/result';
+import { parseNumberInput } from '../../expression/numberInput';
+import type { Point } from '../../math/vector';
+import { fitSettingsSchema } from '../regression/fitSettings';
 
 export const MAX_TABLE_ROW_COUNT = 500;
 
@@ -12,6 +13,8 @@ export const dataTableSchema = z.strictObject({
   rows: z.array(tableRowSchema).max(MAX_TABLE_ROW_COUNT).readonly(),
   isPlotted: z.boolean(),
   isConnected: z.boolean(),
+  /** Only the choice of model is stored. Its coefficients are computed from `rows`. */
+  fit: fitSettingsSchema.optional(),
 });
 
 export type TableRow = Readonly<z.infer<typeof tableRowSchema>>;
@@ -28,14 +31,20 @@ export const BLANK_TABLE_ROW: TableRow = { x: null, y: null };
 
 /** Blank text clears the cell. The error is for the user. */
 export function parseCellInput(text: string): Result<number | null> {
-  return text.trim() === '' ? { ok: true, value: null } : parseNumberInput(text);
+  const trimmedText = text.trim();
+  if (trimmedText === '') return { ok: true, value: null };
+  // As an expression, the two pasted cells `5` and `-2` would evaluate to 3.
+  if (/[\t\n]/.test(trimmedText)) {
+    return { ok: false, error: 'To paste several cells, use Paste in the table’s menu.' };
+  }
+  return parseNumberInput(text);
 }
 
 export function isBlankRow(row: TableRow | undefined): boolean {
   return row?.x === null && row.y === null;
 }
 
-function isCompleteRow(row: TableRow): row is Point {
+export function isCompleteRow(row: TableRow): row is Point {
   return row.x !== null && row.y !== null;
 }
 

@@ -1,11 +1,13 @@
-import { isBlankRow, TABLE_COLUMNS, type TableRow } from '@app/core/graph/dataTable';
+import { isBlankRow, TABLE_COLUMNS, type TableRow } from '@app/core/graph/table/dataTable';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ErrorMessage } from '../../../expression/ErrorMessage';
 import { MAX_CONTROL_FONT_SCALE } from '../../../theme/theme';
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/Touchable';
+import { ResidualCell } from './ResidualCell';
 import { formatCell, TableCellInput } from './TableCellInput';
 import { useTableStyles } from './tableStyles';
 import type { TableCommands } from './useTableCommands';
@@ -14,6 +16,7 @@ interface TableRowViewProps {
   readonly row: TableRow;
   readonly rowIndex: number;
   readonly editedColumn: keyof TableRow | undefined;
+  readonly hasResiduals: boolean;
   readonly commands: TableCommands;
 }
 
@@ -21,9 +24,11 @@ export const TableRowView = memo(function TableRowView({
   row,
   rowIndex,
   editedColumn,
+  hasResiduals,
   commands,
 }: TableRowViewProps): ReactElement {
   const styles = useTableStyles();
+  const [errorMessage, setErrorMessage] = useState<string>();
   const rowNumber = rowIndex + 1;
 
   function renderCell(column: keyof TableRow): ReactElement {
@@ -35,6 +40,7 @@ export const TableRowView = memo(function TableRowView({
           label={label}
           value={row[column]}
           onChange={(value) => commands.setCell(address, value)}
+          onErrorChange={setErrorMessage}
           onSubmit={() => commands.editNextCell(address)}
           onClose={commands.stopEditing}
         />
@@ -55,33 +61,41 @@ export const TableRowView = memo(function TableRowView({
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.edgeColumn}>
-        <AppText
-          aria-hidden
-          variant="caption"
-          color="secondaryText"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
-          {rowNumber}
-        </AppText>
-      </View>
-      {TABLE_COLUMNS.map((column) => (
-        <View key={column} style={styles.valueColumn}>
-          {renderCell(column)}
+    <>
+      <View style={styles.row}>
+        <View style={styles.edgeColumn}>
+          <AppText
+            aria-hidden
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {rowNumber}
+          </AppText>
         </View>
-      ))}
-      {isBlankRow(row) ? (
-        <View style={styles.edgeColumn} />
-      ) : (
-        <Touchable
-          aria-label={`Delete row ${rowNumber}`}
-          onPress={() => commands.deleteRow(rowIndex)}
-          style={styles.edgeColumn}
-        >
-          <Icon icon={X} size={16} color="secondaryText" />
-        </Touchable>
+        {TABLE_COLUMNS.map((column) => (
+          <View key={column} style={styles.valueColumn}>
+            {renderCell(column)}
+          </View>
+        ))}
+        {hasResiduals && <ResidualCell rowIndex={rowIndex} />}
+        {isBlankRow(row) ? (
+          <View style={styles.edgeColumn} />
+        ) : (
+          <Touchable
+            aria-label={`Delete row ${rowNumber}`}
+            onPress={() => commands.deleteRow(rowIndex)}
+            style={styles.edgeColumn}
+          >
+            <Icon icon={X} size={16} color="secondaryText" />
+          </Touchable>
+        )}
+      </View>
+      {errorMessage !== undefined && (
+        <View style={styles.errorRow}>
+          <ErrorMessage message={errorMessage} />
+        </View>
       )}
-    </View>
+    </>
   );
 });

@@ -4,7 +4,7 @@ import {
   setTableCell,
   updateTable,
   type CellAddress,
-} from '@app/core/graph/dataTable';
+} from '@app/core/graph/table/dataTable';
 import { useMemo, useState } from 'react';
 import { closeActiveInput, useKeyboardStore } from '../../../expression/keyboard/keyboardStore';
 import { usePlaneSession } from '../planeSession';

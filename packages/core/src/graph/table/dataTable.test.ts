@@ -6,10 +6,7 @@ import {
   parseCellInput,
   setTableCell,
 } from './dataTable';
-
-function createTable(...cells) {
-  return { ...EMPTY_TABLE, rows: cells.map(([x, y]) => ({ x, y })) };
-}
+import { createTable } from './test/createTable';
 
 test('skips rows that have a blank cell', () => {
   const table = createTable([0, 1], [null, null], [5, null], [2, 0]);
@@ -47,6 +44,10 @@ test.each([
 
 test('deleting a row moves the later rows up', () => {
   expect(deleteTableRow(createTable([1, 2], [3, 4]), 0)).toEqual(createTable([3, 4]));
+});
+
+test('two cells pasted into one are not read as a subtraction', () => {
+  expect(parseCellInput('5\t-2').error).toContain('several cells');
 });
 
 test('blank text clears a cell', () => {

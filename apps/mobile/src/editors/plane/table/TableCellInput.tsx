@@ -1,8 +1,7 @@
-import { parseCellInput } from '@app/core/graph/dataTable';
+import { parseCellInput } from '@app/core/graph/table/dataTable';
 import { formatNumber } from '@app/core/math/formatNumber';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ErrorMessage } from '../../../expression/ErrorMessage';
 import { MathInput } from '../../../expression/MathInput';
 import { TYPOGRAPHY } from '../../../theme/theme';
 import { createThemedStyles } from '../../../theme/useTheme';
@@ -12,6 +11,8 @@ interface TableCellInputProps {
   readonly label: string;
   readonly value: number | null;
   readonly onChange: (value: number | null) => void;
+  /** Must be stable. A cell is too narrow for the message, so the row shows it. */
+  readonly onErrorChange: (message: string | undefined) => void;
   readonly onSubmit: () => void;
   readonly onClose: () => void;
 }
@@ -25,6 +26,7 @@ export function TableCellInput({
   label,
   value,
   onChange,
+  onErrorChange,
   onSubmit,
   onClose,
 }: TableCellInputProps): ReactElement {
@@ -35,6 +37,12 @@ export function TableCellInput({
   // Undo changes `value` from outside, which makes the draft out of date.
   const text = draft.value === value ? draft.text : formatCell(value);
   const parsed = parseCellInput(text);
+  const errorMessage = parsed.ok ? undefined : parsed.error;
+
+  useEffect(() => {
+    onErrorChange(errorMessage);
+    return () => onErrorChange(undefined);
+  }, [errorMessage, onErrorChange]);
 
   function handleChangeText(nextText: string): void {
     const nextParsed = parseCellInput(nextText);
@@ -44,7 +52,7 @@ export function TableCellInput({
   }
 
   function handleClose(): void {
-    if (!parsed.ok) showToast('That isn’t a number, so the cell wasn’t changed.');
+    if (!parsed.ok) showToast(`The cell wasn’t changed. ${parsed.error}`);
     onClose();
   }
 
@@ -61,7 +69,6 @@ export function TableCellInput({
         onClose={handleClose}
         style={TYPOGRAPHY.number}
       />
-      {!parsed.ok && <ErrorMessage message={parsed.error} />}
     </View>
   );
 }
@@ -73,7 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `inset 0 0 0 2px ${colors.accent}`,
   },
   invalidCell: {
-    paddingBottom: 4,
     backgroundColor: colors.errorBackground,
     boxShadow: `inset 0 0 0 2px ${colors.error}`,
   },
