@@ -23,7 +23,7 @@ describe('lesson 11: cube section', () => {
     content = setSolidFormula(content, 'cube', 'length', '2');
     content = setSolidFormula(content, 'cube', 'width', '2');
     content = setSolidFormula(content, 'cube', 'height', '2');
-    content = addCuttingPlane(content, 'plane');
+    content = addCuttingPlane(content, content.solids[0]!, 'plane');
     return setRowSource(content, 'plane', 'x+y+z=k', PLOT3D_LIST_RULES);
   }
 

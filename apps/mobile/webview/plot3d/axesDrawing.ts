@@ -23,7 +23,7 @@ function drawAxis(name: AxisName, context: DrawingContext): Drawing {
       { kind: 'name', point: arrowTip, anchor: start, color, text: name },
       ...ticks.flatMap(({ point, label }): Marker[] => [
         { kind: 'dot', point, color, radius: TICK_RADIUS },
-        { kind: 'tick', point, anchor: arrowTip, color: theme.axis, text: label },
+        { kind: 'tick', point, anchor: arrowTip, color: theme.text, text: label },
       ]),
     ],
   };

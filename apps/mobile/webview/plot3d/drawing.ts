@@ -1,4 +1,4 @@
-import type { AxisFrame } from '@app/core/plot3d/figure/axisFrame';
+import type { AxisFrame } from '@app/core/plot3d/axes/axisFrame';
 import type { Point3 } from '@app/core/plot3d/space/vector3';
 import type { SceneTheme } from '@app/core/scene/sceneTheme';
 import type { BufferGeometry, Material, Mesh, Plane } from 'three';

@@ -1,6 +1,6 @@
-import type { AxisFrame } from '@app/core/plot3d/figure/axisFrame';
+import type { AxisFrame } from '@app/core/plot3d/axes/axisFrame';
 import type { Figure } from '@app/core/plot3d/figure/figure';
-import { createKeyedCache } from '@app/core/plot3d/figure/keyedCache';
+import { createKeyedCache } from '@app/core/plot3d/keyedCache';
 import { getBoxCenter, getIntervalLength } from '@app/core/plot3d/space/box';
 import { AXIS_NAMES } from '@app/core/plot3d/space/vector3';
 import type { SceneTheme } from '@app/core/scene/sceneTheme';

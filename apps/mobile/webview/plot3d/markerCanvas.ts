@@ -12,10 +12,9 @@ import type { Label, Marker } from './drawing';
 
 const LABEL_STYLES = {
   name: { height: 18, gap: 4, font: 'italic 18px "Times New Roman", "Noto Serif", serif' },
-  tick: { height: 11, gap: 4, font: '11px system-ui, sans-serif' },
+  tick: { height: 11, gap: 5, font: '500 11px system-ui, sans-serif' },
 } as const;
-const HALO_WIDTH = 2.5;
-const HALO_OPACITY = 0.8;
+const HALO_WIDTH = 3.5;
 const ARROWHEAD_LENGTH = 11;
 const ARROWHEAD_HALF_WIDTH = 4;
 /** A line that is shorter on the screen points at the eye, and has no direction there. */
@@ -90,9 +89,7 @@ function drawLabel(canvas: MarkerCanvas, label: Label, occupiedBounds: Bounds[])
   if (label.kind === 'tick' && isOverlapping) return;
 
   occupiedBounds.push(bounds);
-  context.globalAlpha = HALO_OPACITY;
   context.strokeText(label.text, x, y);
-  context.globalAlpha = 1;
   context.fillStyle = label.color;
   context.fillText(label.text, x, y);
 }

@@ -1,4 +1,4 @@
-import { evaluatePlot3d } from './figure/evaluation';
+import { evaluatePlot3d } from './evaluatePlot3d';
 import type { Plot3dContent } from './plot3dContent';
 import type { RowForm3d } from './rows/classifyRow3d';
 import { getSolidName } from './solids/solidDefinitions';

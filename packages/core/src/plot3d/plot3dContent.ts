@@ -26,12 +26,14 @@ export const DEFAULT_PLOT3D_CONTENT: Plot3dContent = {
 
 export const PLOT3D_LIST_RULES: ListRules<Plot3dContent> = {
   listBoundNames: listBoundNames3d,
-  getAngleUnit: () => 'radians',
+  getAngleUnit: ({ settings }) => settings.angleUnit,
   listOtherParameterNames: (content) => {
     const { functions } = resolveListRows(content, PLOT3D_LIST_RULES);
     return [
       ...content.expressions.flatMap(listRowRangeNames),
-      ...content.solids.flatMap((solid) => listSolidVariableNames(solid, functions)),
+      ...content.solids.flatMap((solid) =>
+        listSolidVariableNames(solid, functions, content.settings.angleUnit),
+      ),
     ];
   },
 };

@@ -1,5 +1,6 @@
 import { DEFAULT_PLOT3D_CONTENT, plot3dContentSchema } from './plot3dContent';
 import {
+  addCuttingPlane,
   addSolid,
   addSweepSlider,
   deleteSolid,
@@ -53,6 +54,14 @@ test('each sweep slider gets an unused name and covers a full turn', () => {
     { name: 'α', min: 0, max: 360 },
     { name: 'α_2', min: 0, max: 360 },
   ]);
+});
+
+test('the slider of a cutting plane spans the height of its solid', () => {
+  const content = createPlot3dContent({ solids: [{ kind: 'cylinder', z: '8', height: '12' }] });
+
+  const { parameters } = addCuttingPlane(content, content.solids[0]!, 'plane');
+
+  expect(parameters).toMatchObject([{ name: 'k', min: 8, value: 14, max: 20 }]);
 });
 
 test.each([

@@ -1,15 +1,24 @@
-import { findParameter, updateParameter } from '../expression/parameterEdits';
+import { tickStep } from 'd3-array';
+import {
+  findParameter,
+  updateParameter,
+  type ParameterChanges,
+} from '../expression/parameterEdits';
 import { addRow, resolveListRows, syncParameters } from '../expression/rows/rowEdits';
 import { truncateSource } from '../expression/rows/sourceRow';
 import { getLeastUsedCurveColor } from '../scene/curveColor';
+import { roundAxisRange } from './axes/roundAxisRange';
+import { evaluatePlot3d } from './evaluatePlot3d';
 import { PLOT3D_LIST_RULES, type Plot3dContent } from './plot3dContent';
 import { plot3dSettingsSchema, type Plot3dSettings } from './plot3dSettings';
 import type { Plot3dRow } from './rows/plot3dRow';
+import { buildSolid } from './solids/buildSolid';
 import { MAX_SOLID_COUNT, type Solid, type SolidFieldName, type SolidKind } from './solids/solid';
 import { SOLID_DEFINITIONS } from './solids/solidDefinitions';
 import type { SurfaceStyle } from './surfaceStyle';
 
 const SWEEP_SLIDER = { value: 360, min: 0, max: 360, step: 3 };
+const HEIGHT_SLIDER_STEP_COUNT = 50;
 
 function createNextStyle({ expressions, solids }: Plot3dContent): SurfaceStyle {
   return {
@@ -98,8 +107,28 @@ export function addSweepSlider(content: Plot3dContent, solidId: string): Plot3dC
   );
 }
 
-/** Adds a horizontal plane with a new slider for its height. */
-export function addCuttingPlane(content: Plot3dContent, rowId: string): Plot3dContent {
-  const row = createPlot3dRow(content, rowId, `z=${findUnusedName(content, 'k')}`);
-  return addRow(content, row, PLOT3D_LIST_RULES);
+/** A slider from the bottom of the solid to its top. No changes when the solid has an error. */
+function getHeightSlider(content: Plot3dContent, solid: Solid): ParameterChanges {
+  const { functions, scope } = evaluatePlot3d(content);
+  const geometry = buildSolid(solid, functions, scope);
+  const range = geometry.ok && roundAxisRange(geometry.value.box.z);
+  if (!range) return {};
+
+  const { min, max } = range;
+  return { min, max, value: (min + max) / 2, step: tickStep(min, max, HEIGHT_SLIDER_STEP_COUNT) };
+}
+
+/** Adds a horizontal plane through `solid`, with a new slider for its height. */
+export function addCuttingPlane(
+  content: Plot3dContent,
+  solid: Solid,
+  rowId: string,
+): Plot3dContent {
+  const name = findUnusedName(content, 'k');
+  const row = createPlot3dRow(content, rowId, `z=${name}`);
+  return updateParameter(
+    addRow(content, row, PLOT3D_LIST_RULES),
+    name,
+    getHeightSlider(content, solid),
+  );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { angleUnitSchema } from '../expression/angleUnit';
 import type { Interval } from '../math/interval';
 
 export const MIN_RESOLUTION = 20;
@@ -19,30 +20,33 @@ export function validateAxisRange({ min, max }: Interval): string | undefined {
   return undefined;
 }
 
+/** Null for an automatic range. */
 const axisRangeSchema = z
   .strictObject({ min: z.number(), max: z.number() })
   .refine(
     (range) => validateAxisRange(range) === undefined,
     'expected a range that passes validateAxisRange',
   )
-  .readonly();
+  .readonly()
+  .nullable();
 
 export const plot3dSettingsSchema = z.strictObject({
   xRange: axisRangeSchema,
   yRange: axisRangeSchema,
-  /** Null for the automatic range. */
-  zRange: axisRangeSchema.nullable(),
+  zRange: axisRangeSchema,
   /** The number of vertices along each side of a surface. */
   resolution: z.int().min(MIN_RESOLUTION).max(MAX_RESOLUTION),
   hasAxes: z.boolean(),
+  angleUnit: angleUnitSchema,
 });
 
 export type Plot3dSettings = Readonly<z.infer<typeof plot3dSettingsSchema>>;
 
 export const DEFAULT_PLOT3D_SETTINGS: Plot3dSettings = {
-  xRange: { min: -4, max: 4 },
-  yRange: { min: -4, max: 4 },
+  xRange: null,
+  yRange: null,
   zRange: null,
   resolution: 60,
   hasAxes: true,
+  angleUnit: 'radians',
 };

@@ -1,10 +1,11 @@
 import type { EditorStore } from '@app/core/editor/editorStore';
+import type { AngleUnit } from '@app/core/expression/angleUnit';
 import type { ParameterValues } from '@app/core/expression/scope';
 import type { Camera } from '@app/core/plot3d/camera/camera';
 import { fitRangesToObjects } from '@app/core/plot3d/figure/fitRanges';
 import type { Measurements } from '@app/core/plot3d/figure/measurements';
 import type { Plot3dContent } from '@app/core/plot3d/plot3dContent';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '../../ui/createRequiredContext';
 
 export type Plot3dStore = EditorStore<Plot3dContent, Camera>;
@@ -35,6 +36,10 @@ export function createPlot3dSession(store: Plot3dStore): Plot3dSession {
       measurements: undefined,
     })),
   };
+}
+
+export function useAngleUnit(): AngleUnit {
+  return useStore(usePlot3dSession().store, ({ content }) => content.settings.angleUnit);
 }
 
 /** Ends auto-rotation. The page must get the camera first, or it would report its own in between. */

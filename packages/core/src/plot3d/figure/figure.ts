@@ -4,7 +4,7 @@ import type { SolidGeometry } from '../solids/solidGeometry';
 import type { Plane } from '../space/plane';
 import type { Point3, Polyline3 } from '../space/vector3';
 import type { ResolvedStyle } from '../surfaceStyle';
-import type { AxisFrame } from './axisFrame';
+import type { AxisFrame } from '../axes/axisFrame';
 
 export type FigureGeometry =
   | { readonly kind: 'surface'; readonly mesh: TriangleMesh }

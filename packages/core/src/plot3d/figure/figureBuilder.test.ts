@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildTestFigure } from '../test/buildTestFigure';
+import { buildGeometry, buildTestFigure } from '../test/buildTestFigure';
 import { createPlot3dContent } from '../test/createPlot3dContent';
 import { createFigureBuilder } from './figureBuilder';
 import { measurementsSchema } from './measurements';
@@ -37,11 +37,46 @@ test('a row with an error leaves the others drawn', () => {
 test.each(['x^2+y^2+z^2=-1', 'x^2+y^2<-1', 'z=sqrt(x-9)', 'x=5', '(9,0,0)'])(
   '%s is reported as out of range',
   (source) => {
-    const { measurements } = buildTestFigure({ sources: [source], settings });
+    const { measurements } = buildTestFigure({
+      sources: [source],
+      settings: { ...settings, xRange: { min: -4, max: 4 } },
+    });
 
     expect(measurements.objects).toEqual({ row0: { kind: 'outOfRange' } });
   },
 );
+
+describe('in degrees', () => {
+  const degreeSettings = { ...settings, angleUnit: 'degrees' } as const;
+
+  test('a row that was built in radians is rebuilt', () => {
+    const buildFigure = createFigureBuilder();
+    const sources = ['(sin(90),0,0)'];
+    buildFigure(createPlot3dContent({ sources, settings }));
+
+    const { figure } = buildFigure(createPlot3dContent({ sources, settings: degreeSettings }));
+
+    expect(figure.objects).toMatchObject([{ geometry: { point: { x: 1 } } }]);
+  });
+
+  test('a curve without a range covers a full turn', () => {
+    const { measurements } = buildTestFigure({
+      sources: ['(6cos t, 6sin t, 0)'],
+      settings: degreeSettings,
+    });
+
+    expect(measurements.ranges.y).toEqual({ min: -6, max: 6 });
+  });
+
+  test('a dimension of a solid takes degrees', () => {
+    const { solid } = buildGeometry('solid', {
+      solids: [{ kind: 'cuboid', length: '1', width: '1', height: '4sin(30)' }],
+      settings: degreeSettings,
+    });
+
+    expect(solid.volume).toBeCloseTo(2);
+  });
+});
 
 test('extreme expressions give measurements that survive JSON', () => {
   const term = fc.constantFrom(

@@ -1,7 +1,7 @@
 import { cross } from 'd3-array';
 import { cutSolid } from '../section/section';
 import type { FigureGeometry, FigureObject } from './figure';
-import type { KeyedCache } from './keyedCache';
+import type { KeyedCache } from '../keyedCache';
 import type { SectionMeasurement } from './measurements';
 
 /** Only this many pairs of a plane and a solid are cut, which bounds the work per frame. */

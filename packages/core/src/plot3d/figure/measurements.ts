@@ -21,9 +21,11 @@ const sectionMeasurementSchema = z.strictObject({
   perimeter: z.number(),
 });
 
+const intervalSchema = z.strictObject({ min: z.number(), max: z.number() });
+
 /** What the panels show about a figure. */
 export const measurementsSchema = z.strictObject({
-  zRange: z.strictObject({ min: z.number(), max: z.number() }),
+  ranges: z.strictObject({ x: intervalSchema, y: intervalSchema, z: intervalSchema }),
   /** By the id of a row or a solid. An object with nothing to report is absent. */
   objects: z.record(z.string(), objectMeasurementSchema),
   sections: z.array(sectionMeasurementSchema),

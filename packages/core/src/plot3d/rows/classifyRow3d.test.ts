@@ -1,4 +1,4 @@
-import { evaluatePlot3d } from '../figure/evaluation';
+import { evaluatePlot3d } from '../evaluatePlot3d';
 import { createPlot3dContent } from '../test/createPlot3dContent';
 
 function classifySource(source: string) {

@@ -2,10 +2,10 @@ import { sum } from 'd3-array';
 import { expandBounds, getPointBounds } from '../../math/bounds';
 import { createCuboid } from '../solids/polyhedra';
 import type { CurvedSolid, SolidGeometry } from '../solids/solidGeometry';
-import { expandInterval, getLongestSide, isBoxEmpty } from '../space/box';
+import { expandBox, getLongestSide, isBoxEmpty } from '../space/box';
 import { toPlanePoint, toSpacePoint, type Plane } from '../space/plane';
 import { getAreaVector, listSideLengths } from '../space/polygon3';
-import { addVectors3, getDotProduct3, mapAxes, scaleVector3, type Point3 } from '../space/vector3';
+import { addVectors3, getDotProduct3, scaleVector3, type Point3 } from '../space/vector3';
 import { cutPolyhedron } from './polyhedronSection';
 import { traceRegionOutline } from './regionOutline';
 import { describePolygon } from './sectionShape';
@@ -30,8 +30,7 @@ function cutCurvedSolid(solid: CurvedSolid, plane: Plane): Point3[][] {
   if (isBoxEmpty(solid.box)) return [];
 
   const size = getLongestSide(solid.box);
-  const searchBox = mapAxes((axis) => expandInterval(solid.box[axis], SEARCH_MARGIN * size));
-  const corners = cutPolyhedron(createCuboid(searchBox), plane);
+  const corners = cutPolyhedron(createCuboid(expandBox(solid.box, SEARCH_MARGIN)), plane);
   const bounds = getPointBounds(corners.map((corner) => toPlanePoint(plane, corner)));
   if (!bounds) return [];
 

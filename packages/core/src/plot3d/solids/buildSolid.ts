@@ -42,7 +42,12 @@ function evaluateFields(solid: Solid, functions: FunctionTable, scope: Scope): R
   const values: FieldValues = {};
   for (const fieldName of listSolidFieldNames(solid.kind).filter((name) => name !== 'curve')) {
     const label = getSolidFieldLabel(solid.kind, fieldName);
-    const formula = parseSolidFormula(fieldName, solid.formulas[fieldName] ?? '', functions);
+    const formula = parseSolidFormula(
+      fieldName,
+      solid.formulas[fieldName] ?? '',
+      functions,
+      scope.angleUnit,
+    );
     if (!formula.ok) return { ok: false, error: `${label}: ${formula.error.message}` };
 
     // In degrees, `90` and `90°` are the same sweep.
@@ -95,7 +100,7 @@ export function buildSolid(
   if (solid.kind !== 'revolution')
     return { ok: true, value: createPrimitive(solid.kind, values.value) };
 
-  const curve = parseSolidFormula('curve', solid.formulas.curve ?? '', functions);
+  const curve = parseSolidFormula('curve', solid.formulas.curve ?? '', functions, scope.angleUnit);
   if (!curve.ok) return { ok: false, error: curve.error.message };
 
   const { tree, variable = 'x' } = curve.value;

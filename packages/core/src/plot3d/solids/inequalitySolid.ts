@@ -1,5 +1,5 @@
-import type { ScalarField } from '../mesh/fieldLattice';
-import { buildClosedMesh, clipFieldToBox } from '../mesh/implicitMesh';
+import type { ScalarField } from '../mesh/implicit/fieldLattice';
+import { buildClosedMesh, clipFieldToBox } from '../mesh/implicit/implicitMesh';
 import { getMeshBox, measureMesh } from '../mesh/triangleMesh';
 import { getIntervalLength, type Box } from '../space/box';
 import { AXIS_NAMES } from '../space/vector3';

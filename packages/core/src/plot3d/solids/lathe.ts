@@ -1,5 +1,5 @@
 import { createSmoothMesh, flattenPoints, type TriangleMesh } from '../mesh/triangleMesh';
-import { smoothSeam } from '../mesh/seam';
+import { smoothSeam } from '../mesh/grid/seam';
 import type { Point3, Polyline3 } from '../space/vector3';
 
 export const FULL_TURN = 2 * Math.PI;

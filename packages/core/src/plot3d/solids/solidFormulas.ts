@@ -1,4 +1,6 @@
+import { createMemoizer } from '../../common/memoize';
 import type { Result } from '../../common/result';
+import type { AngleUnit } from '../../expression/angleUnit';
 import { isCoordinateName } from '../../expression/coordinates';
 import { createFailure, getFullSpan, type ExpressionError } from '../../expression/expressionError';
 import { expandFunctionCalls, type FunctionTable } from '../../expression/functionTable';
@@ -19,6 +21,8 @@ interface SolidFormula {
 }
 
 type FormulaResult = Result<SolidFormula, ExpressionError>;
+
+const memoizeVariableNames = createMemoizer<Solid, readonly string[]>();
 
 /** Accepts `y=f(x)`, `x=g(y)` or the right side alone. */
 function matchCurve(statement: Statement): SolidFormula | undefined {
@@ -61,23 +65,35 @@ export function parseSolidFormula(
   fieldName: SolidFieldName,
   source: string,
   functions: FunctionTable,
+  angleUnit: AngleUnit,
 ): FormulaResult {
   const symbols = { functionNames: Array.from(functions.keys()) };
   const parsed =
     fieldName === 'curve' ? parseCurve(source, symbols) : parseDimension(source, symbols);
   if (!parsed.ok) return parsed;
 
-  const inlined = expandFunctionCalls(parsed.value.tree, functions, 'radians');
+  const inlined = expandFunctionCalls(parsed.value.tree, functions, angleUnit);
   return inlined.ok
     ? { ok: true, value: { ...parsed.value, tree: inlined.value } }
     : createFailure('invalidDependency', getFullSpan(source), inlined.error);
 }
 
 /** The sliders and constants that `solid` uses. */
-export function listSolidVariableNames(solid: Solid, functions: FunctionTable): string[] {
-  const trees = listSolidFieldNames(solid.kind).flatMap((fieldName) => {
-    const parsed = parseSolidFormula(fieldName, solid.formulas[fieldName] ?? '', functions);
-    return parsed.ok ? parsed.value.tree : [];
+export function listSolidVariableNames(
+  solid: Solid,
+  functions: FunctionTable,
+  angleUnit: AngleUnit,
+): readonly string[] {
+  return memoizeVariableNames(solid, [functions, angleUnit], () => {
+    const trees = listSolidFieldNames(solid.kind).flatMap((fieldName) => {
+      const parsed = parseSolidFormula(
+        fieldName,
+        solid.formulas[fieldName] ?? '',
+        functions,
+        angleUnit,
+      );
+      return parsed.ok ? parsed.value.tree : [];
+    });
+    return listVariableNames(trees).filter((name) => !isCoordinateName(name));
   });
-  return listVariableNames(trees).filter((name) => !isCoordinateName(name));
 }

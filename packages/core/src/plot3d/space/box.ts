@@ -9,6 +9,8 @@ export const UNIT_INTERVAL: Interval = { min: 0, max: 1 };
 /** The identity of `mergeIntervals`. */
 const EMPTY_INTERVAL: Interval = { min: Infinity, max: -Infinity };
 
+export const EMPTY_BOX: Box = mapAxes(() => EMPTY_INTERVAL);
+
 export function getIntervalLength({ min, max }: Interval): number {
   return max - min;
 }
@@ -59,6 +61,17 @@ export function getBoxCenter(box: Box): Point3 {
 
 export function getLongestSide(box: Box): number {
   return Math.max(getIntervalLength(box.x), getIntervalLength(box.y), getIntervalLength(box.z));
+}
+
+/** Adds a margin of `fraction` of the longest side to every face. */
+export function expandBox(box: Box, fraction: number): Box {
+  return mapAxes((axis) => expandInterval(box[axis], fraction * getLongestSide(box)));
+}
+
+export function containsBox(outer: Box, inner: Box): boolean {
+  return AXIS_NAMES.every(
+    (axis) => outer[axis].min <= inner[axis].min && inner[axis].max <= outer[axis].max,
+  );
 }
 
 /** The largest distance by which a coordinate lies outside `box`; 0 inside, NaN for a NaN point. */

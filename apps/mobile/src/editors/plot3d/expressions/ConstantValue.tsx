@@ -5,7 +5,7 @@ import { formatComputedNumber } from '@app/core/math/formatNumber';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { AppText } from '../../../ui/AppText';
-import { usePlot3dSession } from '../plot3dSession';
+import { useAngleUnit, usePlot3dSession } from '../plot3dSession';
 
 export function ConstantValue({
   expression,
@@ -14,10 +14,11 @@ export function ConstantValue({
 }): ReactElement {
   const { store, overrideStore } = usePlot3dSession();
   const parameters = useStore(store, ({ content }) => content.parameters);
+  const angleUnit = useAngleUnit();
   const value = useStore(overrideStore, (overrides) =>
     evaluateExpression(expression, {
       values: getParameterValues(parameters, overrides),
-      angleUnit: 'radians',
+      angleUnit,
     }),
   );
   return (

@@ -1,6 +1,6 @@
 import { updateRow } from '@app/core/expression/rows/rowEdits';
 import { getRangeSources } from '@app/core/graph/rowRange';
-import { findRowForm } from '@app/core/plot3d/figure/evaluation';
+import { findRowForm } from '@app/core/plot3d/evaluatePlot3d';
 import { formatEstimate } from '@app/core/plot3d/figure/formatMeasure';
 import { PLOT3D_LIST_RULES } from '@app/core/plot3d/plot3dContent';
 import { getRowStyleKind } from '@app/core/plot3d/rows/classifyRow3d';
@@ -13,7 +13,7 @@ import type { RowProps } from '../../../expression/list/rowProps';
 import { RangeFields } from '../../../expression/RangeFields';
 import { ObjectMeasures } from '../measures/ObjectMeasures';
 import { PlaneSections } from '../measures/SectionMeasures';
-import { usePlot3dSession } from '../plot3dSession';
+import { useAngleUnit, usePlot3dSession } from '../plot3dSession';
 import { ColorMapSwatch } from '../style/ColorMapSwatch';
 import { SurfaceStylePicker } from '../style/SurfaceStylePicker';
 import { ConstantValue } from './ConstantValue';
@@ -22,6 +22,7 @@ export const SurfaceRow = memo(function SurfaceRow(props: RowProps<Plot3dRow>): 
   const { row } = props;
   const { store } = usePlot3dSession();
   const form = useStore(store, ({ content }) => findRowForm(content, row.id));
+  const angleUnit = useAngleUnit();
   const styleKind = getRowStyleKind(form);
   const isDrawn = form.kind !== 'value' && (form.kind !== 'empty' || row.source === '');
 
@@ -54,7 +55,7 @@ export const SurfaceRow = memo(function SurfaceRow(props: RowProps<Plot3dRow>): 
           <RangeFields
             key={variable}
             variableName={variable}
-            range={getRangeSources({ range: row.ranges[variable] }, 'radians')}
+            range={getRangeSources({ range: row.ranges[variable] }, angleUnit)}
             onChange={(range) =>
               changeRow({ ranges: { ...row.ranges, [variable]: range } }, `${row.id}:${variable}`)
             }

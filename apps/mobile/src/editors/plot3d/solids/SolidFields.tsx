@@ -26,8 +26,9 @@ export function SolidFields({ solid, fieldNames }: SolidFieldsProps): ReactEleme
   const { store } = usePlot3dSession();
 
   function validateFormula(fieldName: SolidFieldName, text: string): string | undefined {
-    const { functions } = resolveListRows(store.getState().content, PLOT3D_LIST_RULES);
-    const formula = parseSolidFormula(fieldName, text, functions);
+    const { content } = store.getState();
+    const { functions } = resolveListRows(content, PLOT3D_LIST_RULES);
+    const formula = parseSolidFormula(fieldName, text, functions, content.settings.angleUnit);
     return formula.ok ? undefined : formula.error.message;
   }
 

@@ -54,7 +54,7 @@ export const SolidRow = memo(function SolidRow({
     label: 'Cut with a plane',
     icon: Slice,
     onPress: () => {
-      commitEdit((content) => addCuttingPlane(content, createId()));
+      commitEdit((content) => addCuttingPlane(content, solid, createId()));
       onExpand(undefined);
     },
   };

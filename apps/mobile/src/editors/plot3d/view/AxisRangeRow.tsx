@@ -1,6 +1,7 @@
 import { parseNumberInput } from '@app/core/expression/numberInput';
 import { MINUS_SIGN } from '@app/core/math/formatNumber';
 import type { Interval } from '@app/core/math/interval';
+import { getInitialRanges } from '@app/core/plot3d/axes/axisRanges';
 import { updateSettings } from '@app/core/plot3d/plot3dEdits';
 import { validateAxisRange } from '@app/core/plot3d/plot3dSettings';
 import type { AxisName } from '@app/core/plot3d/space/vector3';
@@ -11,7 +12,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
 import { ErrorMessage } from '../../../expression/ErrorMessage';
 import { FormulaField } from '../../../expression/FormulaField';
-import { usePlot3dSession } from '../plot3dSession';
+import { useAngleUnit, usePlot3dSession } from '../plot3dSession';
+import { AutomaticRangeSwitch } from './AutomaticRangeSwitch';
 
 const DIGIT_COUNT = 7;
 
@@ -28,32 +30,39 @@ function formatBound(value: number): string {
   return String(Number(value.toPrecision(DIGIT_COUNT))).replace('-', MINUS_SIGN);
 }
 
-function validateBound(text: string): string | undefined {
-  const parsed = parseNumberInput(text);
-  return parsed.ok ? undefined : parsed.error;
-}
-
-/** The range in use: the stored one, or for an automatic z range the one that the page found. */
-export function useAxisRange(axis: AxisName): Interval {
+/** The range in use: the stored one, or the automatic one that the page found. */
+function useAxisRange(axis: AxisName): Interval {
   const { store, viewportStore } = usePlot3dSession();
   const settings = useStore(store, ({ content }) => content.settings);
   const automaticRange = useStore(
     viewportStore,
-    useShallow(({ measurements }) => measurements?.zRange),
+    useShallow(({ measurements }) => measurements?.ranges[axis]),
   );
-  return settings[`${axis}Range`] ?? automaticRange ?? settings.xRange;
+  return settings[`${axis}Range`] ?? automaticRange ?? getInitialRanges(settings)[axis];
 }
 
 export function AxisRangeRow({ axis }: { readonly axis: AxisName }): ReactElement {
   const { store } = usePlot3dSession();
+  const key = `${axis}Range` as const;
+  const isAutomatic = useStore(store, ({ content }) => content.settings[key] === null);
   const range = useAxisRange(axis);
+  const angleUnit = useAngleUnit();
   const [draft, setDraft] = useState<Draft>();
   const { typedRange = range, texts = {} } =
     draft && shallow(draft.storedRange, range) ? draft : {};
   const errorMessage = validateAxisRange(typedRange);
 
+  function validateBound(text: string): string | undefined {
+    const parsed = parseNumberInput(text, angleUnit);
+    return parsed.ok ? undefined : parsed.error;
+  }
+
+  function setAutomatic(isEnabled: boolean): void {
+    store.commitEdit((content) => updateSettings(content, { [key]: isEnabled ? null : range }));
+  }
+
   function changeBound(bound: Bound, text: string): void {
-    const parsed = parseNumberInput(text);
+    const parsed = parseNumberInput(text, angleUnit);
     if (!parsed.ok) return;
 
     const newRange = { ...typedRange, [bound]: parsed.value };
@@ -65,7 +74,6 @@ export function AxisRangeRow({ axis }: { readonly axis: AxisName }): ReactElemen
     });
     if (!isValid) return;
 
-    const key = `${axis}Range`;
     store.commitEdit((content) => updateSettings(content, { [key]: newRange }), { mergeKey: key });
   }
 
@@ -81,6 +89,7 @@ export function AxisRangeRow({ axis }: { readonly axis: AxisName }): ReactElemen
             onChange={(text) => changeBound(bound, text)}
           />
         ))}
+        <AutomaticRangeSwitch axis={axis} value={isAutomatic} onChange={setAutomatic} />
       </View>
       {errorMessage !== undefined && <ErrorMessage message={errorMessage} />}
     </>

@@ -3,23 +3,19 @@ import { MAX_RESOLUTION, MIN_RESOLUTION } from '@app/core/plot3d/plot3dSettings'
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { AngleUnitPicker } from '../../../ui/AngleUnitPicker';
 import { AppText } from '../../../ui/AppText';
 import { Slider } from '../../../ui/Slider';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import { usePlot3dSession } from '../plot3dSession';
-import { useAxisRange } from './AxisRangeRow';
+import { useAngleUnit, usePlot3dSession } from '../plot3dSession';
 
-export function AutomaticRangeSwitch(): ReactElement {
+export function AngleUnitSetting(): ReactElement {
   const { store } = usePlot3dSession();
-  const zRange = useAxisRange('z');
   return (
-    <SwitchRow
-      label="Automatic z range"
-      value={useStore(store, ({ content }) => content.settings.zRange === null)}
-      onChange={(isAutomatic) =>
-        store.commitEdit((content) =>
-          updateSettings(content, { zRange: isAutomatic ? null : zRange }),
-        )
+    <AngleUnitPicker
+      value={useAngleUnit()}
+      onChange={(angleUnit) =>
+        store.commitEdit((content) => updateSettings(content, { angleUnit }))
       }
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { InputList } from '../../../expression/InputList';
 import { AxisRangeRow } from './AxisRangeRow';
 import { CameraPresetButtons, ProjectionPicker } from './CameraControls';
-import { AutomaticRangeSwitch, AxesSwitch, ResolutionSlider } from './SettingControls';
+import { AngleUnitSetting, AxesSwitch, ResolutionSlider } from './SettingControls';
 
 const CONTROLS: readonly ReactElement[] = [
   <CameraPresetButtons key="presets" />,
@@ -11,9 +11,9 @@ const CONTROLS: readonly ReactElement[] = [
   <AxisRangeRow key="x" axis="x" />,
   <AxisRangeRow key="y" axis="y" />,
   <AxisRangeRow key="z" axis="z" />,
-  <AutomaticRangeSwitch key="automaticRange" />,
   <AxesSwitch key="axes" />,
   <ResolutionSlider key="resolution" />,
+  <AngleUnitSetting key="angleUnit" />,
 ];
 
 function renderControl({ item }: ListRenderItemInfo<ReactElement>): ReactElement {

@@ -1,4 +1,4 @@
-import { normalizeVector3, type Point3, type Vector3 } from '../space/vector3';
+import { normalizeVector3, type Point3, type Vector3 } from '../../space/vector3';
 import {
   getSamplePoint,
   getSampleStride,

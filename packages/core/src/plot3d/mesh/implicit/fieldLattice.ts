@@ -1,5 +1,5 @@
-import { getIntervalLength, type Box } from '../space/box';
-import { mapAxes, type Point3, type Vector3 } from '../space/vector3';
+import { getIntervalLength, type Box } from '../../space/box';
+import { mapAxes, type Point3, type Vector3 } from '../../space/vector3';
 
 /** At most 0 inside a solid or below a surface. NaN, where it is undefined, counts as outside. */
 export type ScalarField = (x: number, y: number, z: number) => number;

@@ -1,6 +1,6 @@
 import { pairs, sum } from 'd3-array';
-import { getDistance3 } from '../space/vector3';
-import { buildGeometry } from '../test/buildTestFigure';
+import { getDistance3 } from '../../space/vector3';
+import { buildGeometry } from '../../test/buildTestFigure';
 
 function sampleCurve(source: string) {
   return buildGeometry('curve', { sources: [source] }).polylines;

@@ -5,8 +5,8 @@ import {
   intersectIntervals,
   isBoxEmpty,
   type Box,
-} from '../space/box';
-import { AXIS_NAMES, mapAxes, type Polyline3 } from '../space/vector3';
+} from '../../space/box';
+import { AXIS_NAMES, mapAxes, type Polyline3 } from '../../space/vector3';
 import { createCell, getCellNormal, type Cell } from './cellVertex';
 import { traceCreases, type Quad } from './creases';
 import { findEdgeCrossing, type EdgeCrossing } from './edgeCrossing';
@@ -19,7 +19,7 @@ import {
   type LatticeEdge,
   type ScalarField,
 } from './fieldLattice';
-import { setVertex, type TriangleMesh } from './triangleMesh';
+import { setVertex, type TriangleMesh } from '../triangleMesh';
 
 /** A surface that spans less than this fraction of the box on some axis is sampled again. */
 const RESAMPLE_RATIO = 0.45;

@@ -1,10 +1,10 @@
-import type { Interval } from '../../math/interval';
-import { interpolateInterval, type Box } from '../space/box';
-import { isFinitePoint3, type Point3, type Polyline3 } from '../space/vector3';
+import type { Interval } from '../../../math/interval';
+import { interpolateInterval, type Box } from '../../space/box';
+import { isFinitePoint3, type Point3, type Polyline3 } from '../../space/vector3';
 import { findArcBreak, type Arc } from './discontinuity';
 import { findRoughVertices } from './roughness';
 import { ALL_AXIS_INDICES, setSampledVertex } from './surfaceGrid';
-import { getVertex } from './triangleMesh';
+import { getVertex } from '../triangleMesh';
 
 const SEGMENT_COUNT = 1200;
 /** A sample that lands on a pole is left alone between two borders, which makes three points. */

@@ -1,5 +1,5 @@
-import { clampNumber } from '../../math/scalar';
-import { getDotProduct3, type Point3, type Vector3 } from '../space/vector3';
+import { clampNumber } from '../../../math/scalar';
+import { getDotProduct3, type Point3, type Vector3 } from '../../space/vector3';
 import type { EdgeCrossing } from './edgeCrossing';
 
 /** Pulls the vertex toward the centroid in directions that the tangent planes leave free. */

@@ -1,8 +1,9 @@
-import type { Interval } from '../../math/interval';
-import { interpolateInterval } from '../space/box';
-import { isFinitePoint3, UNDEFINED_POINT, type Point3 } from '../space/vector3';
+import type { Interval } from '../../../math/interval';
+import type { Point } from '../../../math/vector';
+import { interpolateInterval, type Box } from '../../space/box';
+import { isFinitePoint3, UNDEFINED_POINT, type Point3 } from '../../space/vector3';
 import type { VertexLine } from './roughness';
-import { setVertex } from './triangleMesh';
+import { setVertex } from '../triangleMesh';
 
 export type HeightFunction = (x: number, y: number) => number;
 
@@ -24,6 +25,22 @@ export interface SurfaceGrid {
 
 export const ALL_AXIS_INDICES = [0, 1, 2];
 const Z_AXIS_INDEX = 2;
+
+/** The graph of z = `getHeight`(x, y) over the x and y ranges of `box`. */
+export function createHeightPatch(getHeight: HeightFunction, box: Box): SurfacePatch {
+  return { getPoint: (x, y) => ({ x, y, z: getHeight(x, y) }), uRange: box.x, vRange: box.y };
+}
+
+/** `fractions` are those of the u range, in x, and of the v range, in y. */
+export function getPatchPoint(
+  { getPoint, uRange, vRange }: SurfacePatch,
+  fractions: Point,
+): Point3 {
+  return getPoint(
+    interpolateInterval(uRange, fractions.x),
+    interpolateInterval(vRange, fractions.y),
+  );
+}
 
 export function setSampledVertex(
   positions: Float32Array,
@@ -64,14 +81,13 @@ export function samplePatch(patch: SurfacePatch, resolution: number): SurfaceGri
 /** Samples z = `getHeight`(x, y). Only z can be discontinuous, which saves two thirds of the checks. */
 export function sampleHeights(
   getHeight: HeightFunction,
-  xRange: Interval,
-  yRange: Interval,
+  box: Box,
   resolution: number,
 ): SurfaceGrid {
   const positions = new Float32Array(3 * resolution ** 2);
-  const xSteps = listSteps(xRange, resolution);
+  const xSteps = listSteps(box.x, resolution);
   let offset = 0;
-  for (const y of listSteps(yRange, resolution)) {
+  for (const y of listSteps(box.y, resolution)) {
     for (const x of xSteps) {
       const z = Math.fround(getHeight(x, y));
       positions[offset++] = x;
@@ -79,7 +95,6 @@ export function sampleHeights(
       positions[offset++] = Number.isFinite(z) ? z : NaN;
     }
   }
-  const getPoint = (x: number, y: number): Point3 => ({ x, y, z: getHeight(x, y) });
-  const patch = { getPoint, uRange: xRange, vRange: yRange };
+  const patch = createHeightPatch(getHeight, box);
   return { patch, resolution, positions, computedAxisIndices: [Z_AXIS_INDEX] };
 }

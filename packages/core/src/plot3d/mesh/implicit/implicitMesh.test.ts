@@ -1,8 +1,8 @@
 import { max, min, pairs, sum } from 'd3-array';
-import { listPolygonEdges } from '../space/polygon3';
-import { getDistance3, getVectorLength3 } from '../space/vector3';
-import { buildGeometry, listTriangles } from '../test/buildTestFigure';
-import { measureMesh, type TriangleMesh } from './triangleMesh';
+import { listPolygonEdges } from '../../space/polygon3';
+import { getDistance3, getVectorLength3 } from '../../space/vector3';
+import { buildGeometry, listTriangles } from '../../test/buildTestFigure';
+import { measureMesh, type TriangleMesh } from '../triangleMesh';
 
 function buildSolid(source: string, resolution = 30) {
   return buildGeometry('solid', { sources: [source], settings: { resolution } }).solid;
@@ -81,6 +81,15 @@ describe('an implicit surface', () => {
 
     expect(min(corners, ({ x }) => x)).toBeGreaterThan(0.01);
   });
+
+  test.each(['(x-y)^2=0', '0=abs(x-y)', '-(x-y)^4/2=0', '(z^2+1)(x-y)^2=0'])(
+    '%s, whose sign does not change, is the plane x = y',
+    (source) => {
+      const corners = listTriangles(buildSurface(source)).flat();
+
+      expect(max(corners, ({ x, y }) => Math.abs(x - y))).toBeLessThan(0.001);
+    },
+  );
 
   test('is cut along each of its restrictions', () => {
     const mesh = buildSurface('x+y+z=3 {x>0} {y>0} {z>0}');

@@ -1,9 +1,9 @@
-import { interpolatePoints, type Point } from '../../math/vector';
-import { interpolateInterval, type Box } from '../space/box';
-import type { Point3 } from '../space/vector3';
+import { interpolatePoints, type Point } from '../../../math/vector';
+import type { Box } from '../../space/box';
+import type { Point3 } from '../../space/vector3';
 import { findArcBreak } from './discontinuity';
-import type { SurfaceGrid } from './surfaceGrid';
-import { appendFan } from './triangleMesh';
+import { getPatchPoint, type SurfaceGrid } from './surfaceGrid';
+import { appendFan } from '../triangleMesh';
 
 /** A vertex on a grid edge, at the border of a hole, a jump or a pole. */
 export interface BorderVertex {
@@ -41,13 +41,6 @@ export function createBorderTriangulator(
   const indices: number[] = [];
   const bordersByEdge = new Map<number, EdgeBorders | undefined>();
 
-  function getPatchPoint({ x, y }: Point): Point3 {
-    return patch.getPoint(
-      interpolateInterval(patch.uRange, x),
-      interpolateInterval(patch.vRange, y),
-    );
-  }
-
   function isDefined(vertexIndex: number): boolean {
     return Number.isFinite(positions[3 * vertexIndex + 2]);
   }
@@ -59,12 +52,12 @@ export function createBorderTriangulator(
     function addVertex(fraction: number | undefined): number | undefined {
       if (fraction === undefined) return undefined;
       const patchFractions = interpolatePoints(start, end, fraction);
-      vertices.push({ position: getPatchPoint(patchFractions), patchFractions });
+      vertices.push({ position: getPatchPoint(patch, patchFractions), patchFractions });
       return gridVertexCount + vertices.length - 1;
     }
 
     const arcBreak = findArcBreak(
-      (fraction) => getPatchPoint(interpolatePoints(start, end, fraction)),
+      (fraction) => getPatchPoint(patch, interpolatePoints(start, end, fraction)),
       roughAxisMasks[startIndex]! & roughAxisMasks[endIndex]!,
       box,
     );

@@ -1,7 +1,12 @@
-import { findBoundary } from '../../math/bisection';
-import { listPolygonEdges } from '../space/polygon3';
-import { interpolatePoints3, UNDEFINED_POINT, type Point3, type Vector3 } from '../space/vector3';
-import { appendFan, flattenPoints, getVertex, type TriangleMesh } from './triangleMesh';
+import { findBoundary } from '../../../math/bisection';
+import { listPolygonEdges } from '../../space/polygon3';
+import {
+  interpolatePoints3,
+  UNDEFINED_POINT,
+  type Point3,
+  type Vector3,
+} from '../../space/vector3';
+import { appendFan, flattenPoints, getVertex, type TriangleMesh } from '../triangleMesh';
 
 const BISECTION_COUNT = 12;
 

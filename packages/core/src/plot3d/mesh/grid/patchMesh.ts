@@ -1,9 +1,9 @@
-import type { Box } from '../space/box';
+import type { Box } from '../../space/box';
 import { getPatchFractions } from './gridBorders';
 import { triangulateGrid, type GridMesh } from './gridMesh';
 import { smoothSeam } from './seam';
 import { listGridLines, samplePatch, type SurfacePatch } from './surfaceGrid';
-import type { TriangleMesh } from './triangleMesh';
+import type { TriangleMesh } from '../triangleMesh';
 
 function listPatchFractions({ borderVertices }: GridMesh, resolution: number): Float32Array {
   const gridVertexCount = resolution ** 2;

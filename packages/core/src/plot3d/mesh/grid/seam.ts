@@ -1,6 +1,6 @@
-import { addVectors3, getDistance3, getDotProduct3 } from '../space/vector3';
+import { addVectors3, getDistance3, getDotProduct3 } from '../../space/vector3';
 import type { VertexLine } from './roughness';
-import { getVertex, setVertex, type TriangleMesh } from './triangleMesh';
+import { getVertex, setVertex, type TriangleMesh } from '../triangleMesh';
 
 /** Vertices coincide when they are closer than this fraction of an edge. */
 const SEAM_TOLERANCE = 1e-3;

@@ -1,5 +1,5 @@
-import { getIntervalLength, type Box } from '../space/box';
-import { AXIS_NAMES } from '../space/vector3';
+import { getIntervalLength, type Box } from '../../space/box';
+import { AXIS_NAMES } from '../../space/vector3';
 
 /** A smooth function's fourth difference is far below this fraction of its variation. */
 const ROUGHNESS_RATIO = 0.1;

@@ -1,7 +1,7 @@
-import { findBoundary } from '../../math/bisection';
-import type { Interval } from '../../math/interval';
-import { getDistanceOutsideBox, type Box } from '../space/box';
-import { AXIS_NAMES, isFinitePoint3, type Point3 } from '../space/vector3';
+import { findBoundary } from '../../../math/bisection';
+import type { Interval } from '../../../math/interval';
+import { getDistanceOutsideBox, type Box } from '../../space/box';
+import { AXIS_NAMES, isFinitePoint3, type Point3 } from '../../space/vector3';
 
 /** Maps a fraction in [0, 1] to a point of a curve, or of one grid edge of a surface. */
 export type Arc = (fraction: number) => Point3;

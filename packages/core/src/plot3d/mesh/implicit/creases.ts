@@ -1,5 +1,5 @@
-import { listPolygonEdges } from '../space/polygon3';
-import type { Point3, Polyline3 } from '../space/vector3';
+import { listPolygonEdges } from '../../space/polygon3';
+import type { Point3, Polyline3 } from '../../space/vector3';
 import { areOnSameFace, type Cell } from './cellVertex';
 import type { EdgeCrossing } from './edgeCrossing';
 

@@ -24,7 +24,7 @@ export function createKeyedCache<Value>(): KeyedCache<Value> {
     dependencies: readonly unknown[],
     createValue: () => Value,
   ): Value {
-    const previous = previousEntries.get(key);
+    const previous = entries.get(key) ?? previousEntries.get(key);
     const isCurrent = previous?.dependencies.every((item, index) => item === dependencies[index]);
     const entry = previous && isCurrent ? previous : { dependencies, value: createValue() };
     entries.set(key, entry);

@@ -1,5 +1,7 @@
 import { clampNumber } from '../../math/scalar';
 import { getAxisTicks, type Tick } from '../../scene/ticks';
+import type { Plot3dEvaluation } from '../evaluatePlot3d';
+import type { RowForm3d } from '../rows/classifyRow3d';
 import { getIntervalLength, getLongestSide, type Box } from '../space/box';
 import {
   mapAxes,
@@ -24,7 +26,7 @@ const GRID_LINES_PER_TICK = 2;
  * `shapes`: the figure has an object, such as a sphere, that unequal scales would distort.
  * `graphs`: it has none, and has a graph z = f(x, y). `other`: it has only points, curves and planes.
  */
-export type FigureSubject = 'shapes' | 'graphs' | 'other';
+type FigureSubject = 'shapes' | 'graphs' | 'other';
 
 interface Axis {
   readonly start: Point3;
@@ -38,6 +40,16 @@ export interface AxisFrame {
   readonly scale: Vector3;
   readonly axes: Readonly<Record<AxisName, Axis>>;
   readonly gridLines: readonly Polyline3[];
+}
+
+function isShape(form: RowForm3d): boolean {
+  if (form.kind === 'tuple') return form.variables.length === 2;
+  return form.kind === 'implicit' || form.kind === 'inequality';
+}
+
+export function getFigureSubject({ rows, solids }: Plot3dEvaluation): FigureSubject {
+  if (solids.length > 0 || rows.some(({ form }) => isShape(form))) return 'shapes';
+  return rows.some(({ form }) => form.kind === 'explicit') ? 'graphs' : 'other';
 }
 
 /** Scales are equal, except on an axis that would then be too long or too short to read. */

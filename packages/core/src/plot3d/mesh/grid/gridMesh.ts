@@ -1,8 +1,8 @@
-import type { Box } from '../space/box';
+import type { Box } from '../../space/box';
 import { createBorderTriangulator, type BorderVertex } from './gridBorders';
 import { findRoughVertices } from './roughness';
 import { listGridLines, sampleHeights, type HeightFunction, type SurfaceGrid } from './surfaceGrid';
-import { createSmoothMesh, flattenPoints, type TriangleMesh } from './triangleMesh';
+import { createSmoothMesh, flattenPoints, type TriangleMesh } from '../triangleMesh';
 
 /** Has `resolution`² grid vertices, followed by `borderVertices`. */
 export interface GridMesh extends TriangleMesh {
@@ -76,5 +76,5 @@ export function triangulateGrid(grid: SurfaceGrid, box: Box): GridMesh {
 
 /** The graph of z = `getHeight`(x, y) over the x and y ranges of `box`. */
 export function buildHeightMesh(getHeight: HeightFunction, box: Box, resolution: number): GridMesh {
-  return triangulateGrid(sampleHeights(getHeight, box.x, box.y, resolution), box);
+  return triangulateGrid(sampleHeights(getHeight, box, resolution), box);
 }

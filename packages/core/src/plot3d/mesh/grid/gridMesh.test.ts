@@ -1,8 +1,8 @@
 import { max, min } from 'd3-array';
-import type { Plot3dSettings } from '../plot3dSettings';
-import { getDistance3, isFinitePoint3, normalizeVector3, type Point3 } from '../space/vector3';
-import { buildGeometry, listTriangles } from '../test/buildTestFigure';
-import { getVertex, measureMesh } from './triangleMesh';
+import type { Plot3dSettings } from '../../plot3dSettings';
+import { getDistance3, isFinitePoint3, normalizeVector3, type Point3 } from '../../space/vector3';
+import { buildGeometry, listTriangles } from '../../test/buildTestFigure';
+import { getVertex, measureMesh } from '../triangleMesh';
 
 function buildMesh(source: string, settings?: Partial<Plot3dSettings>) {
   return buildGeometry('surface', { sources: [source], settings }).mesh;
