@@ -3,14 +3,14 @@ import { findAxisRangeError, fitViewToData, fitViewToFigure } from './planeView'
 
 const SIZE = { width: 400, height: 200 };
 
-test('fits data with a fifth of its extent on each side', () => {
+test('fits data with 30% of its extent on each side', () => {
   const view = fitViewToData({ xMin: 0, xMax: 10, yMin: 100, yMax: 600 }, SIZE);
 
   expect(getWorldBounds({ ...view, ...SIZE })).toEqual({
-    xMin: expect.closeTo(-2),
-    xMax: expect.closeTo(12),
-    yMin: expect.closeTo(0),
-    yMax: expect.closeTo(700),
+    xMin: expect.closeTo(-3),
+    xMax: expect.closeTo(13),
+    yMin: expect.closeTo(-50),
+    yMax: expect.closeTo(750),
   });
 });
 
@@ -23,7 +23,7 @@ test.each([0, 3, 1e-300, 1e300])('fitting the single point (%d, 0) gives a valid
 test('fits a figure with equal scales', () => {
   const view = fitViewToFigure({ xMin: 0, xMax: 1, yMin: 0, yMax: 10 }, SIZE);
 
-  expect([view.scaleX, view.scaleY]).toEqual([200 / 14, 200 / 14]);
+  expect([view.scaleX, view.scaleY]).toEqual([200 / 16, 200 / 16]);
 });
 
 test.each([

@@ -9,7 +9,7 @@ const MAX_COORDINATE = 1e40;
 const MIN_RELATIVE_RANGE = 1e-10;
 const MAX_ORIGIN_DISTANCE_PX = 1e13;
 /** The space on each side of fitted data, as a fraction of its extent. */
-const FIT_MARGIN = 0.2;
+const FIT_MARGIN = 0.3;
 
 export const DEFAULT_PLANE_VIEW: View2d = {
   centerX: 0,
