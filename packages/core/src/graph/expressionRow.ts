@@ -7,8 +7,6 @@ import { areaSettingsSchema, tangentSettingsSchema } from './calculus/calculusSe
 import { rangeSourcesSchema } from './rowRange';
 import { transformSettingsSchema } from './transform/transformation';
 
-export { rangeSourcesSchema };
-
 export const expressionRowSchema = z.strictObject({
   id: idSchema,
   source: sourceSchema,

@@ -22,6 +22,7 @@ test.each([
   ['a pole at a rounded position', 'divergent', Math.tan, 0, Math.PI / 2],
   ['a range outside the domain', 'undefined', Math.sqrt, -1, 1],
   ['endless oscillation', 'inaccurate', (x) => Math.sin(1 / x), 0, 1],
+  ['a thousand jumps', 'inaccurate', Math.floor, 0, 1000],
   ['very slow divergence', 'inaccurate', (x) => 1 / (x * Math.log(x)), 0, 0.5],
 ])('reports %s as %s', (_name, error, evaluate, min, max) => {
   expect(integrateFunction(evaluate, { min, max })).toEqual({ ok: false, error });

@@ -4,11 +4,11 @@ import type { Interval, RealFunction } from './interval';
 export type IntegrationFailure = 'undefined' | 'divergent' | 'inaccurate';
 export type Integral = Result<number, IntegrationFailure>;
 
-/** A subinterval, with the estimate for each of its halves. */
+/** A subinterval, with the estimate for each of its two parts. */
 interface Panel extends Interval {
   readonly leftValue: number;
   readonly rightValue: number;
-  /** What the halves add to the estimate for the whole. */
+  /** What the parts add to the estimate for the whole. */
   readonly correction: number;
   /** `correction` over that of the parent panel. */
   readonly ratio: number;
@@ -30,6 +30,7 @@ const ABSOLUTE_TOLERANCE = 1e-14;
 const SINGULAR_TOLERANCE = 1e-7;
 /** In a narrower panel, rounding the positions would distort the values beside a pole. */
 const MIN_RELATIVE_WIDTH = 1e-7;
+const SPLIT_FRACTION = Math.PI / 6;
 const MAX_DEPTH = 60;
 const MAX_SPLIT_COUNT = 400;
 const RATIO_TOLERANCE = 1e-3;
@@ -46,14 +47,19 @@ function applyGaussRule(evaluate: RealFunction, min: number, max: number): numbe
   );
 }
 
+/** Off centre, because exact halves of a periodic function can repeat the error of the whole. */
+function getSplitPosition(min: number, max: number): number {
+  return min + SPLIT_FRACTION * (max - min);
+}
+
 function createPanel(
   evaluate: RealFunction,
   { min, max }: Interval,
   estimate: number,
   parent: Pick<Panel, 'correction' | 'ratio' | 'depth'> = { correction: NaN, ratio: NaN, depth: 0 },
 ): Panel {
-  const leftValue = applyGaussRule(evaluate, min, (min + max) / 2);
-  const rightValue = applyGaussRule(evaluate, (min + max) / 2, max);
+  const leftValue = applyGaussRule(evaluate, min, getSplitPosition(min, max));
+  const rightValue = applyGaussRule(evaluate, getSplitPosition(min, max), max);
   const correction = leftValue + rightValue - estimate;
   const ratio = correction / parent.correction;
   const depth = parent.depth + 1;
@@ -71,7 +77,7 @@ function canSplitPanel({ min, max, depth }: Panel): boolean {
 }
 
 /** Beside a singularity such as 1/xᵖ, the corrections form a geometric series with ratio 2ᵖ⁻¹. */
-function extrapolatePanel(panel: Panel, tolerance: number): Integral {
+function estimateSingularPanel(panel: Panel, tolerance: number): Integral {
   const { leftValue, rightValue, correction, ratio, parentRatio } = panel;
   const ratioDrift = Math.abs(ratio - parentRatio);
   const isGeometric = ratioDrift < RATIO_TOLERANCE * ratio;
@@ -105,13 +111,14 @@ export function integrateFunction(evaluate: RealFunction, range: Interval): Inte
     if (Math.abs(correction) <= tolerance && !hasPeakAtEnd(evaluate, panel)) {
       return { ok: true, value: leftValue + rightValue };
     }
-    if (!canSplitPanel(panel)) return extrapolatePanel(panel, SINGULAR_TOLERANCE * maxMagnitude);
+    if (!canSplitPanel(panel))
+      return estimateSingularPanel(panel, SINGULAR_TOLERANCE * maxMagnitude);
 
     splitCount++;
-    const middle = (min + max) / 2;
+    const middle = getSplitPosition(min, max);
     const left = createPanel(evaluate, { min, max: middle }, leftValue, panel);
     const right = createPanel(evaluate, { min: middle, max }, rightValue, panel);
-    // The less accurate half goes first, so that a pole is found before the splits run out.
+    // The less accurate part goes first, so that a pole is found before the splits run out.
     const isLeftFirst = Math.abs(left.correction) >= Math.abs(right.correction);
     const first = integratePanel(isLeftFirst ? left : right);
     if (!first.ok) return first;

@@ -12,7 +12,7 @@ const HANDLE_RADIUS_PX = 6;
 const HALO_RADIUS_PX = 14;
 const HALO_OPACITY = 0.18;
 
-/** Returns the tangent line, and a dot with a halo on each point that can be dragged. */
+/** Returns a dot with a halo on each point that can be dragged. */
 export function buildHandleNodes(
   evaluatedRow: EvaluatedRow,
   graph: GraphEvaluation,
@@ -27,17 +27,24 @@ export function buildHandleNodes(
     fill: { color },
     stroke: { color: theme.background, width: LINE_WIDTHS.thin },
   };
-  const dotNodes = [
+  return [
     ...buildDotNodes(`${id}:handleHalos`, points, haloStyle, viewport),
     ...buildDotNodes(`${id}:handles`, points, dotStyle, viewport),
   ];
-  const tangent = getRowTangent(evaluatedRow, graph.scope);
-  if (tangent?.direction === undefined) return dotNodes;
+}
+
+export function buildTangentNodes(
+  evaluatedRow: EvaluatedRow,
+  { scope }: GraphEvaluation,
+  { viewport, theme }: GraphSceneOptions,
+): PathNode[] {
+  const tangent = getRowTangent(evaluatedRow, scope);
+  if (tangent?.direction === undefined) return [];
 
   const pathData = formatLinePath(
     { origin: tangent.point, direction: tangent.direction },
     viewport,
   );
   const stroke = { color: theme.text, width: LINE_WIDTHS.thin };
-  return [{ kind: 'path', id: `${id}:tangent`, pathData, stroke }, ...dotNodes];
+  return [{ kind: 'path', id: `${evaluatedRow.row.id}:tangent`, pathData, stroke }];
 }

@@ -1,7 +1,7 @@
 import type { SceneNode } from '../../scene/sceneNode';
 import { resolveContentColor } from '../../scene/sceneTheme';
 import { buildAreaNodes } from '../calculus/areaNodes';
-import { buildHandleNodes } from '../calculus/handleNodes';
+import { buildHandleNodes, buildTangentNodes } from '../calculus/handleNodes';
 import { getRowArea } from '../calculus/rowArea';
 import type { EvaluatedRow, GraphEvaluation } from '../evaluateGraph';
 import type { GraphSceneOptions } from '../scene/markerNodes';
@@ -30,6 +30,7 @@ function buildBackgroundNodes(
   return areaNodes.concat(
     buildOriginalNodes(evaluatedRow, options),
     buildSymmetryNodes(evaluatedRow, options),
+    buildTangentNodes(evaluatedRow, graph, options),
   );
 }
 

@@ -58,7 +58,7 @@ function findSubject(side: ExpressionNode, otherSide: ExpressionNode): Coordinat
 }
 
 /** A subject stays alone on its side: the result is y = 3x², not y/3 = x². */
-function stretchAndShiftComparison(
+function scaleAndShiftComparison(
   { operator, left, right }: Comparison,
   transformation: Transformation,
 ): Comparison {
@@ -105,7 +105,7 @@ function transformComparison(
     left: substituteValues(left, variables, scope),
     right: substituteValues(right, variables, scope),
   };
-  return stretchAndShiftComparison(isSwapped ? invertEquation(closed) : closed, transformation);
+  return scaleAndShiftComparison(isSwapped ? invertEquation(closed) : closed, transformation);
 }
 
 function transformPath(

@@ -44,7 +44,7 @@ export function createHandleDragHandler({
 }: HandleDragOptions): CanvasPointerHandler {
   let drag: Drag | undefined;
 
-  function previewDrag(current: Drag, { screenPoint, worldPoint }: PointerSample): Drag {
+  function advanceDrag(current: Drag, { screenPoint, worldPoint }: PointerSample): Drag {
     const { handle, downSample, context, hasMoved } = current;
     if (!hasMoved) {
       if (getDistance(screenPoint, downSample.screenPoint) <= TAP_TOLERANCE_PX) return current;
@@ -64,7 +64,7 @@ export function createHandleDragHandler({
     if (drag === undefined) return undefined;
 
     if (event.type === 'cancel') store.cancelPreview();
-    else drag = previewDrag(drag, event);
+    else drag = advanceDrag(drag, event);
     if (event.type === 'up') store.commitPreview();
     if (event.type !== 'move') drag = undefined;
     return undefined;

@@ -1,6 +1,7 @@
 import { pairs, sort } from 'd3-array';
 import { compileExpression } from '../../../expression/compile';
 import type { ExpressionNode } from '../../../expression/syntaxTree';
+import type { RealFunction } from '../../../math/interval';
 import { deduplicatePositions, isNearZero } from '../../../math/roots';
 import { isFinitePoint, type Point, type Vector } from '../../../math/vector';
 import { findBreakpoints } from '../../../plot/breakpoints';
@@ -21,13 +22,14 @@ interface Features {
   readonly candidates: readonly number[];
 }
 
-const SCAN_RADII = [1, 12, 800];
+/** The radii grow slowly, so that a periodic curve stops the search before a scan aliases it. */
+const SCAN_RADII = [0.8, 3, 12, 50, 200, 800];
 const UNIT_RANGE = { min: 0, max: 1 };
-const SCAN_INTERVAL_COUNT = 64;
+const SCAN_INTERVAL_COUNT = 128;
 const MAX_BREAKPOINT_COUNT = 8;
 const MAX_CANDIDATE_COUNT = 15;
 /** With more features than this near the origin, a function is periodic or has no symmetry. */
-const MAX_ISOLATED_FEATURE_COUNT = 4;
+const MAX_ISOLATED_FEATURE_COUNT = 6;
 const POSITION_RESOLUTION = 1e-12;
 /** From 0.01 to about 100,000, avoiding round numbers, at which step functions jump. */
 const TEST_OFFSETS = Array.from({ length: 24 }, (_, index) => 0.0137 * 1.987 ** index);
@@ -65,16 +67,30 @@ export function findFeatures(expression: ExpressionNode, variableName: string): 
   const allBreakpoints = scanRanges(findBreakpoints, [expression]);
   const breakpoints = sort(listNearestToZero(allBreakpoints, MAX_BREAKPOINT_COUNT));
   const midpoints = pairs(breakpoints, (a, b) => (a + b) / 2);
-  const positions = [0].concat(
-    breakpoints,
-    midpoints,
-    scanRanges(findExpressionRoots, derivatives),
-  );
+  // Many breakpoints determine the candidates alone, and a scan among their poles is slow.
+  const derivativeRoots =
+    breakpoints.length > MAX_ISOLATED_FEATURE_COUNT
+      ? []
+      : scanRanges(findExpressionRoots, derivatives);
+  const positions = [0].concat(breakpoints, midpoints, derivativeRoots);
   return { breakpoints, candidates: listNearestToZero(positions, MAX_CANDIDATE_COUNT) };
 }
 
+/** Caches by position, because the candidates of a periodic curve share their breakpoints. */
+function createExactEvaluator({ expression, variableName }: ExplicitCurve): RealFunction {
+  const values = new Map<number, number>();
+  return (x) => {
+    const key = Math.round(x / RELATIVE_TOLERANCE);
+    const value = values.get(key) ?? evaluateExactly(expression, variableName, x);
+    values.set(key, value);
+    return value;
+  };
+}
+
 /** Treats the curve as y = f(x), whatever its variable. */
-function createFunctionSearch({ expression, variableName }: ExplicitCurve): SymmetrySearch {
+function createFunctionSearch(curve: ExplicitCurve): SymmetrySearch {
+  const { expression, variableName } = curve;
+  const getExactValue = createExactEvaluator(curve);
   const evaluate = compileExpression(expression, [variableName]);
   const { breakpoints, candidates } = findFeatures(expression, variableName);
   const samples = TEST_OFFSETS.flatMap((offset) => [offset, -offset])
@@ -103,8 +119,8 @@ function createFunctionSearch({ expression, variableName }: ExplicitCurve): Symm
     const isOblique = imageX !== mapPoint({ x: breakpoint, y: 1 }).x;
     if (isOblique) return isBreakpoint(mapPoint(createCandidatePoint(breakpoint)).x);
 
-    const y = evaluateExactly(expression, variableName, breakpoint);
-    const imageY = evaluateExactly(expression, variableName, imageX);
+    const y = getExactValue(breakpoint);
+    const imageY = getExactValue(imageX);
     if (Number.isNaN(y)) return Number.isNaN(imageY);
 
     const error = imageY - mapPoint({ x: breakpoint, y }).y;
@@ -113,7 +129,7 @@ function createFunctionSearch({ expression, variableName }: ExplicitCurve): Symm
 
   /** Averages a pair of opposite points, because a centre need not be on the curve. */
   function createCandidatePoint(x: number): Point {
-    const y = evaluateExactly(expression, variableName, x);
+    const y = getExactValue(x);
     const [sample] = samples;
     if (Number.isFinite(y) || sample === undefined) return { x, y };
     return { x, y: (sample.y + evaluate(2 * x - sample.x)) / 2 };
