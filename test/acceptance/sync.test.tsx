@@ -107,7 +107,7 @@ test('a lapse stops sync and leads to the Membership screen', async () => {
   backend.ledger.expirePurchases(storeAccount);
   await advanceTime(POLL_INTERVAL_MS);
 
-  await pressControl('Check membership');
+  await pressControl('Check');
 
   expect(await screen.findByRole('heading', { name: 'Membership' })).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ function getCard(page: Page, badge: string, title = 'Lesson') {
 }
 
 /** Reconnecting makes the device sync at once. */
-async function reconnectDevice(page: Page) {
+async function restoreConnection(page: Page) {
   await page.context().setOffline(true);
   await page.context().setOffline(false);
 }
@@ -50,10 +50,10 @@ test('acceptance check 11: an offline edit is pending, and synced after reconnec
 }) => {
   await editOffline(page, 'y=2x');
 
-  await reconnectDevice(page);
+  await restoreConnection(page);
 
   await expect(getCard(page, 'Synced')).toBeVisible();
-  await reconnectDevice(tablet);
+  await restoreConnection(tablet);
   await getCard(tablet, 'Synced').tap();
   await expect(tablet.getByRole('button', { name: /^Edit expression 1.*y=2x/ })).toBeVisible();
 });
@@ -65,9 +65,9 @@ test('acceptance check 12: edits on two devices open a dialog with three choices
   await editOffline(page, 'y=2x');
   await editOffline(tablet, 'y=3x');
 
-  await reconnectDevice(tablet);
+  await restoreConnection(tablet);
   await getCard(tablet, 'Synced').waitFor();
-  await reconnectDevice(page);
+  await restoreConnection(page);
 
   await expect(page.getByRole('button', { name: /^Keep / })).toHaveText([
     'Keep mine',

@@ -47,6 +47,21 @@ describe('scheduling', () => {
     expect(await phone.readBadge(documentId)).toBe('synced');
   });
 
+  test('a write that is always outdated backs off after three attempts', async () => {
+    const { phone, documentId } = await createSyncedDevices();
+    const error = {
+      code: 'version-mismatch',
+      message: '',
+      current: { version: 9, isDeleted: false },
+    };
+    phone.mockRequests(/^PUT/, () => ({ status: 412, bodyText: JSON.stringify(error) }));
+    await phone.editGraph(documentId, 'y=2');
+
+    await phone.clock.advanceTime(20_000);
+
+    expect(phone.listRequests('PUT')).toHaveLength(3);
+  });
+
   test('a failing database is reported', async () => {
     const { phone } = await createSyncedDevices();
     phone.faults.injectFaults(0, Infinity);

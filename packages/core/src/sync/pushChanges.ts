@@ -35,7 +35,7 @@ async function acknowledgeWrite(
   else await records.writeRow(documentId, { baseVersion: version, syncedRevision: localRevision });
 }
 
-/** The server looks for a replay before these checks, so they prove that nothing was written. */
+/** A replay of an applied write gets none of these codes, so they prove that nothing was written. */
 function isRefusal({ code }: ApiFailure): boolean {
   return (
     code === 'version-mismatch' || code === 'membership-required' || isDocumentFailureReason(code)

@@ -1,10 +1,10 @@
-import type { ApiFailure, ApiResult } from '../api/client/apiRequest';
+import { NETWORK_FAILURE, type ApiFailure, type ApiResult } from '../api/client/apiRequest';
 import { pullChanges } from './pullChanges';
 import { pushChanges, replayWrites, type WriteOutcome } from './pushChanges';
 import { captureInterruption, type SyncRun } from './syncRun';
 import { updateSettings } from './syncSettings';
 
-/** Bounds a run while another device keeps writing between this device's pull and its push. */
+/** A pass is repeated when a write was outdated. After this many, the run fails and backs off. */
 const MAX_PASS_COUNT = 3;
 
 /** After any other failure, the remaining requests of the run would fail in the same way. */
@@ -29,15 +29,14 @@ async function runPass(run: SyncRun): Promise<ApiResult<WriteOutcome[]>> {
 /** Downloads and uploads every change. The value is true when the cloud was written to. */
 export async function syncDocuments(run: SyncRun): Promise<ApiResult<boolean>> {
   let hasWritten = false;
-  for (let passCount = 1; ; passCount += 1) {
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
     const outcomes = await runPass(run);
     if (!outcomes.ok) return outcomes;
 
     hasWritten ||= outcomes.value.includes('written');
-    if (!outcomes.value.includes('outdated') || passCount === MAX_PASS_COUNT) {
-      return { ok: true, value: hasWritten };
-    }
+    if (!outcomes.value.includes('outdated')) return { ok: true, value: hasWritten };
   }
+  return NETWORK_FAILURE;
 }
 
 /**

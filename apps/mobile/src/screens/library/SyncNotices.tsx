@@ -38,8 +38,8 @@ export function SyncNotices({ children }: { readonly children: ReactNode }): Rea
       {needsMembership && (
         <Notice
           tone="error"
-          message="Sync has stopped. Your documents are still on this device."
-          action={{ label: 'Check membership', onPress: () => navigation.navigate('Membership') }}
+          message="Sync has stopped. Check your membership, or turn sync off in Settings."
+          action={{ label: 'Check', onPress: () => navigation.navigate('Membership') }}
         />
       )}
       {hasStorageFailed && (
