@@ -12,6 +12,9 @@ const SUMMARY_LABEL_PATTERN =
 /** The middle field of `0,5 m;1,5` split at commas. It must not pass for a note between 0 and 5. */
 const SPLIT_DECIMALS_PATTERN = /^\d[^\s;|]*[\s;|].*\d$/;
 
+/** A number with a unit, or a spreadsheet error such as `#DIV/0!`, but not the heading `1/u`. */
+const FAULTY_READING_PATTERN = /^-?[\d.,]+\s*[^\s\d.,/]|^#\S+[!?]$/;
+
 export type Delimiter = (typeof DELIMITERS)[number];
 
 export interface CsvRecord {
@@ -39,8 +42,9 @@ export function listFilledCells({ cells }: CsvRecord): CsvCell[] {
 /** With spaces as the delimiter the row must have no text, or the title `Lab 3 2027` would match. */
 function isNumericRow(fields: readonly string[], delimiter: Delimiter): boolean {
   if (fields.length < 2) return false;
-  if (delimiter === ',' && fields.slice(1, -1).some((field) => SPLIT_DECIMALS_PATTERN.test(field)))
-    return false;
+  const hasSplitDecimals = fields.slice(1, -1).some((field) => SPLIT_DECIMALS_PATTERN.test(field));
+  if (delimiter === ',' && hasSplitDecimals) return false;
+
   const numberCount = fields.filter((field) => parseCsvCell(field).kind === 'number').length;
   return numberCount >= (delimiter === ' ' ? fields.length : 2);
 }
@@ -55,12 +59,12 @@ function clearTextColumns(records: readonly CsvRecord[], firstNumericIndex: numb
   return records.map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(clearCell) }));
 }
 
-/** Whether a row that has text is still a reading, such as `O.5, 2` or `5 cm, 2 N`, but not `1/u, 1/v`. */
+/** Whether a row that has text is a mistyped reading, which must not be dropped as a title. */
 function isFaultyDataRecord(record: CsvRecord): boolean {
   const cells = listFilledCells(record);
   const hasNumber = cells.some(({ kind }) => kind === 'number');
-  const hasUnits = cells.every(({ text }) => /^-?[\d.,]+\s*[^\s\d.,/]/.test(text));
-  return cells.length === 2 ? hasNumber || hasUnits : cells[0]?.kind === 'number';
+  const isAllFaulty = cells.every(({ text }) => FAULTY_READING_PATTERN.test(text));
+  return cells.length === 2 ? hasNumber || isAllFaulty : cells[0]?.kind === 'number';
 }
 
 /** Aligned columns have runs of spaces, and the space in `1, 2` is not a delimiter. */

@@ -91,6 +91,7 @@ test.each([
   ['a typing mistake', '1,2\n\n3,4o', '“4o” in row 3 isn’t a number'],
   ['a typing mistake in the first row', 'O.5,2\n3,4', '“O.5” in row 1 isn’t a number'],
   ['units in the first row', '5 cm,2 N\n6,3', '“5 cm” in row 1 isn’t a number'],
+  ['spreadsheet errors in the first row', 't,v\n#REF!,#DIV/0!\n1,2', '“#REF!” in row 2'],
   ['a summary row', 'A,1,2\nB,3,4\nMean,2,3', '“Mean” in row 3 isn’t a number'],
   ['an overflowing number', '1,2\n3,1e999', '“1e999” in row 2 isn’t a number'],
   ['a lone number in aligned columns', '1 2\n  4', 'Row 2 has one number'],
