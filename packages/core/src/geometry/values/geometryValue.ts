@@ -83,7 +83,7 @@ export const CURVE_TYPES = ['conic', 'graph', 'locus'] as const;
 export const LINEAR_OR_CIRCULAR_TYPES = [...LINEAR_TYPES, ...CIRCULAR_TYPES] as const;
 export const INTERSECTABLE_TYPES = [...LINEAR_OR_CIRCULAR_TYPES, 'conic', 'graph'] as const;
 export const PATH_TYPES = [...LINEAR_OR_CIRCULAR_TYPES, 'polygon', ...CURVE_TYPES] as const;
-export const MIRROR_TYPES = ['point', ...LINEAR_TYPES] as const;
+export const MIRROR_TYPES = [...LINEAR_TYPES, 'point'] as const;
 export const SHAPE_TYPES = ['point', ...PATH_TYPES] as const;
 
 export function hasValueType<Type extends ValueType>(

@@ -59,8 +59,12 @@ export function getSignedDistance({ origin, direction }: LinearValue, point: Poi
 }
 
 export function reflectInLine(point: Point, line: LinearValue): Point {
-  const foot = getLinePoint(line, getLineParameter(line, point));
-  return { x: 2 * foot.x - point.x, y: 2 * foot.y - point.y };
+  const { origin, direction } = line;
+  const t = getLineParameter(line, point);
+  return {
+    x: 2 * (origin.x + direction.x * t) - point.x,
+    y: 2 * (origin.y + direction.y * t) - point.y,
+  };
 }
 
 export function createPerpendicularBisector(a: Point, b: Point): LinearValue | undefined {
