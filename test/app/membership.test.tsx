@@ -5,8 +5,6 @@ import { chooseCardAction, findCard } from '../support/library';
 import { createTestServices, pressControl, renderApp } from '../support/renderApp';
 import { findHeading, openSettings, pressButtons, renderFullLibrary } from '../support/settings';
 
-const LIMIT_HEADING = 'The free plan holds 5 documents';
-
 async function renderMembership(services = createTestServices()) {
   await renderApp(services);
   await openSettings();
@@ -24,12 +22,12 @@ describe('the free limit', () => {
   });
 
   test('blocks an import', async () => {
-    const { filePicker } = await renderFullLibrary();
+    const { filePicker, storage } = await renderFullLibrary();
     filePicker.setFile(createDocumentFileText(EMPTY_BODIES.graph));
 
-    await pressControl('Import a file');
+    await pressButtons('Import a file', 'Go to Library');
 
-    expect(await findHeading(LIMIT_HEADING)).toBeOnTheScreen();
+    expect(await storage.documents.listDocuments()).toHaveLength(5);
   });
 
   test('ends with a purchase', async () => {
