@@ -19,6 +19,8 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
+    // three.js has deprecated its CommonJS entry point.
+    moduleNameMapper: { '^three$': '<rootDir>/node_modules/three/build/three.module.js' },
     transform: { '\\.[cm]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: createTransformIgnorePatterns(ESM_PACKAGES),
     setupFiles: ['<rootDir>/test/setup/seedPropertyTests.ts'],
