@@ -118,6 +118,7 @@ describe('errors', () => {
     ['y=1.2.3', '1.2.3', 'A number can have only one decimal point.'],
     ['y=1 000', '1 000', 'Add an operator between 1 and 000, or delete the space.'],
     ['y=0,5x', ',', 'Write a decimal as 1.5, or a point as (1, 5).'],
+    ['y=x^2, x>0', ',', 'Put a condition in braces, as in y=x {x>0}.'],
     ['y=4e5', '4e5', 'Write 4E5 for 4×10^5, or 4e*5 to multiply by the number e.'],
     ['y=1E999', '1E999', 'This number is too large.'],
     ['y=x🙂', '🙂', '“🙂” can’t be used here. Delete it.'],

@@ -10,6 +10,7 @@ import { parseBracketed } from './syntaxErrors';
 import type { TokenStream } from './tokenStream';
 
 const MAX_TUPLE_LENGTH = 3;
+const RESTRICTION_HINT = 'Put a condition in braces, as in y=x {x>0}.';
 
 function isTupleStart(stream: TokenStream, offset: number): boolean {
   return (
@@ -49,8 +50,14 @@ function parseStatementBody(stream: TokenStream): StatementBody {
   const comparisons = parseComparisons(stream, expression);
   if (comparisons.length > 1 && comparisons.some(({ operator }) => operator === '=')) {
     const span = joinSpans(firstOperatorSpan, stream.getToken(-1).span);
-    const message = 'An equation has one “=”. Put a condition in braces, as in y=x {x>0}.';
+    const message = `An equation has one “=”. ${RESTRICTION_HINT}`;
     throw new ParseError('unexpectedToken', span, message);
+  }
+  const nextToken = stream.getToken();
+  const hasConditionAfterComma =
+    nextToken.text === ',' && /[<>≤≥≠]/.test(stream.source.slice(nextToken.span.end));
+  if (comparisons.length > 0 && hasConditionAfterComma) {
+    throw new ParseError('unexpectedToken', nextToken.span, RESTRICTION_HINT);
   }
   return comparisons.length === 0
     ? { kind: 'expression', expression }
