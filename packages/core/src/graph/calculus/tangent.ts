@@ -1,7 +1,6 @@
 import { least } from 'd3-array';
 import { createMemoizer } from '../../common/memoize';
 import type { Scope } from '../../expression/scope';
-import { createVariable } from '../../expression/syntaxTree';
 import { formatExactNumber } from '../../math/formatExact';
 import { findRoots } from '../../math/roots';
 import {
@@ -23,6 +22,7 @@ import { compileDerivative } from '../../plot/expressionRoots';
 import { compileImplicitForm } from '../../plot/keyPoints/implicitPoints';
 import {
   compilePoint,
+  getCoordinateTrees,
   getExactPoint,
   type Parametrization,
 } from '../../plot/keyPoints/parametrization';
@@ -70,10 +70,7 @@ function getNeighborhood(
   const { variableName } = curve;
   const offset = NEIGHBOR_OFFSET * Math.max(1, Math.abs(position));
   const range = { min: position - offset, max: position + offset };
-  if (curve.kind === 'parametric') return { ...curve, range, intervalCount: 1 };
-
-  const x = variableName === 'x' ? createVariable('x') : curve.expression;
-  const y = variableName === 'y' ? createVariable('y') : curve.expression;
+  const { x, y } = curve.kind === 'parametric' ? curve : getCoordinateTrees(curve);
   return { variableName, x, y, range, intervalCount: 1 };
 }
 

@@ -16,6 +16,14 @@ export interface Parametrization extends ScanDomain {
   readonly y: ExpressionNode;
 }
 
+export function getCoordinateTrees({
+  variableName,
+  expression,
+}: ExplicitCurve): Pick<Parametrization, 'x' | 'y'> {
+  const variable = createVariable(variableName);
+  return variableName === 'x' ? { x: variable, y: expression } : { x: expression, y: variable };
+}
+
 export function createParametrization(
   curve: ExplicitCurve | ParametricCurve,
   viewport: Viewport,
@@ -24,10 +32,7 @@ export function createParametrization(
   if (curve.kind === 'parametric') {
     return { ...curve, intervalCount: SAMPLER_SETTINGS[quality].intervalCount };
   }
-  const { variableName, expression } = curve;
-  const variable = createVariable(variableName);
-  const [x, y] = variableName === 'x' ? [variable, expression] : [expression, variable];
-  return { ...getAxisDomain(variableName, viewport, quality), x, y };
+  return { ...getAxisDomain(curve.variableName, viewport, quality), ...getCoordinateTrees(curve) };
 }
 
 /** The point is not finite at a hole or a pole, even if rounding gives the trees a value there. */
