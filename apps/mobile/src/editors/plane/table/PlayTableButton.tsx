@@ -1,7 +1,7 @@
 import { getTablePoints } from '@app/core/graph/table/dataTable';
 import { createTablePlayer, PLAYED_POINT_COUNT_KEY } from '@app/core/graph/table/tablePlayer';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -31,7 +31,7 @@ export function PlayTableButton(): ReactElement {
 
   return (
     <IconButton
-      icon={isPlaying ? Square : Play}
+      icon={isPlaying ? CircleStop : Play}
       label={isPlaying ? 'Stop playing the table' : 'Play the table'}
       isSelected={isPlaying}
       isDisabled={!canPlay}
