@@ -13,6 +13,15 @@ module.exports = defineConfig(
       'no-eval': 'error',
       'no-new-func': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ImportDeclaration[source.value='zod'][importKind='value'] > ImportSpecifier[imported.name='z']",
+          message:
+            "Use `import * as z from 'zod'`: the named import prevents tree shaking in WebView pages.",
+        },
+      ],
       // tsc and dependency-cruiser check imports, without parsing every dependency again.
       'import/default': 'off',
       'import/export': 'off',
@@ -34,6 +43,28 @@ module.exports = defineConfig(
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',
         { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    // @types/papaparse declares Node's globals, so tsc does not reject these in core.
+    files: ['packages/core/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'Buffer',
+        'console',
+        'fetch',
+        'Intl',
+        'performance',
+        'process',
+        'setInterval',
+        'setTimeout',
+        'structuredClone',
+        'TextDecoder',
+        'URL',
+        'URLSearchParams',
       ],
     },
   },

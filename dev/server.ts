@@ -7,7 +7,7 @@ import type { ServerDependencies } from '@app/server/src/dependencies';
 import { runUntilShutdown } from '@app/server/src/runUntilShutdown';
 import { systemClock } from '@app/server/src/time';
 import cors from '@fastify/cors';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DEV_SERVER_SETTINGS } from './backend/devSettings';
 import { loadFakePurchases, registerFakeStoreRoutes } from './backend/fakeStoreRoutes';
 import { ensureLocalDatabase, PostgresUnreachableError } from './backend/localDatabase';

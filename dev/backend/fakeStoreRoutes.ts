@@ -3,7 +3,7 @@ import { refreshPurchase } from '@app/server/src/billing/purchases';
 import type { ServerDependencies } from '@app/server/src/dependencies';
 import type { ApiServer } from '@app/server/src/http/routes';
 import type { Pool } from 'pg';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { FakePurchase, FakeStoreLedger } from '../fakes/fakeStoreLedger';
 
 const storeAccountSchema = z.object({ storeAccount: z.string() });

@@ -1,5 +1,5 @@
 import { DEFAULT_STORAGE_QUOTA_BYTES } from '@app/core/api/limits';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 /** The job worker holds one connection to listen for new jobs. */

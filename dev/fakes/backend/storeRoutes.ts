@@ -1,5 +1,5 @@
 import { productIdSchema } from '@app/core/api/entitlement';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createSuccess, type FakeRoute, type PublicRequest } from './fakeRoute';
 
 const orderSchema = z.object({

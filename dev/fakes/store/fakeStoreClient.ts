@@ -10,7 +10,7 @@ import type {
   StoreResult,
   StoreTransaction,
 } from '@app/core/membership/storeClient';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export type PaymentChoice = 'succeed' | 'cancel' | 'refuse' | 'defer';
 export type LedgerAction = 'approve' | 'renew' | 'expire';

@@ -21,7 +21,7 @@ import {
   type RequestPurchaseProps,
 } from 'expo-iap';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { fetchPlans } from './storePlans';
 
 const STORE_NAME = Platform.OS === 'ios' ? 'apple' : 'google';

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const buildSettingsSchema = z.object({ serverUrl: z.string() });
 

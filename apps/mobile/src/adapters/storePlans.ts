@@ -12,7 +12,7 @@ import {
   type ProductSubscriptionIOS,
   type SubscriptionOffer,
 } from 'expo-iap';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const DAYS_PER_WEEK = 7;
 const ISO_PERIOD_PATTERN = /^P(?:(\d+)Y|(\d+)M|(?:(\d+)W)?(?:(\d+)D)?)$/;

@@ -2,7 +2,7 @@ import { MAX_FEEDBACK_BODY_LENGTH } from '@app/core/api/limits';
 import type { DraftErrors } from '@app/core/feedback/feedbackMessage';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useStorageAction } from '../documents/useStorageAction';
 import type { Preference } from '../storage/preferenceRepository';
 import { usePreference } from '../storage/usePreference';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createTestStorage } from './test/createTestStorage';
 
 const PEN_WIDTH = { key: 'penWidth', schema: z.number().positive(), defaultValue: 2 };

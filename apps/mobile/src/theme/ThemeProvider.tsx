@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Preference } from '../storage/preferenceRepository';
 import { usePreference } from '../storage/usePreference';
 import { DARK_THEME, LIGHT_THEME } from './theme';

@@ -1,5 +1,5 @@
 import { formulaLayoutSchema } from '@app/core/scene/formulaLayout';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export interface TypesetRequest {
   readonly latex: string;

@@ -4,7 +4,7 @@ import { cameraSchema, type Camera } from '@app/core/plot3d/camera/camera';
 import { measurementsSchema } from '@app/core/plot3d/figure/measurements';
 import type { Plot3dContent } from '@app/core/plot3d/plot3dContent';
 import type { SceneTheme } from '@app/core/scene/sceneTheme';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Sizes are in points. The bitmap has `pixelRatio` pixels per point. */
 export interface CanvasSize extends Size {

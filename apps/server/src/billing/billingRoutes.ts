@@ -4,7 +4,7 @@ import {
   purchaseResponseSchema,
   storeNameSchema,
 } from '@app/core/api/purchases';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireSessionAccount } from '../accounts/accountAccess';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';

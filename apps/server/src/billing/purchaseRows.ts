@@ -1,5 +1,5 @@
 import type { StoreName } from '@app/core/api/purchases';
-import { z } from 'zod';
+import * as z from 'zod';
 import { lockAccounts } from '../accounts/accountAccess';
 import type { Database, DatabaseTransaction, Tables } from '../database/tables';
 import type { ServerDependencies } from '../dependencies';

@@ -1,5 +1,5 @@
 import { feedbackSchema } from '@app/core/api/feedback';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireSessionAccount } from '../accounts/accountAccess';
 import type { ServerDependencies } from '../dependencies';
 import { getRequester } from '../http/authentication';

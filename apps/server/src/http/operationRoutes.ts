@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from './apiError';
 import { type ApiServer, ERROR_RESPONSES } from './routes';

@@ -1,7 +1,7 @@
 import { cloudAssetSchema } from '@app/core/api/assets';
 import { hex256Schema } from '@app/core/api/fields';
 import { MAX_UPLOAD_BYTE_COUNT } from '@app/core/api/limits';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireSessionAccount } from '../accounts/accountAccess';
 import type { ServerDependencies } from '../dependencies';
 import { type ApiServer, ERROR_RESPONSES, NO_CONTENT_RESPONSES } from '../http/routes';

@@ -1,6 +1,6 @@
 import { changePageSchema, cloudDocumentSchema, formatEntityTag } from '@app/core/api/documents';
 import { MAX_CHANGE_PAGE_SIZE } from '@app/core/api/limits';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireSessionAccount } from '../accounts/accountAccess';
 import type { ServerDependencies } from '../dependencies';
 import { type ApiServer, ERROR_RESPONSES } from '../http/routes';

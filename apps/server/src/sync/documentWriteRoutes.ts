@@ -4,7 +4,7 @@ import {
   writeResponseSchema,
 } from '@app/core/api/documents';
 import { MAX_UPLOAD_BYTE_COUNT } from '@app/core/api/limits';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Session } from '../accounts/accessTokens';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';

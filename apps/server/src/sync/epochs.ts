@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { SessionAccount } from '../accounts/accountAccess';
 import type { Database, DatabaseTransaction } from '../database/tables';
 import { ApiError } from '../http/apiError';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { entitlementSchema } from './entitlement';
 import { hex256Schema, timestampSchema } from './fields';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_ASSET_URI_LENGTH } from './limits';
 
 /** An immutable raster image. Its key is the SHA-256 of `dataUri`. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { base64Schema, hex256Schema, textSchema, timestampSchema } from './fields';
 import { MAX_DOCUMENT_ASSET_COUNT, MAX_THUMBNAIL_BASE64_LENGTH } from './limits';
 

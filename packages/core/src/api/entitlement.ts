@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { timestampSchema } from './fields';
 
 /** The ids of the two products, the same in App Store Connect and the Play Console. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { documentStateSchema } from './documents';
 import { hex256Schema } from './fields';
 

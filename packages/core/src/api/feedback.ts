@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_FEEDBACK_BODY_LENGTH, MAX_FEEDBACK_CONTACT_LENGTH } from './limits';
 
 /** Pasted text can hold an invisible U+0000, which the user could not find in order to remove it. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** PostgreSQL's `text` cannot hold U+0000. JSON text always passes, since JSON escapes it. */
 export const textSchema = z

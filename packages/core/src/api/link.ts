@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountSchema } from './account';
 import { purchaseProofSchema } from './purchases';
 import { recoveryCodeSchema } from './recoveryCode';

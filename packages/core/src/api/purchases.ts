@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { entitlementSchema, productIdSchema } from './entitlement';
 
 const MAX_PURCHASE_TOKEN_LENGTH = 32_768;

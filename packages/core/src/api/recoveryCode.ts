@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Drops separators and reads O as 0, and I and L as 1, since codes are copied by hand. */
 function normalizeRecoveryCode(text: string): string {

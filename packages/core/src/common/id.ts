@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Identifies a row, object or item inside a document. */
 export const idSchema = z.string().min(1).max(64);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { view2dSchema, type View2d } from '../math/viewport';
 import {
   EMPTY_GEOMETRY_CONTENT,

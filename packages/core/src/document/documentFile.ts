@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseJson } from '../common/parseJson';
 import type { Result } from '../common/result';
 import type { DocumentBody } from './documentBody';

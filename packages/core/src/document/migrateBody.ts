@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Result } from '../common/result';
 
 /** Why a stored body cannot be opened. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatFixed, formatNumber } from '../math/formatNumber';
 import { clampNumber } from '../math/scalar';
 import type { ParameterValues } from './scope';

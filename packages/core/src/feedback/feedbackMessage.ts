@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { feedbackSchema, type Feedback } from '../api/feedback';
 import type { Result } from '../common/result';
 

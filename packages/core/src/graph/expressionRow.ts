@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common/id';
 import { sourceSchema } from '../expression/rows/sourceRow';
 import { LINE_WIDTHS, lineStyleSchema } from '../scene/lineStyle';

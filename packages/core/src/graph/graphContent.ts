@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AngleUnit } from '../expression/angleUnit';
 import type { Parameter } from '../expression/parameter';
 import type { ListRules } from '../expression/rows/rowEdits';

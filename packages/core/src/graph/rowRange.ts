@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Result } from '../common/result';
 import type { AngleUnit } from '../expression/angleUnit';
 import { evaluateExpression } from '../expression/compile';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { clampNumber } from './scalar';
 
 export const pointSchema = z.strictObject({ x: z.number(), y: z.number() });

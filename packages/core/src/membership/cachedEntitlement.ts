@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { entitlementSchema, type Entitlement } from '../api/entitlement';
 import { isMember } from './entitlementRules';
 

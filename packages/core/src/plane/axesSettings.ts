@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AngleUnit } from '../expression/angleUnit';
 import type { TickUnit } from '../scene/ticks';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { angleUnitSchema } from '../expression/angleUnit';
 import { parametersSchema } from '../expression/parameter';
 import { findDependencyError } from '../geometry/evaluation/dependencies';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { parametersSchema } from '../expression/parameter';
 import { resolveListRows, type ListRules } from '../expression/rows/rowEdits';
 import { MAX_ROW_COUNT } from '../expression/rows/sourceRow';

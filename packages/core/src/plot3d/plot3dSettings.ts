@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { angleUnitSchema } from '../expression/angleUnit';
 import type { Interval } from '../math/interval';
 

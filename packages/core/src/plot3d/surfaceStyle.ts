@@ -1,5 +1,5 @@
 import { interpolateViridis } from 'd3-scale-chromatic';
-import { z } from 'zod';
+import * as z from 'zod';
 import { colorSchema } from '../scene/sceneTheme';
 
 /** An absent option follows the kind of object, which changes as the user types. */

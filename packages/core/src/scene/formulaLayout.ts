@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { colorSchema } from './sceneTheme';
 
 export const MAX_LATEX_LENGTH = 4000;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { cloudAssetSchema } from '../api/assets';
 import type { SendApiRequest } from '../api/client/apiRequest';
 import {

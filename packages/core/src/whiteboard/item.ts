@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common/id';
 import { view2dSchema } from '../math/viewport';
 import { planeContentSchema } from '../plane/planeContent';

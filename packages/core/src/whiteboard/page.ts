@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DARK_SCENE_THEME, LIGHT_SCENE_THEME, type SceneTheme } from '../scene/sceneTheme';
 
 export const pageSchema = z.strictObject({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { EditorStore } from '../editor/editorStore';
 import type { View2d } from '../math/viewport';
 import { listPlaneLatex } from '../plane/buildPlaneScene';

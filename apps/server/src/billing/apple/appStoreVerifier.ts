@@ -3,7 +3,7 @@ import {
   VerificationException,
   VerificationStatus,
 } from '@apple/app-store-server-library';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerClock } from '../../time';
 import {
   createStoreUnavailableError,

@@ -1,6 +1,6 @@
 import { LIFETIME_PRODUCT_ID } from '@app/core/api/entitlement';
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerClock } from '../../time';
 import {
   createStoreUnavailableError,

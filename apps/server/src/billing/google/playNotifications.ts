@@ -4,7 +4,7 @@ import {
   SUBSCRIPTION_PRODUCT_ID,
 } from '@app/core/api/entitlement';
 import { jwtVerify, type JWTVerifyGetKey } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { StoreNotification } from '../storeVerifier';
 
 export const GOOGLE_KEY_SET_URL = 'https://www.googleapis.com/oauth2/v3/certs';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createTaskQueue } from '../../common/taskQueue';
 import type { ReadonlyStore } from '../../editor/editorStore';

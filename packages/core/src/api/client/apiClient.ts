@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Feedback } from '../feedback';
 import { linkPreviewSchema, type LinkCredential } from '../link';
 import { purchaseResponseSchema, type PurchaseProof, type PurchaseResponse } from '../purchases';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { CreateId } from '../../common/id';
 import { tokenResponseSchema, type Registration } from '../account';
 import {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const MAX_ARRAY_LENGTH = 3;
 const MAX_STRING_LENGTH = 12;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../../common/id';
 
 export const MAX_FORMULA_LENGTH = 200;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../../common/id';
 import { pointSchema } from '../../math/vector';
 import { MAX_LATEX_LENGTH } from '../../scene/formulaLayout';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../../common/id';
 import { parameterNameSchema } from '../../expression/parameter';
 import { rangeSourcesSchema } from '../rowRange';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Result } from '../../common/result';
 import { parseNumberInput } from '../../expression/numberInput';
 import type { Point } from '../../math/vector';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { parameterNameSchema } from '../../expression/parameter';
 import type { ParameterValues } from '../../expression/scope';
 import type { Point, Vector } from '../../math/vector';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { clampNumber, getModulo, toRadians } from '../../math/scalar';
 import type { Vector3 } from '../space/vector3';
 
