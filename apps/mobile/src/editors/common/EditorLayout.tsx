@@ -1,5 +1,5 @@
 import type { Size } from '@app/core/math/viewport';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsPresenting } from '../../presentation/presentationContext';
@@ -7,11 +7,11 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useBackButton } from '../../ui/useBackButton';
 import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
-import { BottomSheet } from './BottomSheet';
 import { CanvasArea } from './CanvasArea';
-import type { SheetPosition } from './sheetPosition';
-import { SidePanel } from './SidePanel';
+import { EditorPanel } from './EditorPanel';
+import { InitialTabContext } from './initialTabContext';
 import { useLayoutMode } from './useLayoutMode';
+import { usePanelPosition } from './usePanelPosition';
 
 export interface EditorTab {
   readonly label: string;
@@ -43,13 +43,15 @@ export function EditorLayout({
   const isPresenting = useIsPresenting();
   const bottomInset = useSafeAreaInsets().bottom;
   const systemKeyboardHeight = useKeyboardHeight();
-  const [tabIndex, setTabIndex] = useState(0);
-  const [position, setPosition] = useState<SheetPosition>('half');
+  const initialTabLabel = useContext(InitialTabContext);
+  const initialTabIndex = tabs.findIndex(({ label }) => label === initialTabLabel);
+  const [tabIndex, setTabIndex] = useState(Math.max(initialTabIndex, 0));
+  const [position, setPosition] = usePanelPosition(inspector !== undefined);
 
   const hasSheet = layoutMode === 'portraitPhone';
   const isTablet = layoutMode === 'tablet';
   const isTyping = !isTablet && (keyboard !== undefined || systemKeyboardHeight > 0);
-  const PanelContainer = hasSheet ? BottomSheet : SidePanel;
+  const isKeyboardInPanel = isTablet && !isPresenting;
   useBackButton(hasSheet && position === 'full', () => setPosition('half'));
 
   function selectTab(index: number): void {
@@ -62,14 +64,21 @@ export function EditorLayout({
       <View style={[styles.workspace, !hasSheet && !isPresenting && styles.workspaceWithSidePanel]}>
         <CanvasArea renderCanvas={renderCanvas} />
         {isPresenting ? (
-          <ScrollView style={styles.sliders}>{sliders}</ScrollView>
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            style={styles.sliderBar}
+            contentContainerStyle={styles.sliders}
+          >
+            {sliders}
+          </ScrollView>
         ) : (
-          <PanelContainer
-            position={inspector && position === 'collapsed' ? 'half' : position}
+          <EditorPanel
+            isSheet={hasSheet}
+            position={position}
             onPositionChange={setPosition}
             isTyping={isTyping}
             tabBar={
-              !inspector && (
+              inspector ? undefined : (
                 <SegmentedControl
                   isTabList
                   label="Panels"
@@ -83,12 +92,12 @@ export function EditorLayout({
             <View key={tabIndex} style={styles.fill}>
               {inspector ?? tabs[tabIndex]?.content}
             </View>
-            {isTablet && keyboard}
-          </PanelContainer>
+            {isKeyboardInPanel && keyboard}
+          </EditorPanel>
         )}
       </View>
       <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, systemKeyboardHeight) }]}>
-        {!isTablet && keyboard}
+        {!isKeyboardInPanel && keyboard}
       </View>
     </View>
   );
@@ -99,6 +108,7 @@ const useStyles = createThemedStyles(({ colors, scene }) => ({
   workspace: { flex: 1, overflow: 'hidden', backgroundColor: scene.background },
   // The canvas stays the first child in both layouts, so rotating the device does not remount it.
   workspaceWithSidePanel: { flexDirection: 'row-reverse' },
-  sliders: { flexGrow: 0, alignSelf: 'center', width: '100%', maxWidth: 560, maxHeight: '30%' },
+  sliderBar: { flexGrow: 0, maxHeight: '36%', backgroundColor: colors.surface },
+  sliders: { alignSelf: 'center', width: '100%', maxWidth: 560 },
   footer: { backgroundColor: colors.surface },
 }));

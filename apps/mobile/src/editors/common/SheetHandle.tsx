@@ -1,37 +1,50 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '../../theme/useTheme';
-import { SHEET_HANDLE_HEIGHT, type SheetPosition } from './sheetPosition';
+import {
+  findNearestPosition,
+  SHEET_ANIMATION,
+  SHEET_HANDLE_HEIGHT,
+  type PanelPosition,
+  type SheetHeights,
+} from './panelPosition';
 
 const DRAG_THRESHOLD_PX = 8;
 /** A released sheet is treated as if it kept its velocity for this long. */
 const MOMENTUM_SECONDS = 0.15;
-const HANDLE_HIT_SLOP = { top: 20 };
 
-const NEXT_POSITIONS: Record<SheetPosition, SheetPosition> = {
+const NEXT_POSITIONS: Record<PanelPosition, PanelPosition> = {
   collapsed: 'half',
   half: 'full',
   full: 'collapsed',
 };
 
 interface SheetHandleProps {
-  readonly position: SheetPosition;
+  readonly position: PanelPosition;
   readonly height: SharedValue<number>;
-  readonly minHeight: number;
-  readonly maxHeight: number;
-  readonly onPositionChange: (position: SheetPosition) => void;
-  readonly onRelease: (projectedHeight: number) => void;
+  readonly heights: SheetHeights;
+  readonly onPositionChange: (position: PanelPosition) => void;
   /** Drags the sheet too. */
   readonly children: ReactNode;
 }
 
 export function SheetHandle(props: SheetHandleProps): ReactElement {
-  const { position, height, minHeight, maxHeight, onPositionChange, onRelease, children } = props;
+  const { position, height, heights, onPositionChange, children } = props;
+  const { collapsed: minHeight, full: maxHeight } = heights;
   const styles = useStyles();
   const dragOffset = useSharedValue(0);
+
+  const handleRelease = useCallback(
+    (projectedHeight: number) => {
+      const nearestPosition = findNearestPosition(heights, projectedHeight);
+      height.set(withTiming(heights[nearestPosition], SHEET_ANIMATION));
+      onPositionChange(nearestPosition);
+    },
+    [height, heights, onPositionChange],
+  );
 
   // Window coordinates, because the handle itself moves during the drag.
   const gesture = useMemo(
@@ -48,9 +61,9 @@ export function SheetHandle(props: SheetHandleProps): ReactElement {
         })
         .onEnd(({ velocityY }) => {
           'worklet';
-          scheduleOnRN(onRelease, height.get() - velocityY * MOMENTUM_SECONDS);
+          scheduleOnRN(handleRelease, height.get() - velocityY * MOMENTUM_SECONDS);
         }),
-    [dragOffset, height, maxHeight, minHeight, onRelease],
+    [dragOffset, handleRelease, height, maxHeight, minHeight],
   );
 
   return (
@@ -59,7 +72,6 @@ export function SheetHandle(props: SheetHandleProps): ReactElement {
         <Pressable
           role="button"
           aria-label={position === 'full' ? 'Collapse panel' : 'Expand panel'}
-          hitSlop={HANDLE_HIT_SLOP}
           onPress={() => onPositionChange(NEXT_POSITIONS[position])}
           style={styles.handle}
         >
@@ -72,11 +84,11 @@ export function SheetHandle(props: SheetHandleProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // No `hitSlop`: on Android, a tap inside it would also reach the canvas's gesture.
   handle: {
-    alignSelf: 'center',
+    alignItems: 'center',
     justifyContent: 'center',
     height: SHEET_HANDLE_HEIGHT,
-    paddingHorizontal: 24,
   },
   indicator: {
     width: 36,

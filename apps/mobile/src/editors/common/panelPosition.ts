@@ -1,8 +1,10 @@
-const SHEET_POSITIONS = ['collapsed', 'half', 'full'] as const;
+const PANEL_POSITIONS = ['collapsed', 'half', 'full'] as const;
 
-export type SheetPosition = (typeof SHEET_POSITIONS)[number];
-export type SheetHeights = Readonly<Record<SheetPosition, number>>;
+/** A side panel has one width, so `half` and `full` differ only for a sheet. */
+export type PanelPosition = (typeof PANEL_POSITIONS)[number];
+export type SheetHeights = Readonly<Record<PanelPosition, number>>;
 
+export const SHEET_ANIMATION = { duration: 180 };
 export const SHEET_HANDLE_HEIGHT = 24;
 const TAB_BAR_HEIGHT = 52;
 const HALF_HEIGHT_FRACTION = 0.41;
@@ -23,8 +25,8 @@ export function getTypingSheetHeight(windowHeight: number): number {
   return Math.min(MAX_TYPING_HEIGHT, Math.round(windowHeight * TYPING_HEIGHT_FRACTION));
 }
 
-export function findNearestSheetPosition(heights: SheetHeights, height: number): SheetPosition {
-  return SHEET_POSITIONS.reduce((nearest, position) =>
+export function findNearestPosition(heights: SheetHeights, height: number): PanelPosition {
+  return PANEL_POSITIONS.reduce((nearest, position) =>
     Math.abs(heights[position] - height) < Math.abs(heights[nearest] - height) ? position : nearest,
   );
 }
