@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../theme/theme';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { useKeyboardHeight } from './useKeyboardHeight';
@@ -72,11 +73,11 @@ export function Dialog({
         />
         <View style={styles.card}>
           {hasFixedActions && header}
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <FormScrollView>
             {!hasFixedActions && header}
             <View style={styles.content}>{children}</View>
             {!hasFixedActions && footer}
-          </ScrollView>
+          </FormScrollView>
           {hasFixedActions && footer}
         </View>
       </View>

@@ -1,4 +1,3 @@
-import type { AngleUnit } from '@app/core/expression/angleUnit';
 import { createViewFromBounds, getWorldBounds } from '@app/core/math/viewport';
 import { MAX_AXIS_NAME_LENGTH, type AxesSettings } from '@app/core/plane/axesSettings';
 import {
@@ -14,18 +13,12 @@ import {
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { ChoiceOption } from '../../../ui/choice';
+import { AngleUnitPicker } from '../../../ui/AngleUnitPicker';
 import { Dialog } from '../../../ui/Dialog';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { MATH_INPUT_PROPS, TextField } from '../../../ui/TextField';
 import { getViewport, usePlaneSession } from '../planeSession';
 import { AxisRangeFields } from './AxisRangeFields';
-
-const ANGLE_UNIT_OPTIONS: readonly ChoiceOption<AngleUnit>[] = [
-  { value: 'radians', label: 'Radians' },
-  { value: 'degrees', label: 'Degrees' },
-];
 
 const AXIS_NAME_FIELDS = [
   { key: 'xName', label: 'x axis name' },
@@ -96,12 +89,7 @@ export function ViewSettingsDialog({ onClose }: { readonly onClose: () => void }
           />
         ))}
       </View>
-      <SegmentedControl
-        label="Angle unit"
-        options={ANGLE_UNIT_OPTIONS}
-        value={angleUnit}
-        onChange={(unit) => updateSettings({ angleUnit: unit })}
-      />
+      <AngleUnitPicker value={angleUnit} onChange={(unit) => updateSettings({ angleUnit: unit })} />
       <View>
         <SwitchRow
           label={angleUnit === 'radians' ? 'Mark the x axis in π' : 'Mark the x axis in degrees'}
