@@ -1,18 +1,19 @@
 import { PATH_UNITS_PER_PIXEL } from '@app/core/scene/pathData';
-import type {
-  GroupNode,
-  PathNode,
-  SceneFont,
-  SceneNode,
-  TextNode,
+import {
+  HALO_WIDTH_PX,
+  type GroupNode,
+  type ImageNode,
+  type PathNode,
+  type SceneFont,
+  type SceneNode,
+  type TextNode,
 } from '@app/core/scene/sceneNode';
 import { memo, useId, type ReactElement } from 'react';
-import { ClipPath, G, Image, Path, Rect, Text, type TextProps } from 'react-native-svg';
+import { ClipPath, Defs, G, Image, Path, Rect, Text, type TextProps } from 'react-native-svg';
 import { SANS_FONT_FAMILY, SERIF_FONT_FAMILY } from '../theme/theme';
 
 type Matrix = [number, number, number, number, number, number];
 
-const HALO_WIDTH_PX = 3;
 // A matrix, because react-native-svg runs a parser over a transform string on every render.
 const PATH_TRANSFORM: Matrix = [1 / PATH_UNITS_PER_PIXEL, 0, 0, 1 / PATH_UNITS_PER_PIXEL, 0, 0];
 
@@ -65,6 +66,10 @@ function renderText(node: TextNode): ReactElement {
   );
 }
 
+function renderImage({ uri, x, y, width, height }: ImageNode): ReactElement {
+  return <Image href={uri} x={x} y={y} width={width} height={height} preserveAspectRatio="none" />;
+}
+
 function GroupView({ node }: { readonly node: GroupNode }): ReactElement {
   const clipId = useId();
   const { transform, clipBounds } = node;
@@ -82,9 +87,11 @@ function GroupView({ node }: { readonly node: GroupNode }): ReactElement {
   const { xMin, xMax, yMin, yMax } = clipBounds;
   return (
     <G transform={matrix}>
-      <ClipPath id={clipId}>
-        <Rect x={xMin} y={yMin} width={xMax - xMin} height={yMax - yMin} />
-      </ClipPath>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Rect x={xMin} y={yMin} width={xMax - xMin} height={yMax - yMin} />
+        </ClipPath>
+      </Defs>
       <G clipPath={`url(#${clipId})`}>{children}</G>
     </G>
   );
@@ -97,9 +104,7 @@ const SceneNodeView = memo(function SceneNodeView({ node }: { readonly node: Sce
     case 'text':
       return renderText(node);
     case 'image':
-      return (
-        <Image href={node.uri} x={node.x} y={node.y} width={node.width} height={node.height} />
-      );
+      return renderImage(node);
     case 'group':
       return <GroupView node={node} />;
   }

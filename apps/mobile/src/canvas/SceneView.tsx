@@ -32,8 +32,8 @@ export const SceneLayerView = memo(function SceneLayerView({
   return (
     <View aria-hidden style={styles.layer}>
       <Svg
-        width={width * magnification}
-        height={height * magnification}
+        width={Math.round(width * magnification)}
+        height={Math.round(height * magnification)}
         viewBox={`0 0 ${width} ${height}`}
       >
         {renderSceneNodes(nodes)}

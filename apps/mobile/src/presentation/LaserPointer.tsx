@@ -21,9 +21,10 @@ export function LaserPointer({ size }: { readonly size: Size }): ReactElement {
           setIsPointing(true);
           setTrail([{ x, y, timeMs: clock.getTimeMs() }]);
         })
-        .onUpdate(({ x, y }) =>
-          setTrail((samples) => [...samples, { x, y, timeMs: clock.getTimeMs() }]),
-        )
+        .onUpdate(({ x, y }) => {
+          const timeMs = clock.getTimeMs();
+          setTrail((samples) => pruneLaserTrail([...samples, { x, y, timeMs }], timeMs));
+        })
         .onFinalize(() => setIsPointing(false)),
     [clock],
   );

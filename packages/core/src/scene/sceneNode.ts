@@ -36,6 +36,9 @@ export interface PathNode {
 
 export type SceneFont = 'sans' | 'sansBold' | 'serif' | 'serifItalic';
 
+/** The stroke width of the outline that `haloColor` draws around text and formulas. */
+export const HALO_WIDTH_PX = 3;
+
 /** One line of text, with its baseline at `y`. */
 export interface TextNode {
   readonly kind: 'text';

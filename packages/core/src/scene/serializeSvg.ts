@@ -1,10 +1,17 @@
 import { getScreenBounds } from '../math/viewport';
 import { PATH_UNITS_PER_PIXEL } from './pathData';
-import type { GroupNode, PathNode, Scene, SceneFont, SceneNode, TextNode } from './sceneNode';
+import {
+  HALO_WIDTH_PX,
+  type GroupNode,
+  type PathNode,
+  type Scene,
+  type SceneFont,
+  type SceneNode,
+  type TextNode,
+} from './sceneNode';
 
 type Attributes = Readonly<Record<string, string | number | undefined>>;
 
-const HALO_WIDTH_PX = 3;
 const SANS_FAMILY = 'Helvetica, Arial, sans-serif';
 const SERIF_FAMILY = 'Times New Roman, Times, serif';
 
