@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { layoutCanvas } from '../support/canvas';
 import { getCardName, listCardTitles } from '../support/library';
 import { pressControl } from '../support/renderApp';
-import { findBadge, renderSyncedApp } from '../support/syncedApp';
+import { getBadge, renderSyncedApp } from '../support/syncedApp';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -44,12 +44,12 @@ test('acceptance check 11: an offline edit is pending, and synced after reconnec
   await editLesson('y=2');
   // The next retry is then ten minutes away.
   await app.advanceTime(180_000);
-  expect(await findBadge('Lesson', 'Pending')).toBeOnTheScreen();
+  expect(getBadge('Lesson', 'Pending')).toBeOnTheScreen();
 
   await app.setConnected(true);
   await app.advanceTime(1000);
 
-  expect(await findBadge('Lesson', 'Synced')).toBeOnTheScreen();
+  expect(getBadge('Lesson', 'Synced')).toBeOnTheScreen();
 });
 
 test('acceptance check 12: edits on two devices open a dialog with three choices', async () => {

@@ -5,8 +5,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createTestServices, renderApp } from './renderApp';
 
-export function findBadge(title: string, badge: string) {
-  return screen.findByLabelText(new RegExp(`^${title}, .*, ${badge}$`));
+export function getBadge(title: string, badge: string) {
+  return screen.getByLabelText(new RegExp(`^${title}, .*, ${badge}$`));
 }
 
 /** Renders a member's app that shares the graph "Lesson" (`y=1`) with `tablet`, on a fake clock. */
@@ -19,7 +19,6 @@ export async function renderSyncedApp(backendOptions = {}) {
 
   await renderApp(services);
   await advanceTime(1000);
-  await findBadge('Lesson', 'Synced');
   return {
     backend,
     tablet,
