@@ -89,7 +89,7 @@ export function createPageController(host: PageHost): PageController {
     const dataUri = host.renderer.captureFigure({
       ...request,
       size: scalePointSize(request.size),
-      figure: buildFigure(request.content, {}).figure,
+      figure: buildFigure(request.content).figure,
     });
     host.sendMessage(
       dataUri ? { type: 'snapshotRendered', requestId, dataUri } : { type: 'contextLost' },

@@ -6,6 +6,8 @@ import { Color, DoubleSide, ShaderMaterial, type Plane } from 'three';
 import type { DrawingContext } from './drawing';
 
 const MESH_LINE_COUNT = 24;
+const MESH_LINE_OPACITY = 0.42;
+const SILHOUETTE_OPACITY = 0.7;
 
 /** Pushes faces away from the eye, so that the lines that lie on them pass the depth test. */
 export const FACE_DEPTH_OFFSET = {
@@ -121,8 +123,8 @@ export function createSurfaceMaterial(
       hasColorMap: { value: style.hasColorMap },
       colorStops: { value: COLOR_MAP_STOPS.map((stop) => new Color(stop)) },
       heightRange: { value: [heightRange.min, getIntervalLength(heightRange)] },
-      meshLineOpacity: { value: style.hasMeshLines ? 0.42 : 0 },
-      silhouetteOpacity: { value: isCurved ? 0.7 : 0 },
+      meshLineOpacity: { value: style.hasMeshLines ? MESH_LINE_OPACITY : 0 },
+      silhouetteOpacity: { value: isCurved ? SILHOUETTE_OPACITY : 0 },
     },
     side: DoubleSide,
     transparent: style.opacity < 1,

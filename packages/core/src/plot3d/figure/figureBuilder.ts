@@ -6,6 +6,7 @@ import {
   evaluatePlot3d,
   serializeRowInputs,
   serializeSolidInputs,
+  type ClassifiedRow,
   type Plot3dEvaluation,
 } from '../evaluatePlot3d';
 import { createKeyedCache, type KeyedCache } from '../keyedCache';
@@ -21,6 +22,9 @@ import type { Figure, FigureGeometry, FigureObject } from './figure';
 import { buildSections, type SectionCache } from './figureSections';
 import { getGeometryBox } from './geometryBox';
 import type { Measurements, ObjectMeasurement } from './measurements';
+
+/** A lattice costs the cube of its resolution, so it is coarser while one of its sliders moves. */
+const MAX_ANIMATED_LATTICE_RESOLUTION = 42;
 
 interface MeasuredFigure {
   readonly figure: Figure;
@@ -38,13 +42,27 @@ interface BuiltObject {
   readonly result: GeometryResult;
 }
 
+function getRowResolution(
+  { form, variableNames }: ClassifiedRow,
+  resolution: number,
+  overrides: ParameterValues,
+): number {
+  const hasLattice = form.kind === 'implicit' || form.kind === 'inequality';
+  const isAnimated = variableNames.some((name) => name in overrides);
+  return hasLattice && isAnimated
+    ? Math.min(resolution, MAX_ANIMATED_LATTICE_RESOLUTION)
+    : resolution;
+}
+
 function buildRows(
-  { rows, scope, settings: { resolution } }: Plot3dEvaluation,
+  { rows, scope, settings }: Plot3dEvaluation,
+  overrides: ParameterValues,
   box: Box,
   cache: GeometryCache,
 ): BuiltObject[] {
   return rows.map((classifiedRow) => {
     const { row, form } = classifiedRow;
+    const resolution = getRowResolution(classifiedRow, settings.resolution, overrides);
     const dependencies = [serializeRowInputs(classifiedRow, scope), box, resolution];
     const result = cache.getValue(`row:${row.id}`, dependencies, () =>
       buildRowGeometry(form, row, { scope, box, resolution }),
@@ -94,7 +112,7 @@ export function createFigureBuilder(): BuildFigure {
   const geometryCache = createKeyedCache<GeometryResult>();
   const sectionCache: SectionCache = createKeyedCache();
 
-  return (content, overrides) => {
+  return (content, overrides = {}) => {
     const evaluation = evaluatePlot3d(content, overrides);
     const ranges = findAxisRanges(content, evaluation, extentCache);
     const subject = getFigureSubject(evaluation);
@@ -106,7 +124,7 @@ export function createFigureBuilder(): BuildFigure {
     const objectMeasurements: Measurements['objects'] = {};
     for (const { id, style, result } of [
       ...buildSolids(content, evaluation, geometryCache),
-      ...buildRows(evaluation, frame.box, geometryCache),
+      ...buildRows(evaluation, overrides, frame.box, geometryCache),
     ]) {
       const measurement = measureObject(result, frame.box);
       if (measurement) objectMeasurements[id] = measurement;

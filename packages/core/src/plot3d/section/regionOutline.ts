@@ -4,7 +4,8 @@ import { getDistance, interpolatePoints, type Point } from '../../math/vector';
 import { listPolygonEdges } from '../space/polygon3';
 
 const CELL_COUNT = 96;
-const BISECTION_COUNT = 20;
+const CROSSING_BISECTION_COUNT = 26;
+const REFINEMENT_BISECTION_COUNT = 18;
 /** The allowed distance of a chord from the outline, as a fraction of the total outline length. */
 const CHORD_TOLERANCE = 4e-7;
 const MAX_REFINEMENT_DEPTH = 24;
@@ -33,7 +34,9 @@ function traceLoops(containsPoint: RegionPredicate, bounds: Bounds): Point[][] {
     const inside = getGridPoint(Math.floor(key / isInside.length));
     const outside = getGridPoint(key % isInside.length);
     const getPoint = (fraction: number): Point => interpolatePoints(inside, outside, fraction);
-    return getPoint(findBoundary((t) => containsPoint(getPoint(t)), 0, 1, BISECTION_COUNT));
+    return getPoint(
+      findBoundary((t) => containsPoint(getPoint(t)), 0, 1, CROSSING_BISECTION_COUNT),
+    );
   }
 
   const nextKeys = new Map<number, number>();
@@ -88,7 +91,9 @@ function findOutlinePoint(
 
   for (let distance = tolerance; distance < MAX_SEARCH_CHORDS * chordLength; distance *= 2) {
     if (!isOnChordSide(2 * distance)) {
-      return getPoint(findBoundary(isOnChordSide, distance, 2 * distance, BISECTION_COUNT));
+      return getPoint(
+        findBoundary(isOnChordSide, distance, 2 * distance, REFINEMENT_BISECTION_COUNT),
+      );
     }
   }
   return undefined;

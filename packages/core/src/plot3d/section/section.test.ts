@@ -65,8 +65,18 @@ test.each<[SolidDescription, string, string]>([
   [CUBE, 'x+y+z=1.2', 'Hexagon'],
   [CONE, 'z=1', 'Circle'],
   [CONE, 'z=1+x/10', 'Section'],
+  [CYLINDER, 'z=1+x/20', 'Section'],
 ])('%j cut by %s is named %s', (solid, plane, shapeName) => {
   expect(listSections({ solids: [solid], sources: [plane] })).toMatchObject([{ shapeName }]);
+});
+
+test.each<[ContentDescription, number]>([
+  [{ sources: ['x^2+y^2+z^2<=4', 'z=1'] }, 3],
+  [{ sources: ['x^2+y^2+z^2<=4', 'x+y+z=3'] }, 1],
+  [{ solids: [{ kind: 'sphere', radius: '5' }], sources: ['z=4.9'] }, 0.99],
+  [{ solids: [CONE], sources: ['z=2'] }, 2.25],
+])('the circular section of %j has an area of exactly %dπ', (description, squaredRadius) => {
+  expect(listSections(description)).toMatchObject([{ area: PI * squaredRadius }]);
 });
 
 test('a plane at distance d from the centre of a unit sphere cuts an area of π(1 − d²)', () => {

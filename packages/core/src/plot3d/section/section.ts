@@ -8,7 +8,7 @@ import { getAreaVector, listSideLengths } from '../space/polygon3';
 import { addVectors3, getDotProduct3, scaleVector3, type Point3 } from '../space/vector3';
 import { cutPolyhedron } from './polyhedronSection';
 import { traceRegionOutline } from './regionOutline';
-import { describePolygon } from './sectionShape';
+import { describePolygon, findCircleRadius } from './sectionShape';
 
 /** The search for a section extends this fraction of the solid's size beyond the solid's box. */
 const SEARCH_MARGIN = 0.021;
@@ -16,7 +16,9 @@ const SEARCH_MARGIN = 0.021;
 const FACE_TOLERANCE = 1e-12;
 /** A section thinner than this fraction of the solid's size is a point or a line of contact. */
 const MIN_THICKNESS_RATIO = 3e-6;
-const CIRCLE_TOLERANCE = 1e-5;
+/** The digits that a traced outline determines. Its points are more accurate than its chords. */
+const OUTLINE_DIGIT_COUNT = 5;
+const SQUARED_RADIUS_DIGIT_COUNT = 7;
 
 export interface Section {
   /** Counterclockwise about the plane's normal, except around a hole. */
@@ -49,6 +51,17 @@ function cutCurvedSolid(solid: CurvedSolid, plane: Plane): Point3[][] {
   return loops.map((loop) => loop.map((point) => toSpacePoint(plane, point)));
 }
 
+function roundToDigits(value: number, digitCount: number): number {
+  return Number(value.toPrecision(digitCount));
+}
+
+/** Rounding r² makes an area such as 3π exact, so that it is shown in that form. */
+function createCircularSection(loops: Section['loops'], radius: number): Section {
+  const squaredRadius = roundToDigits(radius ** 2, SQUARED_RADIUS_DIGIT_COUNT);
+  const perimeter = 2 * Math.PI * Math.sqrt(squaredRadius);
+  return { loops, shapeName: 'Circle', area: Math.PI * squaredRadius, perimeter };
+}
+
 /** Returns undefined when `plane` misses `solid` or only touches it at a point or along a line. */
 export function cutSolid(solid: SolidGeometry, plane: Plane): Section | undefined {
   const loops =
@@ -61,7 +74,12 @@ export function cutSolid(solid: SolidGeometry, plane: Plane): Section | undefine
   if (solid.kind === 'polyhedron') {
     return { loops, shapeName: describePolygon(loops[0]!), area, perimeter };
   }
-  // Only a circle attains equality in the isoperimetric inequality.
-  const isCircle = 4 * Math.PI * area > (1 - CIRCLE_TOLERANCE) * perimeter ** 2;
-  return { loops, shapeName: isCircle ? 'Circle' : 'Section', area, perimeter };
+  const radius = findCircleRadius(loops.flat().map((point) => toPlanePoint(plane, point)));
+  if (radius !== undefined) return createCircularSection(loops, radius);
+  return {
+    loops,
+    shapeName: 'Section',
+    area: roundToDigits(area, OUTLINE_DIGIT_COUNT),
+    perimeter: roundToDigits(perimeter, OUTLINE_DIGIT_COUNT),
+  };
 }

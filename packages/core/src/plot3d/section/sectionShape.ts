@@ -1,3 +1,5 @@
+import { createCircumcircle } from '../../geometry/values/circles';
+import { getDistance, type Point } from '../../math/vector';
 import { listPolygonEdges, listSideLengths } from '../space/polygon3';
 import {
   addVectors3,
@@ -10,6 +12,7 @@ import {
 } from '../space/vector3';
 
 const LENGTH_TOLERANCE = 1e-7;
+const RADIUS_TOLERANCE = 1e-5;
 
 const POLYGON_NAMES: Readonly<Record<number, string>> = {
   5: 'Pentagon',
@@ -56,4 +59,16 @@ export function describePolygon(polygon: readonly Point3[]): string {
 
   const name = POLYGON_NAMES[polygon.length] ?? `${polygon.length}-sided polygon`;
   return hasEqualRadii && areLengthsEqual(sides) ? `Regular ${name.toLowerCase()}` : name;
+}
+
+/** Returns undefined unless all of `points`, at least three, lie on one circle. */
+export function findCircleRadius(points: readonly Point[]): number | undefined {
+  const stride = Math.floor(points.length / 3);
+  const circle = createCircumcircle(points[0]!, points[stride]!, points[2 * stride]!);
+  if (!circle) return undefined;
+
+  const { center, radius } = circle;
+  const isOnCircle = (point: Point): boolean =>
+    Math.abs(getDistance(center, point) - radius) <= RADIUS_TOLERANCE * radius;
+  return points.every(isOnCircle) ? radius : undefined;
 }

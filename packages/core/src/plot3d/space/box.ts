@@ -74,10 +74,9 @@ export function containsBox(outer: Box, inner: Box): boolean {
   );
 }
 
-/** The largest distance by which a coordinate lies outside `box`; 0 inside, NaN for a NaN point. */
-export function getDistanceOutsideBox(box: Box, { x, y, z }: Point3): number {
+/** The largest distance by which a coordinate lies outside `box`. It is negative inside. */
+export function getSignedBoxDistance(box: Box, x: number, y: number, z: number): number {
   return Math.max(
-    0,
     box.x.min - x,
     x - box.x.max,
     box.y.min - y,
@@ -85,4 +84,9 @@ export function getDistanceOutsideBox(box: Box, { x, y, z }: Point3): number {
     box.z.min - z,
     z - box.z.max,
   );
+}
+
+/** Returns 0 inside `box`, and NaN for a NaN point. */
+export function getDistanceOutsideBox(box: Box, { x, y, z }: Point3): number {
+  return Math.max(0, getSignedBoxDistance(box, x, y, z));
 }

@@ -23,7 +23,7 @@ interface ViewportPage {
   readonly retryPage: () => void;
 }
 
-/** Runs the 3D page for the open document, and keeps the two in step. */
+/** Runs the 3D page for the open document, and synchronizes it with the session. */
 export function useViewportPage(): ViewportPage {
   const session = usePlot3dSession();
   const { clock } = useServices();

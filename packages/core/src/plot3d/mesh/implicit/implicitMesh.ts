@@ -2,6 +2,7 @@ import {
   expandInterval,
   getIntervalLength,
   getPointsBox,
+  getSignedBoxDistance,
   intersectIntervals,
   isBoxEmpty,
   type Box,
@@ -125,16 +126,7 @@ export function buildImplicitMesh(field: ScalarField, box: Box, cellCount: numbe
 
 /** The field of the part of the solid `field` ≤ 0 that lies in `box`. */
 export function clipFieldToBox(field: ScalarField, box: Box): ScalarField {
-  return (x, y, z) =>
-    Math.max(
-      field(x, y, z),
-      box.x.min - x,
-      x - box.x.max,
-      box.y.min - y,
-      y - box.y.max,
-      box.z.min - z,
-      z - box.z.max,
-    );
+  return (x, y, z) => Math.max(field(x, y, z), getSignedBoxDistance(box, x, y, z));
 }
 
 /** The closed boundary of the part of the solid `field` ≤ 0 that lies in `box`. */
