@@ -9,7 +9,7 @@ import type { Size } from '../math/viewport';
 import { getInkPolylines, getInkRadius } from './ink';
 import type { StrokeItem, WhiteboardItem } from './item';
 import type { Placement } from './placement';
-import { getCoordinates } from './strokeEncoding';
+import { decodeBounds } from './strokeEncoding';
 import { layoutText } from './textLayout';
 
 const EMPTY_SIZE: Size = { width: 0, height: 0 };
@@ -22,18 +22,7 @@ export function getFrameBounds({ x, y, scale }: Placement, { width, height }: Si
 }
 
 function computeStrokeBounds(stroke: StrokeItem): Bounds {
-  const coordinates = getCoordinates(stroke);
-  // A stroke starts at its local origin.
-  let [xMin, xMax, yMin, yMax] = [0, 0, 0, 0];
-  for (let index = 0, { length } = coordinates; index < length; index += 2) {
-    const x = coordinates[index] ?? 0;
-    const y = coordinates[index + 1] ?? 0;
-    if (x < xMin) xMin = x;
-    if (x > xMax) xMax = x;
-    if (y < yMin) yMin = y;
-    if (y > yMax) yMax = y;
-  }
-
+  const { xMin, xMax, yMin, yMax } = decodeBounds(stroke);
   const { x, y, scale } = stroke;
   return {
     xMin: x + scale * xMin,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getDistance, ORIGIN } from '../math/vector';
-import { decodeSamples, encodeSamples } from './strokeEncoding';
+import { decodeBounds, decodeSamples, encodeSamples } from './strokeEncoding';
 import { parsePoints } from './test/testItems';
 
 const coordinateArbitrary = fc.double({ min: -1e5, max: 1e5, noNaN: true });
@@ -36,4 +36,10 @@ test('gives a sample without pressure the pressure of its neighbour', () => {
   const pressures = decodeSamples(encodedSamples, ORIGIN, 1).map(({ pressure }) => pressure);
 
   expect(pressures).toEqual([1, 1, 0, 0]);
+});
+
+test('stores the bounds of the points', () => {
+  const encodedSamples = encodeSamples(parsePoints('0,0 30,-8 -4,12'));
+
+  expect(decodeBounds(encodedSamples)).toEqual({ xMin: -4, xMax: 30, yMin: -8, yMax: 12 });
 });

@@ -1,4 +1,3 @@
-import { createMemoizer } from '../../common/memoize';
 import { areBoundsOverlapping } from '../../math/bounds';
 import { scaleVector, subtractVectors, type Point } from '../../math/vector';
 import { formatPathPoint, formatPolyline } from '../../scene/pathData';
@@ -21,8 +20,6 @@ interface Batch {
   readonly lineWidthPx: number | undefined;
   readonly items: [InkItem, ...InkItem[]];
 }
-
-const memoizeStrokePath = createMemoizer<InkItem, string>();
 
 function getLineWidthPx(item: InkItem, zoom: number): number | undefined {
   if (item.kind === 'stroke' && isDrawnAsOutline(item, zoom)) return undefined;
@@ -76,8 +73,7 @@ export function buildInkPaths(
 
   function formatItemPath(item: InkItem): string {
     if (item.kind === 'stroke') {
-      const relativePath = memoizeStrokePath(item, [zoom], () => formatStrokePath(item, zoom));
-      return `M${formatPathPoint(projectPoint(item))}${relativePath}`;
+      return `M${formatPathPoint(projectPoint(item))}${formatStrokePath(item, zoom)}`;
     }
     return getInkPolylines(item)
       .map((polyline) => formatPolyline(polyline.map(projectPoint)))

@@ -1,8 +1,9 @@
 import { getStroke, type StrokeOptions } from 'perfect-freehand';
+import { createMemoizer } from '../../common/memoize';
 import { ORIGIN } from '../../math/vector';
 import { PATH_UNITS_PER_PIXEL } from '../../scene/pathData';
 import type { StrokeItem } from '../item';
-import { getCoordinates, decodeSamples } from '../strokeEncoding';
+import { decodeCoordinates, decodeSamples } from '../strokeEncoding';
 
 /** Dropping closer points is what simplifies a stroke when the view is zoomed out. */
 const MIN_POINT_DISTANCE_PX = 1;
@@ -22,6 +23,9 @@ const OUTLINE_OPTIONS: StrokeOptions = {
   simulatePressure: false,
   last: true,
 };
+
+/** A centre line is not memoized, because formatting it costs little more than a cache entry. */
+const memoizeOutline = createMemoizer<StrokeItem, string>();
 
 /**
  * Formats the quadratic B-spline of a polyline as relative path commands. The curve passes through
@@ -69,14 +73,18 @@ export function isDrawnAsOutline(stroke: StrokeItem, zoom: number): boolean {
   return stroke.pressures !== undefined && stroke.scale * zoom > MAX_CENTER_LINE_MAGNIFICATION;
 }
 
-/** Returns relative path commands, which start from the stroke's local origin. */
-export function formatStrokePath(stroke: StrokeItem, zoom: number): string {
-  const pixelsPerUnit = stroke.scale * zoom;
-  if (!isDrawnAsOutline(stroke, zoom)) return formatSpline(getCoordinates(stroke), pixelsPerUnit);
-
+function formatOutline(stroke: StrokeItem, pixelsPerUnit: number): string {
   const outlineScale = OUTLINE_SIZE / stroke.width;
   const outline = getStroke(decodeSamples(stroke, ORIGIN, outlineScale), OUTLINE_OPTIONS);
   const coordinates: number[] = [];
   outline.forEach((point) => coordinates.push(point[0], point[1]));
   return `${formatSpline(coordinates, pixelsPerUnit / outlineScale)}z`;
+}
+
+/** Returns relative path commands, which start from the stroke's local origin. */
+export function formatStrokePath(stroke: StrokeItem, zoom: number): string {
+  const pixelsPerUnit = stroke.scale * zoom;
+  return isDrawnAsOutline(stroke, zoom)
+    ? memoizeOutline(stroke, [zoom], () => formatOutline(stroke, pixelsPerUnit))
+    : formatSpline(decodeCoordinates(stroke.points), pixelsPerUnit);
 }
