@@ -1,97 +1,28 @@
 import type { CreateId } from '../common/id';
-import { findSignChange } from '../math/bisection';
+import { createMemoizer } from '../common/memoize';
 import { areBoundsOverlapping, type Bounds } from '../math/bounds';
-import {
-  getCrossProduct,
-  getDistance,
-  getDistanceToSegment,
-  interpolatePoints,
-  projectOntoSegment,
-  subtractVectors,
-  type Point,
-} from '../math/vector';
+import { getDistance, type Point } from '../math/vector';
+import { cutPolyline, getCapsuleBounds, type Capsule } from './capsule';
 import { createStrokeItem, getInkPolylines, getInkRadius } from './ink';
 import { isInkItem, type InkItem, type StrokeItem, type WhiteboardItem } from './item';
-import { findItemsInBounds } from './itemBounds';
+import { findItemsInBounds, getItemBounds } from './itemBounds';
 import type { StrokeSample } from './strokeEncoding';
 
 export type EraserMode = 'whole' | 'partial';
 
-/** The region within `radius` of a segment: what a round eraser covers between two samples. */
-export interface Capsule {
-  readonly start: Point;
-  readonly end: Point;
-  readonly radius: number;
+interface Eraser extends Capsule {
+  readonly mode: EraserMode;
 }
 
-function getSegmentBounds(start: Point, end: Point, margin: number): Bounds {
-  return {
-    xMin: Math.min(start.x, end.x) - margin,
-    xMax: Math.max(start.x, end.x) + margin,
-    yMin: Math.min(start.y, end.y) - margin,
-    yMax: Math.max(start.y, end.y) + margin,
-  };
-}
+/** Maps each item of the board that an eraser has touched to what is left of it. */
+export type Erasure = ReadonlyMap<WhiteboardItem, readonly InkItem[]>;
 
-/** Returns the fractions of the segment at which it enters and leaves `capsule`. */
-function findCoveredInterval(
-  start: Point,
-  end: Point,
-  capsule: Capsule,
-): readonly [entry: number, exit: number] | undefined {
-  /** Negative inside the capsule. */
-  function getSignedDistance(fraction: number): number {
-    const point = interpolatePoints(start, end, fraction);
-    return getDistanceToSegment(point, capsule.start, capsule.end) - capsule.radius;
-  }
+export const EMPTY_ERASURE: Erasure = new Map();
 
-  // Two segments are nearest where they cross, or at an end of one of them.
-  const axis = subtractVectors(capsule.end, capsule.start);
-  const crossingFraction =
-    getCrossProduct(subtractVectors(capsule.start, start), axis) /
-    getCrossProduct(subtractVectors(end, start), axis);
-  const coveredFraction = [
-    0,
-    1,
-    projectOntoSegment(capsule.start, start, end),
-    projectOntoSegment(capsule.end, start, end),
-    crossingFraction,
-  ].find((fraction) => fraction >= 0 && fraction <= 1 && getSignedDistance(fraction) < 0);
-  if (coveredFraction === undefined) return undefined;
+/** In world units. */
+const SEARCH_CELL_SIZE = 256;
 
-  // A capsule is convex, so it covers a single interval.
-  return [
-    getSignedDistance(0) < 0 ? 0 : findSignChange(getSignedDistance, coveredFraction, 0),
-    getSignedDistance(1) < 0 ? 1 : findSignChange(getSignedDistance, coveredFraction, 1),
-  ];
-}
-
-/** Returns the parts of `polyline` outside `capsule`, or undefined when nothing is inside. */
-function cutPolyline(
-  polyline: readonly StrokeSample[],
-  capsule: Capsule,
-): StrokeSample[][] | undefined {
-  const capsuleBounds = getSegmentBounds(capsule.start, capsule.end, capsule.radius);
-  const parts: StrokeSample[][] = [];
-  let part: StrokeSample[] = [];
-
-  polyline.forEach((end, index) => {
-    const start = polyline[index - 1] ?? end;
-    const interval = areBoundsOverlapping(getSegmentBounds(start, end, 0), capsuleBounds)
-      ? findCoveredInterval(start, end, capsule)
-      : undefined;
-    if (interval === undefined) {
-      part.push(end);
-      return;
-    }
-
-    const [entry, exit] = interval;
-    if (entry > 0) part.push({ ...start, ...interpolatePoints(start, end, entry) });
-    parts.push(part);
-    part = exit < 1 ? [{ ...end, ...interpolatePoints(start, end, exit) }, end] : [];
-  });
-  return parts.length === 0 ? undefined : [...parts, part];
-}
+const memoizeNearbyInk = createMemoizer<readonly WhiteboardItem[], InkItem[]>();
 
 function isSpeck(part: readonly Point[], inkRadius: number): boolean {
   return part.every((point) => getDistance(point, part[0] ?? point) < inkRadius);
@@ -118,23 +49,52 @@ function createRemainder(item: InkItem, part: readonly StrokeSample[], id: strin
   return createStrokeItem(id, samples, { ...item, brush: 'pen' }, item.scale);
 }
 
-/** Erases strokes and shapes only. Returns `items` itself when `eraser` touches none. */
-export function eraseInk(
-  items: WhiteboardItem[],
-  eraser: Capsule,
-  mode: EraserMode,
-  createId: CreateId,
-): WhiteboardItem[] {
-  const eraserBounds = getSegmentBounds(eraser.start, eraser.end, eraser.radius);
-  let remainingItems = items;
-  for (const item of findItemsInBounds(items, eraserBounds).filter(isInkItem)) {
-    const parts = cutItem(item, eraser);
-    if (parts === undefined) continue;
+/** Returns undefined when `eraser` misses `item`. */
+function eraseItem(item: InkItem, eraser: Eraser, createId: CreateId): StrokeItem[] | undefined {
+  if (!areBoundsOverlapping(getItemBounds(item), getCapsuleBounds(eraser))) return undefined;
 
-    const remainders =
-      mode === 'whole' ? [] : parts.map((part) => createRemainder(item, part, createId()));
-    if (remainingItems === items) remainingItems = items.slice();
-    remainingItems.splice(remainingItems.indexOf(item), 1, ...remainders);
+  const parts = cutItem(item, eraser);
+  if (parts === undefined) return undefined;
+  return eraser.mode === 'whole'
+    ? []
+    : parts.map((part) => createRemainder(item, part, createId()));
+}
+
+/** Scans the whole board only when `bounds` covers other cells than in the previous call. */
+function findInkInBounds(items: readonly WhiteboardItem[], bounds: Bounds): InkItem[] {
+  const cellBounds = {
+    xMin: SEARCH_CELL_SIZE * Math.floor(bounds.xMin / SEARCH_CELL_SIZE),
+    xMax: SEARCH_CELL_SIZE * Math.ceil(bounds.xMax / SEARCH_CELL_SIZE),
+    yMin: SEARCH_CELL_SIZE * Math.floor(bounds.yMin / SEARCH_CELL_SIZE),
+    yMax: SEARCH_CELL_SIZE * Math.ceil(bounds.yMax / SEARCH_CELL_SIZE),
+  };
+  const nearbyInk = memoizeNearbyInk(items, Object.values(cellBounds), () =>
+    findItemsInBounds(items, cellBounds).filter(isInkItem),
+  );
+  return findItemsInBounds(nearbyInk, bounds);
+}
+
+/** Erases strokes and shapes only. Returns `erasure` itself when `eraser` touches none. */
+export function extendErasure(
+  erasure: Erasure,
+  items: readonly WhiteboardItem[],
+  eraser: Eraser,
+  createId: CreateId,
+): Erasure {
+  let extendedErasure: Map<WhiteboardItem, readonly InkItem[]> | undefined;
+  for (const item of findInkInBounds(items, getCapsuleBounds(eraser))) {
+    const parts = erasure.get(item) ?? [item];
+    const remainders = parts.flatMap<InkItem>((part) => eraseItem(part, eraser, createId) ?? part);
+    if (parts.every((part) => remainders.includes(part))) continue;
+
+    extendedErasure ??= new Map(erasure);
+    extendedErasure.set(item, remainders);
   }
-  return remainingItems;
+  return extendedErasure ?? erasure;
+}
+
+/** Returns `items` itself when `erasure` touches none of them. */
+export function applyErasure(items: WhiteboardItem[], erasure: Erasure): WhiteboardItem[] {
+  const isTouched = erasure.size > 0 && items.some((item) => erasure.has(item));
+  return isTouched ? items.flatMap((item) => erasure.get(item) ?? item) : items;
 }

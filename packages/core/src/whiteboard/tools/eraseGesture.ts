@@ -1,7 +1,6 @@
 import type { PointerSample } from '../../editor/pointerEvent';
 import type { Point } from '../../math/vector';
-import { eraseInk } from '../erase';
-import type { WhiteboardItem } from '../item';
+import { applyErasure, EMPTY_ERASURE, extendErasure, type Erasure } from '../erase';
 import type { ToolContext, ToolResult } from './toolContext';
 
 export interface EraseGesture {
@@ -9,23 +8,22 @@ export interface EraseGesture {
   readonly worldPoint: Point;
   /** In world units. */
   readonly radius: number;
-  readonly initialItems: readonly WhiteboardItem[];
-  readonly remainingItems: WhiteboardItem[];
+  readonly erasure: Erasure;
 }
 
 export function moveEraser(
   gesture: EraseGesture,
   pointers: readonly PointerSample[],
-  { settings, createId }: ToolContext,
+  { items, settings, createId }: ToolContext,
 ): EraseGesture {
-  let { worldPoint, remainingItems } = gesture;
-  for (const pointer of pointers) {
+  let { worldPoint, erasure } = gesture;
+  for (const { worldPoint: end } of pointers) {
     // The whole segment erases, or a fast swipe would jump over a dot.
-    const eraser = { start: worldPoint, end: pointer.worldPoint, radius: gesture.radius };
-    remainingItems = eraseInk(remainingItems, eraser, settings.eraserMode, createId);
-    worldPoint = pointer.worldPoint;
+    const eraser = { start: worldPoint, end, radius: gesture.radius, mode: settings.eraserMode };
+    erasure = extendErasure(erasure, items, eraser, createId);
+    worldPoint = end;
   }
-  return { ...gesture, worldPoint, remainingItems };
+  return { ...gesture, worldPoint, erasure };
 }
 
 export function beginErase(pointer: PointerSample, context: ToolContext): EraseGesture {
@@ -33,13 +31,11 @@ export function beginErase(pointer: PointerSample, context: ToolContext): EraseG
     kind: 'erase',
     worldPoint: pointer.worldPoint,
     radius: context.settings.eraserDiameterPx / 2 / context.zoom,
-    initialItems: context.items,
-    remainingItems: context.items,
+    erasure: EMPTY_ERASURE,
   };
   return moveEraser(gesture, [pointer], context);
 }
 
-export function finishErase(gesture: EraseGesture, { items }: ToolContext): ToolResult {
-  // Committing over an edit that arrived during the gesture, from a sync for one, would revert it.
-  return items === gesture.initialItems ? { items: gesture.remainingItems } : {};
+export function finishErase({ erasure }: EraseGesture, { items }: ToolContext): ToolResult {
+  return { items: applyErasure(items, erasure) };
 }

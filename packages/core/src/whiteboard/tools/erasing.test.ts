@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { getDistanceToSegment } from '../../math/vector';
+import { setItems } from '../edits';
 import { getInkPolylines } from '../ink';
 import { createTestBoard } from '../test/testBoard';
 import {
@@ -129,4 +130,26 @@ test('does not revert content that arrives during the gesture', () => {
   board.sendPointer('up', { x: 50, y: 0 });
 
   expect(board.getItems()).toBe(items);
+});
+
+test('still erases when another item changes during the gesture', () => {
+  const board = createErasingBoard([createTestLine('line', 0, 0)], 'whole');
+
+  board.sendPointer('down', { x: 50, y: 0 });
+  board.store.commitEdit((content) => setItems(content, [...content.items, createTestPhoto()]));
+  board.sendPointer('up', { x: 50, y: 0 });
+
+  expect(board.getItems()).toMatchObject([{ id: 'photo' }]);
+});
+
+test('cuts one stroke at two distant points in one gesture', () => {
+  const board = createErasingBoard([createTestStroke('line', '0,0 1000,0')], 'partial');
+
+  board.dragPointer('100,-80 100,80 900,80 900,-80');
+
+  expect(board.getItems().flatMap(getInkPolylines)).toEqual([
+    parsePoints('0,0 90,0'),
+    parsePoints('110,0 890,0'),
+    parsePoints('910,0 1000,0'),
+  ]);
 });

@@ -1,5 +1,6 @@
-import { getWorldBounds } from '@app/core/math/viewport';
+import { getWorldBounds, type Viewport } from '@app/core/math/viewport';
 import { excludeItems, getItemIds } from '@app/core/whiteboard/edits';
+import { applyErasure, EMPTY_ERASURE } from '@app/core/whiteboard/erase';
 import { isMediaItem, type WhiteboardItem } from '@app/core/whiteboard/item';
 import { findItemsInBounds } from '@app/core/whiteboard/itemBounds';
 import { buildMediaNodes } from '@app/core/whiteboard/scene/mediaNodes';
@@ -16,13 +17,18 @@ import { ActiveFigureLayer } from './ActiveFigureLayer';
 import { GestureLayer } from './GestureLayer';
 import type { LayerProps } from './layerProps';
 
-/** The board's items, without those that the current gesture has erased or is moving. */
-function useStaticItems(): readonly WhiteboardItem[] {
+/** The visible items, without those that the current gesture has erased or is moving. */
+function useStaticItems(viewport: Viewport): readonly WhiteboardItem[] {
   const { store, controller } = useWhiteboard();
   const boardItems = useStore(store, ({ content }) => content.items);
-  const items = useStore(controller, ({ gesture }) =>
-    gesture?.kind === 'erase' ? gesture.remainingItems : boardItems,
+  const visibleItems = useMemo(
+    () => findItemsInBounds(boardItems, getWorldBounds(viewport)),
+    [boardItems, viewport],
   );
+  const erasure = useStore(controller, ({ gesture }) =>
+    gesture?.kind === 'erase' ? gesture.erasure : EMPTY_ERASURE,
+  );
+  const items = applyErasure(visibleItems, erasure);
   const movingItems = useMovingItems();
   return movingItems ? excludeItems(items, getItemIds(movingItems)) : items;
 }
@@ -39,8 +45,7 @@ export const BoardLayers = memo(function BoardLayers({
 }: BoardLayersProps) {
   const { width, height } = viewport;
   const paper = useStore(useWhiteboard().store, ({ content }) => content.page.paper);
-  // Culled once, so that each layer scans only what is visible.
-  const items = findItemsInBounds(useStaticItems(), getWorldBounds(viewport));
+  const items = useStaticItems(viewport);
   const paperNodes = useMemo(
     () => buildPaperNodes(paper, viewport, resources.theme),
     [paper, viewport, resources.theme],
