@@ -1,5 +1,5 @@
 import { areBoundsOverlapping } from '../math/bounds';
-import { findInsertionPlacement } from './insertion';
+import { findInsertionPlacement, findMediaPlacement } from './insertion';
 import { getFrameBounds, getItemBounds } from './itemBounds';
 import { createTestPhoto, VIEWPORT } from './test/testItems';
 import { setViewZoom } from './whiteboardView';
@@ -26,4 +26,24 @@ test('keeps an item readable on a board that is zoomed out', () => {
 
 test('shrinks an item that is wider than the canvas', () => {
   expect(findInsertionPlacement([], { width: 800, height: 40 }, VIEWPORT).scale).toBe(0.5);
+});
+
+describe('a photo or figure', () => {
+  const size = { width: 400, height: 800 };
+  const screenFillingPhotos = [
+    createTestPhoto({ x: -200, y: 410, size }),
+    createTestPhoto({ x: -200, y: -400, size }),
+  ];
+
+  test('goes to the first gap below a full screen', () => {
+    expect(findMediaPlacement(screenFillingPhotos, SIZE, VIEWPORT).placement.y).toBe(1234);
+  });
+
+  test('pans the view to itself when it is below the screen', () => {
+    expect(findMediaPlacement(screenFillingPhotos, SIZE, VIEWPORT).panDistance).toBe(1254);
+  });
+
+  test('does not pan the view when the screen has free space', () => {
+    expect(findMediaPlacement([createTestPhoto()], SIZE, VIEWPORT).panDistance).toBe(0);
+  });
 });

@@ -1,5 +1,5 @@
-import { least, range, sum } from 'd3-array';
-import type { Bounds } from '../math/bounds';
+import { least, range, sort, sum } from 'd3-array';
+import { areBoundsOverlapping, type Bounds } from '../math/bounds';
 import { getDistance, type Point } from '../math/vector';
 import { getWorldBounds, type Size, type Viewport } from '../math/viewport';
 import type { MediaItem, WhiteboardItem } from './item';
@@ -10,6 +10,7 @@ import { createPlacement, IDENTITY_PLACEMENT, type Placement } from './placement
 const OFFSET_FRACTIONS = range(-0.5, 0.51, 0.125);
 
 const PHOTO_LONGER_SIDE = 440;
+const MEDIA_GAP_PX = 24;
 
 function getOverlapArea(a: Bounds, b: Bounds): number {
   const width = Math.min(a.xMax, b.xMax) - Math.max(a.xMin, b.xMin);
@@ -46,6 +47,32 @@ export function findInsertionPlacement(
   }
 
   return createPlacement(least(candidates, getCost) ?? centered, scale);
+}
+
+/**
+ * A photo or figure is opaque, so it goes further down the board when `viewport` has no free space.
+ * `panDistance`, in world units, then brings it to the centre of `viewport`.
+ */
+export function findMediaPlacement(
+  items: readonly WhiteboardItem[],
+  size: Size,
+  viewport: Viewport,
+): { readonly placement: Placement; readonly panDistance: number } {
+  const visiblePlacement = findInsertionPlacement(items, size, viewport);
+  const { scale } = visiblePlacement;
+  let placement = visiblePlacement;
+  for (const occupiedBounds of sort(items.map(getItemBounds), ({ yMin }) => yMin)) {
+    if (areBoundsOverlapping(occupiedBounds, getFrameBounds(placement, size))) {
+      const y = occupiedBounds.yMax + MEDIA_GAP_PX / viewport.scaleX;
+      placement = createPlacement({ x: placement.x, y }, scale);
+    }
+  }
+
+  const centerY = placement.y + (size.height * scale) / 2;
+  return {
+    placement,
+    panDistance: placement === visiblePlacement ? 0 : centerY - viewport.centerY,
+  };
 }
 
 export function createPhotoItem(id: string, assetHash: string, imageSize: Size): MediaItem {

@@ -1,6 +1,6 @@
 import type { DocumentSummary } from '@app/core/document/documentSummary';
 import type { Viewport } from '@app/core/math/viewport';
-import { createPhotoItem, findInsertionPlacement } from '@app/core/whiteboard/insertion';
+import { createPhotoItem, findMediaPlacement } from '@app/core/whiteboard/insertion';
 import type { MediaItem } from '@app/core/whiteboard/item';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../services/appServices';
@@ -16,7 +16,7 @@ interface Insertion {
   readonly isPending: boolean;
 }
 
-/** Puts photos and figures on a free part of the board inside `viewport`. */
+/** Puts photos and figures on a free part of the board, inside `viewport` if it has one. */
 export function useInsertion(viewport: Viewport): Insertion {
   const { photoPicker, createId } = useServices();
   const { assets, documents } = useStorage();
@@ -35,7 +35,9 @@ export function useInsertion(viewport: Viewport): Insertion {
 
   function insertItem(item: MediaItem | undefined): void {
     if (item === undefined) return;
-    const placement = findInsertionPlacement(store.getState().content.items, item.size, viewport);
+    const { content, view } = store.getState();
+    const { placement, panDistance } = findMediaPlacement(content.items, item.size, viewport);
+    store.setView({ ...view, centerY: view.centerY + panDistance });
     controller.saveItem({ ...item, ...placement });
   }
 
