@@ -1,7 +1,7 @@
 import { areBoundsOverlapping, getBoundsCenter } from '@app/core/math/bounds';
-import { clampNumber } from '@app/core/math/scalar';
-import { getWorldBounds, toScreenPoint, type Viewport } from '@app/core/math/viewport';
+import { getWorldBounds, type Viewport } from '@app/core/math/viewport';
 import { findRecolorableItems } from '@app/core/whiteboard/edits';
+import { findFigure } from '@app/core/whiteboard/figures/figureStores';
 import {
   isFigureItem,
   isHighlighterStroke,
@@ -9,6 +9,7 @@ import {
   type FigureItem,
 } from '@app/core/whiteboard/item';
 import { BRUSH_COLORS } from '@app/core/whiteboard/tools/toolSettings';
+import { toScreenBounds } from '@app/core/whiteboard/whiteboardView';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE } from '../../../theme/theme';
@@ -21,12 +22,8 @@ import type { Selection } from '../useSelection';
 import { useWhiteboard } from '../whiteboardContext';
 import { AnchoredRow } from './AnchoredRow';
 import { FloatingBar } from './FloatingBar';
-import { useControlInsets } from './useControlInsets';
-
-/** From the top of the menu to the top of the selection, which leaves the handles free. */
-const MENU_OFFSET_PX = 80;
-const MENU_HEIGHT_PX = 48;
-const MIN_TOP_PX = 8;
+import { getSelectionMenuTop } from './selectionMenuTop';
+import { useFloatingArea } from './useControlInsets';
 
 interface ActionProps {
   readonly label: string;
@@ -56,25 +53,23 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
   const { store, controller } = useWhiteboard();
   const openFigure = useOpenFigure();
   const [isPickingColor, setIsPickingColor] = useState(false);
-  const maxTop = viewport.height - useControlInsets().bottom - MENU_HEIGHT_PX;
+  const area = useFloatingArea(viewport);
   useBackButton(true, controller.clearSelection);
 
   const { items, worldBounds } = selection;
   if (!areBoundsOverlapping(worldBounds, getWorldBounds(viewport))) return null;
 
-  const anchor = toScreenPoint(viewport, {
-    x: getBoundsCenter(worldBounds).x,
-    y: worldBounds.yMin,
-  });
-  const top = clampNumber(anchor.y - MENU_OFFSET_PX, MIN_TOP_PX, maxTop);
   const editableItem = items.length === 1 ? items.find(isTypedItem) : undefined;
   const figure = items.length === 1 ? items.find(isFigureItem) : undefined;
   const [coloredItem] = findRecolorableItems(items);
+  const screenBounds = toScreenBounds(viewport, worldBounds);
+  const top = getSelectionMenuTop(screenBounds, area, { hasSlidersBelow: figure !== undefined });
 
   function handleOpen(selectedFigure: FigureItem): void {
-    // Deactivating the figure stops a slider that would keep playing behind the editor.
+    // Deactivating the figure stops its sliders and commits their values, which replaces the item.
     controller.clearSelection();
-    openFigure({ boardStore: store, figure: selectedFigure });
+    const currentFigure = findFigure(store.getState().content, selectedFigure);
+    if (currentFigure) openFigure({ boardStore: store, figure: currentFigure });
   }
 
   function handleColorChange(color: string): void {
@@ -83,7 +78,7 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
   }
 
   return (
-    <AnchoredRow top={top} xFraction={anchor.x / viewport.width}>
+    <AnchoredRow top={top} xFraction={getBoundsCenter(screenBounds).x / viewport.width}>
       <FloatingBar label="Selection">
         {isPickingColor && coloredItem ? (
           <ColorPicker

@@ -1,4 +1,3 @@
-import { expandBounds } from '@app/core/math/bounds';
 import type { Viewport } from '@app/core/math/viewport';
 import { getItemBounds } from '@app/core/whiteboard/itemBounds';
 import { toScreenBounds } from '@app/core/whiteboard/whiteboardView';
@@ -8,13 +7,10 @@ import { SliderList } from '../../../expression/sliders/SliderList';
 import { SliderProvider } from '../../../expression/sliders/SliderProvider';
 import { RADII } from '../../../theme/theme';
 import { FloatingSurface } from '../controls/FloatingSurface';
-import { useControlInsets } from '../controls/useControlInsets';
+import { useFloatingArea } from '../controls/useControlInsets';
 import { useMovingItems } from '../useSelection';
 import { getSliderCardFrame } from './sliderCardFrame';
 import type { ActiveFigure } from './useActiveFigure';
-
-/** The card may come this much closer to the edges and the toolbar than an item does. */
-const MARGIN_OVERLAP_PX = 16;
 
 interface FigureSlidersProps {
   readonly figure: ActiveFigure;
@@ -31,19 +27,8 @@ export function FigureSliders({
   const { item, session } = figure;
   const { parameters } = item.content;
   const isMoving = useMovingItems() !== undefined || isNavigating;
-  const { left, right, top, bottom } = useControlInsets();
-  const area = {
-    xMin: left,
-    xMax: viewport.width - right,
-    yMin: top,
-    yMax: viewport.height - bottom,
-  };
   const figureBounds = toScreenBounds(viewport, getItemBounds(item));
-  const frame = getSliderCardFrame(
-    figureBounds,
-    expandBounds(area, MARGIN_OVERLAP_PX),
-    parameters.length,
-  );
+  const frame = getSliderCardFrame(figureBounds, useFloatingArea(viewport), parameters.length);
 
   return (
     <SliderProvider store={session.store} overrideStore={session.overrideStore}>

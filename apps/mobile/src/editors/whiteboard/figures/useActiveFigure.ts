@@ -1,10 +1,13 @@
 import type { CanvasPointerHandler } from '@app/core/editor/pointerEvent';
 import type { FormulaLayouts } from '@app/core/scene/formulaLayout';
 import { createFigurePointerHandler } from '@app/core/whiteboard/figures/figurePointer';
-import { createLiveFigureStore } from '@app/core/whiteboard/figures/figureStores';
+import {
+  commitSliderValues,
+  createLiveFigureStore,
+} from '@app/core/whiteboard/figures/figureStores';
 import type { PlaneFigureItem } from '@app/core/whiteboard/item';
 import type { WhiteboardContent } from '@app/core/whiteboard/whiteboardContent';
-import { useLayoutEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../../services/appServices';
 import { createGeometrySession } from '../../plane/geometry/geometrySession';
@@ -51,6 +54,16 @@ export function useActiveFigure(formulaLayouts: FormulaLayouts): ActiveFigure | 
     plane.canvasStore.setState({ size: item.size });
     geometry.displayStore.setState({ formulaLayouts });
   }, [sessions, item, formulaLayouts]);
+
+  // A subscription runs before the next render, so the figure never shows its earlier values.
+  useEffect(() => {
+    if (!sessions) return undefined;
+    const { store: figureStore, overrideStore } = sessions.plane;
+    return controller.subscribe((session, previousSession) => {
+      const isDeactivated = session.activeItemId !== previousSession.activeItemId;
+      if (isDeactivated) commitSliderValues(figureStore, overrideStore.getState());
+    });
+  }, [controller, sessions]);
 
   return useMemo(() => {
     if (!sessions || !item) return undefined;
