@@ -13,7 +13,10 @@ function createTestTypesetter(storedEntries = new Map<string, string>(), convert
   );
   const writeEntry = async (key: string, value: string) => void storedEntries.set(key, value);
   const repository = createFormulaLayoutRepository({ readEntries, writeEntry }, converterVersion);
-  const typesetter = createFormulaTypesetter({ enqueueFormula }, repository);
+  const typesetter = createFormulaTypesetter(
+    { enqueueFormula, prioritizeFormula: jest.fn() },
+    repository,
+  );
   return { typesetter, enqueueFormula, readEntries, storedEntries };
 }
 

@@ -20,7 +20,7 @@ const UNAVAILABLE_LAYOUT: FormulaLayout = {
 };
 
 interface TypesetOptions {
-  /** A draft is being typed: it is typeset before other formulas, and is not stored. */
+  /** A draft is being typed, and is not stored. */
   readonly isDraft: boolean;
 }
 
@@ -39,7 +39,7 @@ interface MemoryEntry {
 
 /** Looks for a layout in memory, then in `repository`, and only then asks `queue` for it. */
 export function createFormulaTypesetter(
-  queue: Pick<TypesetQueue, 'enqueueFormula'>,
+  queue: Pick<TypesetQueue, 'enqueueFormula' | 'prioritizeFormula'>,
   repository: FormulaLayoutRepository,
 ): FormulaTypesetter {
   /** Ordered from the least to the most recently requested. */
@@ -55,16 +55,17 @@ export function createFormulaTypesetter(
     }
   }
 
-  async function loadEntry(latex: string, isDraft: boolean): Promise<MemoryEntry | undefined> {
+  async function loadEntry(latex: string): Promise<MemoryEntry | undefined> {
     const storedLayout = await repository.readLayout(latex);
     if (storedLayout) return { layout: storedLayout, isStored: true };
 
-    const layout = await queue.enqueueFormula(latex, isDraft);
+    const layout = await queue.enqueueFormula(latex);
     return layout && { layout, isStored: false };
   }
 
-  async function loadEntryOnce(latex: string, isDraft: boolean): Promise<MemoryEntry | undefined> {
-    const pendingEntry = pendingEntries.get(latex) ?? loadEntry(latex, isDraft);
+  async function loadEntryOnce(latex: string): Promise<MemoryEntry | undefined> {
+    if (pendingEntries.has(latex)) queue.prioritizeFormula(latex);
+    const pendingEntry = pendingEntries.get(latex) ?? loadEntry(latex);
     pendingEntries.set(latex, pendingEntry);
     const entry = await pendingEntry;
     pendingEntries.delete(latex);
@@ -77,7 +78,7 @@ export function createFormulaTypesetter(
   ): Promise<FormulaLayout> {
     if (latex.length > MAX_LATEX_LENGTH) return TOO_LONG_LAYOUT;
 
-    const entry = memoryEntries.get(latex) ?? (await loadEntryOnce(latex, isDraft));
+    const entry = memoryEntries.get(latex) ?? (await loadEntryOnce(latex));
     if (entry === undefined) return UNAVAILABLE_LAYOUT;
 
     cacheEntry(latex, entry);

@@ -15,8 +15,6 @@ function createTestQueue() {
     });
   const sendResponse = (latex: string) =>
     queue.handleResponse({ latex, layout: createTestLayout(latex) });
-  const enqueueFormula = (latex: string, { isUrgent = false } = {}) =>
-    queue.enqueueFormula(latex, isUrgent);
   disconnectPage();
   return {
     clock,
@@ -25,7 +23,7 @@ function createTestQueue() {
     connectPage,
     disconnectPage,
     sendResponse,
-    enqueueFormula,
+    ...queue,
   };
 }
 
@@ -39,16 +37,27 @@ test('typesets a formula that was requested before the page was ready', async ()
   expect(await pendingLayout).toEqual(createTestLayout('a'));
 });
 
-test('sends an urgent formula before those that are waiting', () => {
+test('sends the latest formulas first, in the order of their requests', () => {
   const { enqueueFormula, connectPage, sendResponse, sentSources } = createTestQueue();
+  ['old 1', 'old 2'].forEach(enqueueFormula);
   connectPage();
-  enqueueFormula('a');
-  enqueueFormula('b');
-  enqueueFormula('urgent', { isUrgent: true });
+  ['new 1', 'new 2'].forEach(enqueueFormula);
+
+  ['old 1', 'new 1', 'new 2'].forEach(sendResponse);
+
+  expect(sentSources).toEqual(['old 1', 'new 1', 'new 2', 'old 2']);
+});
+
+test('sends a prioritized formula before those that are waiting', () => {
+  const { enqueueFormula, prioritizeFormula, connectPage, sendResponse, sentSources } =
+    createTestQueue();
+  ['a', 'b', 'c'].forEach(enqueueFormula);
+  connectPage();
+  prioritizeFormula('c');
 
   sendResponse('a');
 
-  expect(sentSources).toEqual(['a', 'urgent']);
+  expect(sentSources).toEqual(['a', 'c']);
 });
 
 test('ignores a response to another formula', async () => {

@@ -21,19 +21,36 @@ interface QueuedFormula {
 }
 
 export interface TypesetQueue {
-  /** Resolves to undefined if the page does not load. An urgent formula goes to the front. */
-  readonly enqueueFormula: (latex: string, isUrgent: boolean) => Promise<FormulaLayout | undefined>;
+  /** Resolves to undefined if the page does not load. */
+  readonly enqueueFormula: (latex: string) => Promise<FormulaLayout | undefined>;
+  /** Orders a formula that is waiting as if it had just been enqueued. */
+  readonly prioritizeFormula: (latex: string) => void;
   /** Call whenever the page connects or disconnects. */
   readonly setPage: (page: PageControls<TypesetRequest>) => void;
   readonly handleResponse: (response: TypesetResponse) => void;
 }
 
-/** Sends one formula at a time, so that a hang or a crash is attributed to the formula at fault. */
+/**
+ * Sends one formula at a time, so that a hang or a crash is attributed to the formula at fault.
+ * Formulas that arrive between two sends keep their order, and go before all earlier ones: the
+ * latest requests come from what the user is typing or has scrolled to.
+ */
 export function createTypesetQueue(clock: Clock): TypesetQueue {
   const waitingFormulas: QueuedFormula[] = [];
+  let insertionIndex = 0;
   let activeFormula: QueuedFormula | undefined;
   let page: PageControls<TypesetRequest> | undefined;
   let cancelTimeout: CancelTimer | undefined;
+
+  function insertFormula(formula: QueuedFormula): void {
+    waitingFormulas.splice(insertionIndex, 0, formula);
+    insertionIndex += 1;
+  }
+
+  function prioritizeFormula(latex: string): void {
+    const index = waitingFormulas.findIndex((formula) => formula.latex === latex);
+    if (index >= insertionIndex) waitingFormulas.splice(index, 1).forEach(insertFormula);
+  }
 
   function sendNextFormula(): void {
     cancelTimeout?.();
@@ -41,6 +58,7 @@ export function createTypesetQueue(clock: Clock): TypesetQueue {
     activeFormula = page?.connection && waitingFormulas.shift();
 
     if (activeFormula) {
+      insertionIndex = 0;
       activeFormula.attemptCount += 1;
       cancelTimeout = clock.startTimer(restartPage, TYPESET_TIMEOUT_MS);
       page?.connection?.sendMessage({ latex: activeFormula.latex });
@@ -68,12 +86,10 @@ export function createTypesetQueue(clock: Clock): TypesetQueue {
 
   return {
     setPage,
-    enqueueFormula: (latex, isUrgent) =>
+    prioritizeFormula,
+    enqueueFormula: (latex) =>
       new Promise((resolve) => {
-        const formula = { latex, resolve, attemptCount: 0 };
-        if (isUrgent) waitingFormulas.unshift(formula);
-        else waitingFormulas.push(formula);
-
+        insertFormula({ latex, resolve, attemptCount: 0 });
         const isIdle = cancelTimeout === undefined;
         if (isIdle) sendNextFormula();
       }),

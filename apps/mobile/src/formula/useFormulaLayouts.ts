@@ -1,5 +1,5 @@
 import type { FormulaLayout, FormulaLayouts } from '@app/core/scene/formulaLayout';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useFormulaTypesetter } from './FormulaTypesetterProvider';
 
@@ -20,6 +20,7 @@ export function useFormulaLayouts(latexSources: readonly string[]): FormulaLayou
   const typesetter = useFormulaTypesetter();
   const sources = useStableArray(latexSources);
   const [loadedLayouts, setLoadedLayouts] = useState<FormulaLayouts>();
+  const requestedSourcesRef = useRef(new Set<string>());
 
   const layouts = useMemo(() => {
     const availableLayouts = new Map<string, FormulaLayout>();
@@ -31,20 +32,17 @@ export function useFormulaLayouts(latexSources: readonly string[]): FormulaLayou
   }, [typesetter, sources, loadedLayouts]);
 
   useEffect(() => {
-    const missingSources = sources.filter((latex) => !layouts.has(latex));
-    if (missingSources.length === 0) return undefined;
+    const requestedSources = requestedSourcesRef.current;
+    for (const latex of sources) {
+      if (layouts.has(latex) || requestedSources.has(latex)) continue;
 
-    let isCurrent = true;
-    // Waiting for all would let one slow formula hold back those that the cache already has.
-    const pendingPairs = missingSources.map(
-      async (latex) => [latex, await typesetter.typesetFormula(latex)] as const,
-    );
-    void Promise.race(pendingPairs).then((pair) => {
-      if (isCurrent) setLoadedLayouts(new Map([...layouts, pair]));
-    });
-    return () => {
-      isCurrent = false;
-    };
+      requestedSources.add(latex);
+      void typesetter
+        .typesetFormula(latex)
+        .then((layout) =>
+          setLoadedLayouts((previousLayouts) => new Map(previousLayouts).set(latex, layout)),
+        );
+    }
   }, [typesetter, sources, layouts]);
 
   return layouts;

@@ -2,10 +2,14 @@ import type { Point } from '../math/vector';
 import type { Size } from '../math/viewport';
 import { resolveFormulaColor } from './formulaColor';
 import { LAYOUT_FONT_SIZE, type FormulaLayout, type TypesetLayout } from './formulaLayout';
-import type { GroupNode, PathNode, SceneNode, TextNode } from './sceneNode';
+import {
+  HALO_WIDTH_PX,
+  type GroupNode,
+  type PathNode,
+  type SceneNode,
+  type TextNode,
+} from './sceneNode';
 import type { SceneTheme } from './sceneTheme';
-
-const HALO_WIDTH_PX = 3;
 
 // The text that stands in for a missing or failed layout, in pixels at LAYOUT_FONT_SIZE.
 const SOURCE_FONT_SIZE = 80;
