@@ -59,7 +59,7 @@ export function cropViewport(viewport: Viewport, { left, right, top, bottom }: I
 }
 
 /** The middle of a board may be blank, so one that cannot fit is shown at the item nearest to it. */
-function fitViewWithinLimits(items: readonly WhiteboardItem[], size: Size): View2d {
+export function fitViewWithinLimits(items: readonly WhiteboardItem[], size: Size): View2d {
   const bounds = getCombinedBounds(items);
   if (bounds === undefined) return DEFAULT_WHITEBOARD_VIEW;
 

@@ -1,17 +1,7 @@
 import { range } from 'd3-array';
 import { getPointBounds } from '../../math/bounds';
-import { createTestStroke } from '../test/testItems';
+import { createTestStroke, tracePath } from '../test/testItems';
 import { formatStrokePath } from './strokePath';
-
-/** Returns the end point of each relative command, in pixels. */
-function tracePath(pathData) {
-  let [x, y] = [0, 0];
-  return [...pathData.matchAll(/(-?\d+) (-?\d+)/g)].map((match) => {
-    x += Number(match[1]);
-    y += Number(match[2]);
-    return { x: x / 10, y: y / 10 };
-  });
-}
 
 test('curves through the midpoints between samples, from the first sample to the last', () => {
   const pathData = formatStrokePath(createTestStroke('stroke', '0,0 20,0 20,40'), 1);

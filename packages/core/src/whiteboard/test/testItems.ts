@@ -74,3 +74,13 @@ export function createTestPhoto(overrides = {}) {
 export function flattenNodes(nodes) {
   return nodes.flatMap((node) => (node.kind === 'group' ? flattenNodes(node.children) : [node]));
 }
+
+/** Returns the end point of each relative command, in pixels. */
+export function tracePath(pathData) {
+  let [x, y] = [0, 0];
+  return [...pathData.matchAll(/(-?\d+) (-?\d+)/g)].map((match) => {
+    x += Number(match[1]);
+    y += Number(match[2]);
+    return { x: x / 10, y: y / 10 };
+  });
+}
