@@ -11,7 +11,11 @@ interface CreateOptions {
   readonly shouldOpen?: boolean;
 }
 
-type CreateDocument = (document: NewDocument, options?: CreateOptions) => Promise<void>;
+/** Resolves to the id of the new document, or to undefined at the free limit. */
+type CreateDocument = (
+  document: NewDocument,
+  options?: CreateOptions,
+) => Promise<string | undefined>;
 
 /**
  * Returns the function behind New, Duplicate, import and restore. It numbers a title that is
@@ -25,11 +29,12 @@ export function useCreateDocument(): CreateDocument {
 
   return async (document, { titleSuffix, shouldOpen = false } = {}) => {
     const existingTitles = (await documents.listDocuments()).map(({ title }) => title);
-    if (!checkDocumentLimit(existingTitles.length)) return;
+    if (!checkDocumentLimit(existingTitles.length)) return undefined;
 
     const title = createUniqueTitle(existingTitles, document.title, titleSuffix);
     const documentId = await documents.createDocument({ ...document, title });
     if (shouldOpen) navigation.push('Document', { documentId });
     else showToast(`Added “${title}” to your Library.`);
+    return documentId;
   };
 }

@@ -1,16 +1,11 @@
 import type { DocumentSummary } from '@app/core/document/documentSummary';
 import type { Size } from '@app/core/math/viewport';
 import { useState, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import type { DocumentSession } from '../../documents/documentSession';
 import { useDocumentActions } from '../../documents/useDocumentActions';
-import { CanvasSizeListenerContext } from '../../editors/common/canvasSizeContext';
-import { EditorFrame } from '../../editors/common/EditorFrame';
-import { FigureEditorHost } from '../../editors/whiteboard/figures/FigureEditorHost';
+import { FramedEditor } from '../../editors/FramedEditor';
 import { useAddToWhiteboard } from '../../editors/whiteboard/figures/useAddToWhiteboard';
 import { useAppNavigation } from '../../navigation/routes';
-import { DocumentEditor } from './DocumentEditor';
-import { EditorFailure } from './EditorFailure';
 import { SaveGuard } from './SaveGuard';
 
 interface OpenDocumentProps {
@@ -29,30 +24,15 @@ export function OpenDocument({ document, session }: OpenDocumentProps): ReactEle
   const addToWhiteboard = useAddToWhiteboard(document.title, session.serializeBody);
   const figureItems = session.type === 'whiteboard' ? [] : [addToWhiteboard.menuItem];
 
-  const frameProps = {
-    store: session.store,
-    title: document.title,
-    menuItems: [...figureItems, rename, duplicate, shareImage, shareFile],
-    onBack: (): void => navigation.goBack(),
-  };
-
   return (
     <>
-      <ErrorBoundary
-        fallbackRender={({ resetErrorBoundary }) => (
-          <EditorFrame {...frameProps}>
-            <EditorFailure store={session.store} onRetry={resetErrorBoundary} />
-          </EditorFrame>
-        )}
-      >
-        <FigureEditorHost>
-          <EditorFrame {...frameProps}>
-            <CanvasSizeListenerContext value={setCanvasSize}>
-              <DocumentEditor session={session} />
-            </CanvasSizeListenerContext>
-          </EditorFrame>
-        </FigureEditorHost>
-      </ErrorBoundary>
+      <FramedEditor
+        session={session}
+        title={document.title}
+        menuItems={[...figureItems, rename, duplicate, shareImage, shareFile]}
+        onBack={() => navigation.goBack()}
+        onCanvasSize={setCanvasSize}
+      />
       <SaveGuard store={session.store} onShareCopy={shareFile.onPress} />
       {addToWhiteboard.dialog}
       {overlay}

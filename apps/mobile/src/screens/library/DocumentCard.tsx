@@ -6,43 +6,22 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { CardDetail, type CardDetailProps } from '../../documents/CardDetail';
+import { CARD_MARGIN } from '../../documents/cardGrid';
 import { DOCUMENT_TYPE_ICONS } from '../../documents/documentTypeIcons';
 import { formatModifiedTime } from '../../documents/formatModifiedTime';
 import { Thumbnail } from '../../documents/Thumbnail';
-import { RADII, type ThemeColors } from '../../theme/theme';
-import { createThemedStyles } from '../../theme/useTheme';
-import { AppText } from '../../ui/AppText';
-import { Icon, type IconComponent } from '../../ui/Icon';
+import { ThumbnailCard } from '../../documents/ThumbnailCard';
+import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 
-/** Half of the gap between two cards. */
-export const CARD_MARGIN = 6;
-
-interface DetailProps {
-  readonly icon: IconComponent;
-  readonly label: string;
-  readonly color?: keyof ThemeColors;
-}
-
-const SYNC_BADGES: Readonly<Record<SyncState, DetailProps>> = {
+const SYNC_BADGES: Readonly<Record<SyncState, CardDetailProps>> = {
   local: { icon: Smartphone, label: 'Local' },
   pending: { icon: CloudUpload, label: 'Pending', color: 'warning' },
   synced: { icon: CloudCheck, label: 'Synced' },
   conflict: { icon: TriangleAlert, label: 'Conflict', color: 'error' },
 };
-
-function Detail({ icon, label, color = 'secondaryText' }: DetailProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.detail}>
-      <Icon icon={icon} size={14} color={color} />
-      <AppText variant="caption" color={color} numberOfLines={1} style={styles.detailLabel}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
 
 interface DocumentCardProps {
   readonly document: DocumentSummary;
@@ -57,28 +36,24 @@ export const DocumentCard = memo(function DocumentCard({
   onOpen,
   onShowMenu,
 }: DocumentCardProps) {
-  const styles = useStyles();
   const { title, type } = document;
   const modifiedTime = formatModifiedTime(document.updatedAtMs, nowMs);
   const syncBadge = SYNC_BADGES[document.syncState];
 
   return (
     <View style={styles.cell}>
-      <Touchable
+      <ThumbnailCard
         aria-label={`${title}, ${DOCUMENT_TYPE_NAMES[type]}, ${modifiedTime}, ${syncBadge.label}`}
+        thumbnail={<Thumbnail document={document} />}
+        title={title}
         onPress={() => onOpen(document)}
         onLongPress={() => onShowMenu(document)}
-        style={styles.card}
       >
-        <Thumbnail document={document} />
-        <View style={styles.caption}>
-          <AppText numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-          <Detail icon={DOCUMENT_TYPE_ICONS[type]} label={modifiedTime} />
-          <Detail {...syncBadge} />
+        <View style={styles.details}>
+          <CardDetail icon={DOCUMENT_TYPE_ICONS[type]} label={modifiedTime} />
+          <CardDetail {...syncBadge} />
         </View>
-      </Touchable>
+      </ThumbnailCard>
       <Touchable
         aria-label={`Actions for ${title}`}
         onPress={() => onShowMenu(document)}
@@ -90,19 +65,8 @@ export const DocumentCard = memo(function DocumentCard({
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   cell: { flexGrow: 1, margin: CARD_MARGIN },
-  card: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  caption: { flexGrow: 1, gap: 4, padding: 12, borderTopWidth: 1, borderColor: colors.border },
-  title: { flexGrow: 1, fontSize: 15, fontWeight: '600' },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: 20 },
-  detailLabel: { flexShrink: 1 },
+  details: { gap: 4, marginTop: 'auto', paddingRight: 20 },
   menuButton: { position: 'absolute', right: 0, bottom: 0, alignItems: 'center' },
-}));
+});

@@ -1,12 +1,11 @@
 import type { DocumentSummary } from '@app/core/document/documentSummary';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { GRID_PADDING, useCardColumnCount } from '../../documents/cardGrid';
 import { useCurrentTimeMs } from '../../ui/useCurrentTimeMs';
-import { CARD_MARGIN, DocumentCard } from './DocumentCard';
+import { DocumentCard } from './DocumentCard';
 
-const PREFERRED_COLUMN_WIDTH = 208;
-const GRID_PADDING = 16 - CARD_MARGIN;
 /** Lets the last row scroll clear of the New button. */
 const BOTTOM_PADDING = 88;
 /** FlashList would otherwise keep a newly added first row above the visible area. */
@@ -28,13 +27,12 @@ export function DocumentGrid({
   onShowMenu,
 }: DocumentGridProps): ReactElement {
   const nowMs = useCurrentTimeMs();
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = PREFERRED_COLUMN_WIDTH * Math.sqrt(Math.max(1, fontScale));
+  const columnCount = useCardColumnCount();
 
   return (
     <FlashList
       data={documents}
-      numColumns={Math.max(1, Math.round(width / columnWidth))}
+      numColumns={columnCount}
       keyExtractor={(document) => document.id}
       renderItem={({ item }) => (
         <DocumentCard document={item} nowMs={nowMs} onOpen={onOpen} onShowMenu={onShowMenu} />

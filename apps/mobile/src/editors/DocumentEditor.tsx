@@ -1,9 +1,9 @@
 import type { DocumentType } from '@app/core/document/documentType';
 import { memo, type ComponentType, type ReactElement } from 'react';
-import type { DocumentSession, DocumentStore } from '../../documents/documentSession';
-import { GeometryEditor, GraphEditor } from '../../editors/plane/PlaneEditor';
-import { Plot3dEditor } from '../../editors/plot3d/Plot3dEditor';
-import { WhiteboardEditor } from '../../editors/whiteboard/WhiteboardEditor';
+import type { DocumentSession, DocumentStore } from '../documents/documentSession';
+import { GeometryEditor, GraphEditor } from './plane/PlaneEditor';
+import { Plot3dEditor } from './plot3d/Plot3dEditor';
+import { WhiteboardEditor } from './whiteboard/WhiteboardEditor';
 
 type EditorComponent<Type extends DocumentType> = ComponentType<{
   readonly store: DocumentStore<Type>;

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
-import type { DocumentSession } from '../../documents/documentSession';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import type { DocumentSession } from '../documents/documentSession';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 
 interface EditorFailureProps {
   readonly store: DocumentSession['store'];
