@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { DocumentScreen } from '../screens/document/DocumentScreen';
+import { ExampleGalleryScreen } from '../screens/examples/ExampleGalleryScreen';
+import { ExampleScreen } from '../screens/examples/ExampleScreen';
 import { MembershipScreen } from '../screens/membership/MembershipScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { useTheme } from '../theme/useTheme';
@@ -38,6 +40,8 @@ export function AppNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Document" component={DocumentScreen} options={EDITOR_OPTIONS} />
+        <Stack.Screen name="ExampleGallery" component={ExampleGalleryScreen} />
+        <Stack.Screen name="Example" component={ExampleScreen} options={EDITOR_OPTIONS} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="Membership" component={MembershipScreen} />
       </Stack.Navigator>

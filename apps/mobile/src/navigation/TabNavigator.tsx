@@ -22,6 +22,7 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12 },
       }}
     >

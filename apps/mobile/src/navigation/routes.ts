@@ -1,3 +1,4 @@
+import type { ExampleId } from '@app/core/examples/exampleCatalog';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -12,6 +13,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Document: { readonly documentId: string };
+  ExampleGallery: undefined;
+  Example: { readonly exampleId: ExampleId };
   RecentlyDeleted: undefined;
   Membership: { readonly reason: 'document-limit' } | undefined;
 };

@@ -1,6 +1,7 @@
 import { DOCUMENT_TYPE_NAMES, DOCUMENT_TYPES } from '@app/core/document/documentType';
 import type { DocumentFilter, TypeFilter } from '@app/core/document/filterDocuments';
 import FileInput from 'lucide-react-native/icons/file-input';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,6 +44,11 @@ export function LibraryHeader({
         >
           Library
         </AppText>
+        <IconButton
+          icon={Lightbulb}
+          label="Examples"
+          onPress={() => navigation.navigate('ExampleGallery')}
+        />
         <IconButton icon={FileInput} label="Import a file" onPress={onImport} />
         <IconButton
           icon={Trash}

@@ -1,5 +1,6 @@
 import type { DocumentSummary } from '@app/core/document/documentSummary';
 import { filterDocuments, type DocumentFilter } from '@app/core/document/filterDocuments';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
@@ -65,7 +66,14 @@ export function LibraryScreen(): ReactElement {
         icon={Shapes}
         title="No documents yet"
         message="Tap New to start a graph, a construction, a 3D plot or a whiteboard."
-      />
+      >
+        <Button
+          label="Explore examples"
+          icon={Lightbulb}
+          variant="secondary"
+          onPress={() => navigation.navigate('ExampleGallery')}
+        />
+      </EmptyState>
     );
   }
 

@@ -6,6 +6,7 @@ import {
 } from '@app/core/document/documentType';
 import { serializeDocument } from '@app/core/document/serializeDocument';
 import FileInput from 'lucide-react-native/icons/file-input';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { DOCUMENT_TYPE_ICONS } from '../../documents/documentTypeIcons';
 import { useCreateDocument } from '../../documents/useCreateDocument';
 import { useStorageAction } from '../../documents/useStorageAction';
 import { useDocumentLimit } from '../../membership/useDocumentLimit';
+import { useAppNavigation } from '../../navigation/routes';
 import { RADII } from '../../theme/theme';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../../ui/Button';
@@ -37,14 +39,15 @@ export function NewDocumentButton({
 }: NewDocumentButtonProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
   const createDocument = useCreateDocument();
   const checkDocumentLimit = useDocumentLimit();
   const runStorageAction = useStorageAction();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  function createEmptyDocument(type: DocumentType): Promise<void> {
+  async function createEmptyDocument(type: DocumentType): Promise<void> {
     const bodyText = serializeDocument(EMPTY_BODIES[type]);
-    return createDocument({ type, title: TYPE_TEXTS[type].title, bodyText }, { shouldOpen: true });
+    await createDocument({ type, title: TYPE_TEXTS[type].title, bodyText }, { shouldOpen: true });
   }
 
   const typeItems = DOCUMENT_TYPES.map((type) => ({
@@ -53,6 +56,12 @@ export function NewDocumentButton({
     icon: DOCUMENT_TYPE_ICONS[type],
     onPress: () => runStorageAction(() => createEmptyDocument(type)),
   }));
+  const examplesItem = {
+    label: 'Start from an example',
+    icon: Lightbulb,
+    onPress: () => navigation.navigate('ExampleGallery'),
+  };
+  const importItem = { label: 'Import a file', icon: FileInput, onPress: onImport };
 
   return (
     <>
@@ -65,7 +74,7 @@ export function NewDocumentButton({
       {isMenuOpen && (
         <Menu
           title="New document"
-          items={[...typeItems, { label: 'Import a file', icon: FileInput, onPress: onImport }]}
+          items={[...typeItems, examplesItem, importItem]}
           onClose={() => setIsMenuOpen(false)}
         />
       )}
