@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePreference } from '../../storage/usePreference';
-import { THEME_PREFERENCE, type ThemeMode } from '../../theme/ThemeProvider';
+import type { ThemeMode } from '../../theme/themeMode';
+import { THEME_PREFERENCE } from '../../theme/ThemeProvider';
 import type { ChoiceOption } from '../../ui/choice';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
