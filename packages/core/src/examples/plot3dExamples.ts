@@ -54,7 +54,7 @@ function buildSolidOfRevolution(): Plot3dContent {
 }
 
 function buildSaddle(): Plot3dContent {
-  // With an automatic z range, the axes would be rescaled as the slider moves.
+  // zRange contains the surface for every value of the slider.
   const content = updateSettings(addExpression(DEFAULT_PLOT3D_CONTENT, 'z=x^2+a*y^2'), {
     xRange: { min: -1, max: 1 },
     yRange: { min: -1, max: 1 },

@@ -1,6 +1,6 @@
 import type { Example } from '@app/core/examples/example';
 import type { Size } from '@app/core/math/viewport';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Dimensions } from 'react-native';
 import { createDocumentSession, type DocumentSession } from '../../documents/documentSession';
 import { useServices } from '../../services/appServices';
@@ -20,6 +20,9 @@ export function useExampleSession({ buildBody }: Example): ExampleSession {
     createDocumentSession(buildBody(Dimensions.get('window')), skipSave, clock),
   );
   const isFittedRef = useRef(false);
+
+  // Stops the store's autosave timer, which would outlive the screen.
+  useEffect(() => () => void session.store.flushSave(), [session]);
 
   const handleCanvasSize = useCallback(
     (size: Size) => {

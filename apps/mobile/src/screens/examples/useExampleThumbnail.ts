@@ -30,10 +30,13 @@ export function useExampleThumbnail(exampleId: ExampleId): string | undefined {
     return renderScenePng({ scene, pixelScale: PIXEL_SCALE });
   }
 
-  return useQuery({
+  const { data: base64 } = useQuery({
     queryKey: ['exampleThumbnail', exampleId, theme.isDark],
-    queryFn: () => enqueueDrawing(drawThumbnail).then(toPngDataUri),
+    // `signal` is aborted when the card unmounts before its turn.
+    queryFn: ({ signal }) => enqueueDrawing(async () => (signal.aborted ? null : drawThumbnail())),
     gcTime: Infinity,
     enabled: useIsFocused(),
-  }).data;
+  });
+
+  return base64 ? toPngDataUri(base64) : undefined;
 }

@@ -95,6 +95,6 @@ function buildBody(canvasSize: Size): DocumentBody<'whiteboard'> {
 export const WHITEBOARD_LESSON: Example = {
   type: 'whiteboard',
   title: 'A live board',
-  hint: 'Tap the graph, then use its slider. It moves under the ink.',
+  hint: 'Pick the lasso, tap the graph and move its slider.',
   buildBody,
 };
