@@ -35,7 +35,8 @@ export function parseNumberInput(text: string, angleUnit: AngleUnit = 'radians')
   const parsed = parseFieldExpression(text);
   if (!parsed.ok) {
     const { code, message } = parsed.error;
-    return { ok: false, error: code === 'unexpectedCharacter' ? NOT_A_NUMBER_MESSAGE : message };
+    const isText = code === 'unexpectedCharacter' || code === 'unknownName';
+    return { ok: false, error: isText ? NOT_A_NUMBER_MESSAGE : message };
   }
   if (parsed.value.references.length > 0) return { ok: false, error: NOT_A_NUMBER_MESSAGE };
 

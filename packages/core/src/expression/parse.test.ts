@@ -16,6 +16,11 @@ describe('readings', () => {
     ['cosh^-1 x', 'acosh(x)'],
     ['ln^-1 x', 'ln(x)^(-1)'],
     ['cosec x', 'csc(x)'],
+    ['tg x+arctg x', 'tan(x)+atan(x)'],
+    ['Acos(kx)', 'A*cos(k*x)'],
+    ['ACOS(X)', 'acos(x)'],
+    ['sine^x', 'sin(e^x)'],
+    ['a2^x', 'a*2^x'],
     ['log_3 81', 'log(3, 81)'],
     ['log5(x)', 'log(5, x)'],
     ['log5x', 'log(5*x)'],
@@ -46,7 +51,20 @@ describe('readings', () => {
     ['v₀t', 'v_0*t'],
     ['v_{max}t', 'v_{max}*t'],
     ['omega t+phi_0', 'ω*t+φ_0'],
-    ['𝑎𝑥', 'ax'],
+    ['𝐴𝒙+𝜔𝑡', 'Ax+ωt'],
+    ['sin〖2x+1〗', 'sin(2x+1)'],
+    ['eᵏˣ', 'e^(kx)'],
+    ['⌊x⌋+⌈x⌉', 'floor(x)+ceil(x)'],
+    ['1+³√x', '1+cbrt(x)'],
+    ['x³√x', 'x^3*sqrt(x)'],
+    ['x……2｛x》＝0｝', 'x^2{x>=0}'],
+    ['xâ', 'x^a'],
+    ['2\u0445', '2x'],
+    ['\\frac34x', '(3/4)x'],
+    ['\\sqrt[n]{x+1}', '(x+1)^(1/n)'],
+    ['\\(\\mathrm{e}^{\\lvert x\\rvert}\\)', 'e^|x|'],
+    ['\\Omega+\\omega+\\varphi', 'Ω+ω+φ'],
+    ['x\\quad\\{0\\leqslant x\\lt 1\\}', 'x{0<=x<1}'],
     ['\\frac{1}{2}\\sin\\left(\\theta\\right)\\cdot\\sqrt{x}', '1/2*sin(θ)*sqrt(x)'],
     ['\\sqrt[3]{x}+\\operatorname{floor}\\left(x\\right)', 'cbrt(x)+floor(x)'],
     ['a\\sin x', 'a*sin(x)'],
@@ -122,7 +140,25 @@ describe('errors', () => {
     ['y=4e5', '4e5', 'Write 4E5 for 4×10^5, or 4e*5 to multiply by the number e.'],
     ['y=1E999', '1E999', 'This number is too large.'],
     ['y=x🙂', '🙂', '“🙂” can’t be used here. Delete it.'],
-    ['y=\\sqrt[4]{x}', '\\', 'This LaTeX command can’t be used here.'],
+    ['y=\\eta x', '\\eta', 'The LaTeX command \\eta can’t be used here.'],
+    ['y=x3-x', 'x3', 'Write x^3 for a power, x_3 for a subscript or x*3 to multiply.'],
+    ['6x10^23', 'x', 'This is the letter x. Replace it with “*” for times, or add “*” after it.'],
+    ['y=In(x)', 'In', 'Type the natural logarithm as ln, with a small L.'],
+    ['y=sqr(x)', 'sqr', 'Type a root as sqrt(x), cbrt(x) or nthroot(x, n).'],
+    ['y=1{x>0 and x<1}', 'and', 'Give each condition its own braces, as in {x>0}{x<2}.'],
+    ['y=2x (x≥1)', '≥', 'Put a condition in braces, as in y=x {x>0}.'],
+    ['sin(x<y', '(x', 'Add “)” to close the bracket after sin.'],
+    ['(0,1),(2,3)', ',', 'Give each point its own row, or paste the list into the Table.'],
+    [
+      'x=t, y=2t',
+      ',',
+      'Give each equation its own row. Type a parametric curve as (cos t, sin t).',
+    ],
+    [
+      '\\frac{d}{dx}x',
+      '\\frac{d}{dx}',
+      'For a derivative, define f(x) in one row and type f′(x) in another.',
+    ],
     ['y=x=2', '=x=2', 'An equation has one “=”. Put a condition in braces, as in y=x {x>0}.'],
   ])('in %s, marks %s and says: %s', (source, faultyText, message) => {
     const { error } = parseStatement(source);
@@ -137,7 +173,7 @@ describe('errors', () => {
     expect(parseStatement('x+'.repeat(500_000)).error.code).toBe('tooLong');
   });
 
-  test.each(['(', '|', '{', 'sin', '√', 'x^', 'ln^', 'log_', '\\frac', 'xx', 'x!!x'])(
+  test.each(['(', '|', '{', 'sin', '√', 'x^', 'ln^', 'log_', '\\frac', '\\sqrt[', 'xx', 'x!!x'])(
     'rejects 300 nested %s',
     (fragment) => {
       expect(parseStatement(`${fragment.repeat(300)}x`).error.code).toBe('tooComplex');

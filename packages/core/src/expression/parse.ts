@@ -49,6 +49,11 @@ function parseSource<Tree>(
   }
 
   const tokens = tokenizeSource(source, symbols);
+  const unsupportedToken = tokens.find((token) => token.kind === 'unsupported');
+  if (unsupportedToken) {
+    return createFailure('unknownName', unsupportedToken.span, unsupportedToken.message);
+  }
+
   const stream = new TokenStream(source, tokens);
   try {
     const tree = parseTree(stream);

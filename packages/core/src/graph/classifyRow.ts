@@ -1,7 +1,7 @@
-import { COORDINATE_NAMES } from '../expression/coordinates';
+import { COORDINATE_NAMES, isCoordinateName } from '../expression/coordinates';
 import { getFullSpan, type ExpressionError } from '../expression/expressionError';
 import { substituteArguments, type FunctionDefinition } from '../expression/functionTable';
-import { matchAssignment } from '../expression/rows/parseRows';
+import { matchAssignment, type Assignment } from '../expression/rows/parseRows';
 import type { RowContent } from '../expression/rows/resolvedRow';
 import {
   applyRestriction,
@@ -47,15 +47,25 @@ function hasCoordinate(nodes: readonly ExpressionNode[]): boolean {
   return nodes.some((node) => hasVariable(node, 'x') || hasVariable(node, 'y'));
 }
 
-function findPolarRadius(statement: Statement): ExpressionNode | undefined {
-  const assignment = matchAssignment(statement);
-  if (assignment?.name !== 'r' || hasCoordinate([assignment.expression])) return undefined;
-  return assignment.expression;
+/** Some countries write the radius as ρ, which without θ is more probably a density. */
+function isPolarCurve({ name, expression }: Assignment): boolean {
+  const isRadius = name === 'r' || (name === 'ρ' && hasVariable(expression, 'θ'));
+  return isRadius && !hasCoordinate([expression]);
+}
+
+/** In `y_1=2x` and `A=x^2`, the name on the left stands for y. */
+function isNamedGraph({ name, expression }: Assignment): boolean {
+  if (isCoordinateName(name) || !hasVariable(expression, 'x')) return false;
+  return !hasVariable(expression, 'y') && !hasVariable(expression, name);
 }
 
 export function listBoundNames(statement: Statement): readonly string[] {
   if (statement.kind === 'tuple') return [...COORDINATE_NAMES, 't'];
-  return findPolarRadius(statement) ? [...COORDINATE_NAMES, 'r', 'θ'] : COORDINATE_NAMES;
+
+  const assignment = matchAssignment(statement);
+  if (assignment && isPolarCurve(assignment)) return [...COORDINATE_NAMES, assignment.name, 'θ'];
+  if (assignment && isNamedGraph(assignment)) return [...COORDINATE_NAMES, assignment.name];
+  return COORDINATE_NAMES;
 }
 
 function createFunctionGraph(expression: ExpressionNode, restriction: Condition = []): RowForm {
@@ -88,15 +98,18 @@ function classifyTuple({ items, label }: Tuple, restriction: Condition): Classif
     : { kind: 'point', x: restrictedX, y, label };
 }
 
-function classifyPolarCurve(radius: ExpressionNode, restriction: Condition): Classification {
-  if (hasVariable(radius, 'r')) {
-    return { kind: 'unsupported', message: 'Keep r on the left only, as in r=2cos(θ).' };
+function classifyPolarCurve(
+  { name, expression: radius }: Assignment,
+  restriction: Condition,
+): Classification {
+  if (hasVariable(radius, name)) {
+    return { kind: 'unsupported', message: `Keep ${name} on the left only, as in r=2cos(θ).` };
   }
   const x = createBinary('*', radius, createCall('cos', createVariable('θ')));
   const y = createBinary('*', radius, createCall('sin', createVariable('θ')));
   return {
     kind: 'polar',
-    radius: applyRestriction(radius, substituteInCondition(restriction, { r: radius, x, y })),
+    radius: applyRestriction(radius, substituteInCondition(restriction, { [name]: radius, x, y })),
   };
 }
 
@@ -128,10 +141,12 @@ function classifyStatement(statement: Statement): Classification {
     case 'tuple':
       return classifyTuple(statement, restriction);
     case 'relation': {
-      const radius = findPolarRadius(statement);
-      return radius === undefined
-        ? classifyRelation(statement.comparisons, restriction)
-        : classifyPolarCurve(radius, restriction);
+      const assignment = matchAssignment(statement);
+      if (assignment && isPolarCurve(assignment))
+        return classifyPolarCurve(assignment, restriction);
+      return assignment && isNamedGraph(assignment)
+        ? createFunctionGraph(assignment.expression, restriction)
+        : classifyRelation(statement.comparisons, restriction);
     }
   }
 }

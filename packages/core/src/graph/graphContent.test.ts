@@ -22,6 +22,8 @@ describe('automatic sliders', () => {
     { sources: ['y=sin(x-t)'], expected: ['t'] },
     { sources: ['(k cos t, sin t)'], expected: ['k'] },
     { sources: ['A=(1, k)'], expected: ['k'] },
+    { sources: ['y_1=kx'], expected: ['k'] },
+    { sources: ['y-y_1=x'], expected: ['y_1'] },
     { sources: ['r=nθ'], expected: ['n'] },
     { sources: ['f(u)=u+c', 'y=f(x)'], expected: ['c'] },
     { sources: ['b=2a', 'y=bx'], expected: ['a'] },
@@ -60,6 +62,7 @@ describe('converting a row to a slider', () => {
   test.each([
     { sources: ['a=2'], name: 'a', value: 2 },
     { sources: ['k=250', 'y=kx'], name: 'k', value: 250 },
+    { sources: ['ρ=1000'], name: 'ρ', value: 1000 },
     { sources: ['c=pi/4'], name: 'c', value: Math.PI / 4 },
     { sources: ['r=3', 'x^2+y^2=r^2'], name: 'r', value: 3 },
   ])('the first of $sources becomes a slider', ({ sources, name, value }) => {

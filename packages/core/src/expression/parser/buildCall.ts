@@ -18,6 +18,10 @@ interface CallSyntax {
   readonly operands: readonly ExpressionNode[];
 }
 
+export function buildRoot(radicand: ExpressionNode, index: ExpressionNode): ExpressionNode {
+  return createBinary('^', radicand, createBinary('/', createNumber(1), index));
+}
+
 function buildTwoArgumentCall(
   name: string,
   left: ExpressionNode,
@@ -31,7 +35,7 @@ function buildTwoArgumentCall(
     case 'pow':
       return createBinary('^', left, right);
     case 'nthroot':
-      return createBinary('^', left, createBinary('/', createNumber(1), right));
+      return buildRoot(left, right);
     default:
       return undefined;
   }

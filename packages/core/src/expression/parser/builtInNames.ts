@@ -39,6 +39,14 @@ const FUNCTION_ALIASES = {
   lg: 'log',
   sgn: 'sign',
   ceiling: 'ceil',
+  // Spellings in continental European and Latin American textbooks.
+  sen: 'sin',
+  tg: 'tan',
+  ctg: 'cot',
+  cotg: 'cot',
+  arcsen: 'asin',
+  arctg: 'atan',
+  arcctg: 'acot',
 };
 
 type NameEntry = readonly [spelling: string, value: TokenValue];

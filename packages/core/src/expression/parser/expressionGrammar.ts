@@ -20,10 +20,17 @@ import {
   type ExpressionNode,
   type PiecewiseBranch,
 } from '../syntaxTree';
-import { buildCall } from './buildCall';
+import { buildCall, buildRoot } from './buildCall';
+import { checkImplicitProduct } from './implicitProduct';
 import { ParseError } from './parseError';
-import { checkImplicitProduct, createMissingOperandError, parseBracketed } from './syntaxErrors';
-import { isFunctionToken, isOperandStart, type FunctionToken, type Token } from './token';
+import { createMissingOperandError, parseBracketed } from './syntaxErrors';
+import {
+  areAdjacent,
+  isFunctionToken,
+  isOperandStart,
+  type FunctionToken,
+  type Token,
+} from './token';
 import type { TokenStream } from './tokenStream';
 
 type Rule = (stream: TokenStream) => ExpressionNode;
@@ -186,6 +193,10 @@ function isArgumentBracket({ kind, text }: Token): boolean {
 function parsePrefixed(stream: TokenStream): ExpressionNode {
   const { text } = stream.readToken();
   if (text.endsWith('frac')) return createBinary('/', parsePrimary(stream), parsePrimary(stream));
+  if (text === '\\sqrt') {
+    const index = parseGroup(stream);
+    return buildRoot(parsePrimary(stream), index);
+  }
 
   const operand = isArgumentBracket(stream.getToken()) ? parseGroup(stream) : parseFactor(stream);
   if (text === '∜') return createCall('sqrt', createCall('sqrt', operand));
@@ -217,8 +228,7 @@ function parseArguments(stream: TokenStream): ExpressionNode[] {
 /** Reads the base of `log_2 x` or `log2(x)`. In `log2x` and `log 2(x)`, the 2 is a factor. */
 function parseLogarithmBase(stream: TokenStream): ExpressionNode | undefined {
   const token = stream.getToken();
-  const isAttachedNumber =
-    token.kind === 'number' && token.span.start === stream.getToken(-1).span.end;
+  const isAttachedNumber = token.kind === 'number' && areAdjacent(stream.getToken(-1), token);
   const hasBase = stream.acceptToken('_') || (isAttachedNumber && stream.getToken(1).text === '(');
   return hasBase ? stream.parseNested(parsePrimary) : undefined;
 }

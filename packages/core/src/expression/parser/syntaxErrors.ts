@@ -2,6 +2,7 @@ import { joinSpans } from '../expressionError';
 import { ParseError } from './parseError';
 import { isFunctionToken, type Token } from './token';
 import type { TokenStream } from './tokenStream';
+import { RESTRICTION_HINT } from './unsupportedNotation';
 
 const CLOSING_BRACKETS: Readonly<Record<string, string>> = {
   '(': ')',
@@ -14,13 +15,14 @@ const OPERATORS = '+-*/^!°';
 const MISPLACED_SYMBOL_MESSAGES: Readonly<Record<string, string>> = {
   ',': 'Write a decimal as 1.5, or a point as (1, 5).',
   ';': 'Separate values with a comma, as in (1.5, 2).',
-  '.': 'Add a digit after the decimal point.',
+  '.': 'Add a digit after the decimal point, or use “*” to multiply.',
   ':': 'Use “/” to divide. A colon goes inside braces: {x<0: -x, x}.',
   _: 'Write a subscript after a letter, as in v_0.',
   "'": 'A prime goes after a function that you have defined, as in f′(x).',
   '%': 'Write a percentage as a decimal, or a remainder as mod(a, b).',
   '±': 'Write one row with “+” and another with “−”.',
-  '\\': 'This LaTeX command can’t be used here.',
+  '∞': 'Leave out a bound that is infinite, as in {x>0}.',
+  '∫': 'For an integral, choose Area in the menu of the curve’s row.',
 };
 
 /** Describes the next token, which no rule of the grammar accepts. */
@@ -63,28 +65,6 @@ export function createMissingOperandError(stream: TokenStream): ParseError {
     : new ParseError('missingOperand', previous.span, `Add a value after “${previous.text}”.`);
 }
 
-/** Rejects an implicit product that is more probably a mistyped number: `2 3`, `1.2.3`, `2e3`. */
-export function checkImplicitProduct(stream: TokenStream): void {
-  const [first, previous, next] = [stream.getToken(-2), stream.getToken(-1), stream.getToken()];
-  if (next.kind !== 'number') return;
-
-  if (previous.kind === 'number') {
-    const span = joinSpans(previous.span, next.span);
-    throw previous.span.end === next.span.start
-      ? new ParseError('invalidNumber', span, 'A number can have only one decimal point.')
-      : new ParseError(
-          'missingOperator',
-          span,
-          `Add an operator between ${previous.text} and ${next.text}, or delete the space.`,
-        );
-  }
-  if (first.kind === 'number' && previous.text === 'e' && next.span.start === first.span.end + 1) {
-    const [mantissa, exponent] = [first.text, next.text];
-    const message = `Write ${mantissa}E${exponent} for ${mantissa}×10^${exponent}, or ${mantissa}e*${exponent} to multiply by the number e.`;
-    throw new ParseError('invalidNumber', joinSpans(first.span, next.span), message);
-  }
-}
-
 /** Reads an opening bracket, the content that `parseContent` accepts, and the closing bracket. */
 export function parseBracketed<Content>(
   stream: TokenStream,
@@ -114,6 +94,10 @@ function createUnclosedBracketError(
   }
   if (token.kind !== 'end' && token.kind !== 'comparison')
     return createUnexpectedTokenError(stream);
+
+  const isBracketedCondition =
+    token.kind === 'comparison' && token.operator !== '=' && stream.hasBalancedBrackets();
+  if (isBracketedCondition) return new ParseError('unexpectedToken', token.span, RESTRICTION_HINT);
 
   const location = isFunctionToken(precedingToken) ? ` after ${precedingToken.text}` : '';
   return new ParseError(

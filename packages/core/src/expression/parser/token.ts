@@ -7,7 +7,8 @@ export type TokenValue =
   | { readonly kind: 'variable'; readonly name: string }
   | { readonly kind: 'function' | 'builtInFunction'; readonly name: string }
   | { readonly kind: 'comparison'; readonly operator: ComparisonOperator }
-  /** `prefix` is √, ∛ or \frac. An absolute-value bar is a `symbol` until `resolveBars` runs. */
+  | { readonly kind: 'unsupported'; readonly message: string }
+  /** `prefix` is a radical or \frac. An absolute-value bar is a `symbol` until `resolveBars` runs. */
   | { readonly kind: 'open' | 'close' | 'prefix' | 'symbol' | 'end' };
 
 export type Token = TokenValue & {
@@ -20,6 +21,11 @@ export type FunctionToken = Extract<Token, { kind: 'function' | 'builtInFunction
 
 export function isFunctionToken(token: Token): token is FunctionToken {
   return token.kind === 'function' || token.kind === 'builtInFunction';
+}
+
+/** Whether nothing, not even a space, was typed between the tokens. */
+export function areAdjacent(left: Token, right: Token): boolean {
+  return left.span.end === right.span.start;
 }
 
 function isAtom({ kind }: Token): boolean {

@@ -47,6 +47,12 @@ export class TokenStream {
     return bracketedTokens;
   }
 
+  hasBalancedBrackets(): boolean {
+    const countTokens = (kind: Token['kind']): number =>
+      this.tokens.filter((token) => token.kind === kind).length;
+    return countTokens('open') === countTokens('close');
+  }
+
   /** Runs `parse` one level deeper. Every recursive rule passes through here. */
   parseNested<Tree>(parse: (stream: TokenStream) => Tree): Tree {
     if (this.nestingDepth >= MAX_NESTING_DEPTH) {

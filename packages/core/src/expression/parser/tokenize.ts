@@ -4,21 +4,26 @@ import { BUILT_IN_NAMES } from './builtInNames';
 import { normalizeSource } from './normalizeSource';
 import { resolveBars } from './resolveBars';
 import type { Token, TokenValue } from './token';
+import { findUnsupportedNotation } from './unsupportedNotation';
 
 /** A token that is not yet located in the typed text. */
 type Lexeme = TokenValue & { readonly text: string };
 
 const COMPARISON_OPERATORS: readonly ComparisonOperator[] = ['=', '≠', '<', '≤', '>', '≥'];
 const NUMBER_PATTERN = /^(?:\d+\.?\d*|\.\d+)(?:E[+-]?\d+)?/;
-const PREFIX_PATTERN = /^(?:[√∛∜]|\\[dt]?frac)/;
+const PREFIX_PATTERN = /^(?:[√∛∜]|\\[dt]?frac|\\sqrt(?=\[))/;
+const LATEX_COMMAND_PATTERN = /^\\[A-Za-z]*/;
 const SUBSCRIPT_PATTERN = /^_(?:\{[A-Za-z\d]{1,16}\}|\d{1,16}|[A-Za-z])/;
-const SPELLINGS_LONGEST_FIRST = [...BUILT_IN_NAMES.keys()].sort((a, b) => b.length - a.length);
+const WORDS_LONGEST_FIRST = [...BUILT_IN_NAMES.keys()]
+  .filter((spelling) => spelling.length > 1)
+  .sort((a, b) => b.length - a.length);
 
-/** A built-in name, with LaTeX's optional backslash, or one letter. `\sqrt[n]` is not a call. */
-const NAME_PATTERN = new RegExp(
-  `^(?!\\\\sqrt\\[)(?:\\\\?(?:${SPELLINGS_LONGEST_FIRST.join('|')})|[a-zα-ω])`,
-  'i',
-);
+/** The capital of `Asin(ωx)` is an amplitude. `asin` and `ASIN` are the inverse sine. */
+const AMPLITUDE_PATTERN = /^A(?=sin|cos|tan|sec|csc|cot)/;
+const CAPITAL_GREEK_PATTERN = /^\\?(?:Gamma|Delta|Lambda|Sigma|Phi|Psi|Omega)$/;
+
+/** A built-in word, with LaTeX's optional backslash, or one letter. */
+const NAME_PATTERN = new RegExp(`^(?:\\\\?(?:${WORDS_LONGEST_FIRST.join('|')})|[a-zα-ω])`, 'i');
 
 function listSymbols({ functionNames = [], variableNames = [] }: SymbolTable): Lexeme[] {
   const createLexeme = (kind: 'function' | 'variable', name: string): Lexeme => ({
@@ -34,12 +39,22 @@ function listSymbols({ functionNames = [], variableNames = [] }: SymbolTable): L
     .sort((a, b) => b.text.length - a.text.length);
 }
 
+function resolveSpelling(spelling: string): TokenValue {
+  const builtIn = BUILT_IN_NAMES.get(spelling.replace('\\', '').toLowerCase());
+  if (builtIn?.kind === 'variable' && CAPITAL_GREEK_PATTERN.test(spelling)) {
+    return { kind: 'variable', name: builtIn.name.toUpperCase() };
+  }
+  return builtIn ?? { kind: 'variable', name: spelling };
+}
+
 function readName(text: string, symbols: readonly Lexeme[]): Lexeme | undefined {
-  const spelling = NAME_PATTERN.exec(text)?.[0];
+  const spelling = (AMPLITUDE_PATTERN.exec(text) ?? NAME_PATTERN.exec(text))?.[0];
   if (spelling === undefined) return undefined;
 
-  const builtIn = BUILT_IN_NAMES.get(spelling.replace('\\', '').toLowerCase());
-  const value: TokenValue = builtIn ?? { kind: 'variable', name: spelling };
+  const unsupportedNotation = findUnsupportedNotation(text);
+  if (unsupportedNotation) return { kind: 'unsupported', ...unsupportedNotation };
+
+  const value = resolveSpelling(spelling);
   const subscript = SUBSCRIPT_PATTERN.exec(text.slice(spelling.length))?.[0];
   if (subscript === undefined || value.kind === 'builtInFunction') {
     return { ...value, text: spelling };
@@ -58,6 +73,14 @@ function readLongestName(text: string, symbols: readonly Lexeme[]): Lexeme | und
   return name.text.length > symbol.text.length ? name : symbol;
 }
 
+function readUnknownCommand(text: string): Lexeme | undefined {
+  const command = LATEX_COMMAND_PATTERN.exec(text)?.[0];
+  if (command === undefined) return undefined;
+  const message =
+    command === '\\' ? 'Use “/” to divide.' : `The LaTeX command ${command} can’t be used here.`;
+  return { kind: 'unsupported', text: command, message };
+}
+
 function readPunctuation(character: string): Lexeme {
   const operator = COMPARISON_OPERATORS.find((candidate) => candidate === character);
   if (operator !== undefined) return { kind: 'comparison', operator, text: character };
@@ -70,7 +93,9 @@ function readLexeme(text: string, symbols: readonly Lexeme[]): Lexeme {
   if (digits !== undefined) return { kind: 'number', value: Number(digits), text: digits };
   const prefix = PREFIX_PATTERN.exec(text)?.[0];
   if (prefix !== undefined) return { kind: 'prefix', text: prefix };
-  return readLongestName(text, symbols) ?? readPunctuation(text.charAt(0));
+  return (
+    readLongestName(text, symbols) ?? readUnknownCommand(text) ?? readPunctuation(text.charAt(0))
+  );
 }
 
 /** Never fails: an unknown character becomes a `symbol`, which the parser rejects. */

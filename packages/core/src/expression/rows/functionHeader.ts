@@ -1,6 +1,6 @@
 import { joinSpans, type Span } from '../expressionError';
 import { MAX_SOURCE_LENGTH } from '../parse';
-import type { Token } from '../parser/token';
+import { areAdjacent, type Token } from '../parser/token';
 import { tokenizeSource } from '../parser/tokenize';
 import { TokenStream } from '../parser/tokenStream';
 
@@ -15,21 +15,25 @@ function isLetter({ kind }: Token): boolean {
   return kind === 'variable' || kind === 'constant';
 }
 
-/** Without a symbol table, `area` and `f1` are runs of adjacent tokens. */
+function isNamePart(token: Token): boolean {
+  return isLetter(token) || ['number', 'builtInFunction', 'unsupported'].includes(token.kind);
+}
+
+/** Without a symbol table, `area`, `f1` and `cost` are runs of adjacent tokens. */
 function readFunctionName(stream: TokenStream): string | undefined {
   const firstToken = stream.readToken();
-  if (!isLetter(firstToken)) return undefined;
+  if (!isNamePart(firstToken) || firstToken.kind === 'number') return undefined;
 
-  let suffix = '';
-  while (
-    (isLetter(stream.getToken()) || stream.getToken().kind === 'number') &&
-    stream.getToken().span.start === stream.getToken(-1).span.end
-  ) {
-    suffix += stream.readToken().text;
+  const tokens: Token[] = [firstToken];
+  while (isNamePart(stream.getToken()) && areAdjacent(stream.getToken(-1), stream.getToken())) {
+    tokens.push(stream.readToken());
   }
-  return suffix === '' && firstToken.kind === 'variable'
-    ? firstToken.name
-    : firstToken.text + suffix;
+  if (tokens.length === 1 && firstToken.kind === 'variable') return firstToken.name;
+
+  // `xsin(x)=1` and `log2(x)=y` are equations.
+  const isBuiltInCall =
+    tokens.some(({ kind }) => kind === 'builtInFunction') && !isLetter(stream.getToken(-1));
+  return isBuiltInCall ? undefined : tokens.map(({ text }) => text).join('');
 }
 
 /** Runs before parsing, because the parser must know every function's name. */

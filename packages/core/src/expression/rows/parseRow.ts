@@ -4,6 +4,7 @@ import { createFailure, type ExpressionError } from '../expressionError';
 import { parseStatement, type Parsed } from '../parse';
 import { createVariable, type Statement } from '../syntaxTree';
 import { findFunctionHeader, type FunctionHeader } from './functionHeader';
+import { unwrapSource } from './unwrapSource';
 
 export interface RowSyntax extends Parsed<Statement> {
   /** Set for a function definition. `tree` is then its body, and `references` omits its parameters. */
@@ -18,16 +19,17 @@ function isEquationHeader({ name, parameterNames }: FunctionHeader): boolean {
 
 /** Returns the name by which other rows can call the function that `source` defines. */
 export function findFunctionName(source: string): string | undefined {
-  const header = findFunctionHeader(source);
+  const header = findFunctionHeader(unwrapSource(source));
   if (header === undefined || isEquationHeader(header)) return undefined;
   // `x(t)=5t` is drawn, but x stays a coordinate in the other rows.
   return isCoordinateName(header.name) ? undefined : header.name;
 }
 
 export function parseRowSource(
-  source: string,
+  typedSource: string,
   functionNames: readonly string[],
 ): Result<RowSyntax, ExpressionError> {
+  const source = unwrapSource(typedSource);
   const header = findFunctionHeader(source);
   if (header === undefined) return parseStatement(source, { functionNames });
 
