@@ -46,8 +46,8 @@ test('deleting a row moves the later rows up', () => {
   expect(deleteTableRow(createTable([1, 2], [3, 4]), 0)).toEqual(createTable([3, 4]));
 });
 
-test('two cells pasted into one are not read as a subtraction', () => {
-  expect(parseCellInput('5\t-2').error).toContain('several cells');
+test.each(['5\t-2', '5 -2'])('the two pasted cells %j are not read as a subtraction', (text) => {
+  expect(parseCellInput(text).error).toContain('several cells');
 });
 
 test('blank text clears a cell', () => {

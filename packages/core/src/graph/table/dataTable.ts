@@ -33,8 +33,9 @@ export const BLANK_TABLE_ROW: TableRow = { x: null, y: null };
 export function parseCellInput(text: string): Result<number | null> {
   const trimmedText = text.trim();
   if (trimmedText === '') return { ok: true, value: null };
-  // As an expression, the two pasted cells `5` and `-2` would evaluate to 3.
-  if (/[\t\n]/.test(trimmedText)) {
+  // As an expression, the two pasted cells `5` and `-2` would evaluate to 3. A single-line
+  // input replaces the line break between them with a space.
+  if (/[\t\n]|\d -\d/.test(trimmedText)) {
     return { ok: false, error: 'To paste several cells, use Paste in the table’s menu.' };
   }
   return parseNumberInput(text);

@@ -1,7 +1,12 @@
 import { createMemoizer } from '../../common/memoize';
 import type { Polyline } from '../../math/clipping';
 import type { Point } from '../../math/vector';
-import { getWorldBounds, toScreenPoint, type Viewport } from '../../math/viewport';
+import {
+  getWorldBounds,
+  listViewportValues,
+  toScreenPoint,
+  type Viewport,
+} from '../../math/viewport';
 import { samplePath } from '../../plot/sampler/samplePath';
 import { trimPolylines } from '../../plot/screenPolyline';
 import { LINE_WIDTHS } from '../../scene/lineStyle';
@@ -11,7 +16,6 @@ import { clampNumber } from '../../math/scalar';
 import type { Fit } from '../regression/fitPoints';
 import { buildDotNodes } from '../scene/dotNodes';
 import type { GraphSceneOptions } from '../scene/markerNodes';
-import { listViewportValues } from '../scene/rowPlot';
 import type { DataTable } from './dataTable';
 import type { TableEvaluation } from './evaluateTable';
 import { buildFitLabelNodes } from './fitLabelNodes';

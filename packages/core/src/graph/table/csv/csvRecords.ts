@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { Result } from '../../../common/result';
 import { parseCsvCell, quoteText, type CsvCell } from './csvCell';
+import { transposeHorizontalTable } from './horizontalTable';
 
 /** In the order in which they are tried. The last two also occur inside numbers. */
 const DELIMITERS = ['\t', ';', '|', ' ', ','] as const;
@@ -109,13 +110,14 @@ export function parseCsvDocument(sourceText: string): Result<CsvDocument> {
   for (const delimiter of DELIMITERS) {
     const delimitedText = delimiter === ' ' ? collapseSpaces(text) : text;
     const { data, errors } = Papa.parse<string[]>(delimitedText, { delimiter, newline: '\n' });
-    const firstNumericIndex = data.findIndex((fields) => isNumericRow(fields, delimiter));
+    const rows = transposeHorizontalTable(data);
+    const firstNumericIndex = rows.findIndex((fields) => isNumericRow(fields, delimiter));
     if (firstNumericIndex === -1) continue;
 
     // An unmatched quotation mark merges the rows after it into one field.
     const faultyIndex = errors[0]?.row;
     return faultyIndex === undefined
-      ? { ok: true, value: createDocument(data, firstNumericIndex, delimiter) }
+      ? { ok: true, value: createDocument(rows, firstNumericIndex, delimiter) }
       : {
           ok: false,
           error: `Row ${faultyIndex + 1} has a stray quotation mark. Remove it and try again.`,

@@ -25,6 +25,9 @@ test.each([
   ['thousands points', '0,25;-1,5\n2;1.250'],
   ['a Markdown table', '| x | y |\n|:--|--:|\n| 0.25 | -1.5 |\n| 2 | 1250 |'],
   ['a code fence', '```csv\n0.25,-1.5\n2,1250\n```'],
+  ['full-width punctuation', '（0.25，-1.5）；（2，1250）'],
+  ['x and y along two rows', 'x\t0.25\t2\ny\t-1.5\t1250'],
+  ['named points', 'A\t0.25\t-1.5\nB\t2\t1250'],
   ['coordinate pairs', '(0.25, -1.5), (2,1250)'],
 ])('text with %s gives the same rows', (_form, text) => {
   expect(parseTableText(text)).toMatchObject({
@@ -46,6 +49,7 @@ test.each([
   ['Spring\n"Length, m",Force\n1,2', { xName: 'Length, m', yName: 'Force' }],
   ['x,y\n1,2', { xName: '', yName: '' }],
   ['t,T (\uFFFDC)\n1,2', { xName: 't', yName: '' }],
+  ['t;0;1;2\nv;0;9,8;19,6', { xName: 't', yName: 'v' }],
   ['Spring\n1,2', undefined],
   ['Length (m) Force (N)\n1 2', undefined],
 ])('the column names of %j are %j', (text, expected) => {

@@ -68,6 +68,11 @@ function getCellValue(
   return cell.values[decimalSeparator] ?? cell.values['.'] ?? cell.values[','] ?? null;
 }
 
+/** A Chinese or Japanese keyboard types full-width commas, semicolons, brackets and spaces. */
+function normalizePunctuation(text: string): string {
+  return text.replace(/[，；（）\u3000]/g, (character) => character.normalize('NFKC'));
+}
+
 /** Puts each pair of `(1, 2), (3, 4)`, as exercises list points, on a line of its own. */
 function unwrapCoordinatePairs(text: string): string {
   const pairsText = /^\(([^A-Za-z]*)\)$/.exec(text.trim())?.[1];
@@ -85,7 +90,7 @@ export function parseTableText(
   const textError = findTextError(text);
   if (textError !== undefined) return createFailure(textError);
 
-  const document = parseCsvDocument(unwrapCoordinatePairs(text));
+  const document = parseCsvDocument(unwrapCoordinatePairs(normalizePunctuation(text)));
   if (!document.ok) return createFailure(document.error);
 
   const { delimiter, header, dataRecords } = document.value;
