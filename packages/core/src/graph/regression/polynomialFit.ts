@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import memoizeOne from 'memoize-one';
 import { Matrix, QrDecomposition } from 'ml-matrix';
 import type { Point } from '../../math/vector';
 import { getDataScale } from './dataScale';
@@ -37,6 +38,12 @@ function createVandermondeMatrix(values: readonly number[], degree: number): Mat
   return matrix;
 }
 
+/** The decomposition is most of a fit's cost, and an edit or a drag of y alone leaves it the same. */
+const decomposeVandermondeMatrix = memoizeOne(
+  (degree: number, ...values: number[]) =>
+    new QrDecomposition(createVandermondeMatrix(values, degree)),
+);
+
 /**
  * Solves by QR decomposition with x mapped to [−1, 1]. The normal equations, or unscaled x such as
  * years, would lose every digit at a high `degree`. Returns undefined for a singular system.
@@ -46,7 +53,7 @@ export function fitPolynomial(points: readonly Point[], degree: number): FittedC
   const center = (xMin + xMax) / 2;
   const radius = (xMax - xMin) / 2;
   const tValues = points.map(({ x }) => (x - center) / radius);
-  const decomposition = new QrDecomposition(createVandermondeMatrix(tValues, degree));
+  const decomposition = decomposeVandermondeMatrix(degree, ...tValues);
   if (!decomposition.isFullRank()) return undefined;
 
   const tCoefficients = decomposition
