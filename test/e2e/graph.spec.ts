@@ -12,7 +12,9 @@ async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
 }
 
 async function dragSliderToMax(page: Page, touchscreen) {
-  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+  const { x, y, width, height } = await page
+    .getByRole('slider', { name: 'Slider a' })
+    .boundingBox();
   const start = { x: x + width / 2, y: y + height / 2 };
   await touchscreen.dragFingers([start, { ...start, x: x + width }]);
 }
@@ -54,7 +56,10 @@ test('one undo reverts a whole slider drag', async ({ page, openDocument, touchs
 
   await tapButtons(page, 'Undo');
 
-  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '1.0');
+  await expect(page.getByRole('slider', { name: 'Slider a' })).toHaveAttribute(
+    'aria-valuetext',
+    '1.0',
+  );
 });
 
 test('a slider keeps playing on another tab', async ({ page, openDocument }) => {

@@ -25,7 +25,7 @@ export function MathInput({
 }: MathInputProps): ReactElement {
   const { value } = targetOptions;
   const styles = useStyles();
-  const { colors, scene } = useTheme();
+  const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const keyboardProps = useKeyboardTarget(inputRef, targetOptions);
   const [isOverflowing, setIsOverflowing] = useState(false);
@@ -60,7 +60,6 @@ export function MathInput({
           aria-label={label}
           placeholder={placeholder}
           placeholderTextColor={colors.secondaryText}
-          keyboardAppearance={scene.isDark ? 'dark' : 'light'}
           style={[styles.text, styles.input, style]}
         />
       </View>

@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Delete from 'lucide-react-native/icons/delete';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -13,7 +13,7 @@ import type { ChoiceOption } from '../../ui/choice';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { useBackButton } from '../../ui/useBackButton';
-import { useKeyboardStore, type KeyboardTarget } from './keyboardStore';
+import { closeActiveInput, useKeyboardStore, type KeyboardTarget } from './keyboardStore';
 import { KeyButton } from './KeyButton';
 import { KeyGrid } from './KeyGrid';
 import {
@@ -68,15 +68,22 @@ function ControlKeys({ target }: Pick<MathKeyboardProps, 'target'>): ReactElemen
   );
 }
 
-/** Above the system keyboard only the page bar is shown, so that the user can switch back. */
-export function MathKeyboard({ target, variant, isWide }: MathKeyboardProps): ReactElement {
+/**
+ * Above the system keyboard only the page bar is shown, so that the user can switch back.
+ * Memoized, because the editor around it re-renders on every keystroke.
+ */
+export const MathKeyboard = memo(function MathKeyboard({
+  target,
+  variant,
+  isWide,
+}: MathKeyboardProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardStore = useKeyboardStore();
   const isSystemKeyboard = useStore(keyboardStore, (state) => state.isSystemKeyboard);
   const hasKeys = !isSystemKeyboard;
   const [page, setPage] = useState<KeyboardPage>('numbers');
-  useBackButton(true, target.closeInput);
+  useBackButton(true, () => closeActiveInput(keyboardStore));
 
   function selectPage(value: KeyboardPage | 'system'): void {
     keyboardStore.setState({ isSystemKeyboard: value === 'system' });
@@ -122,7 +129,7 @@ export function MathKeyboard({ target, variant, isWide }: MathKeyboardProps): Re
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, scene }) => ({
   keyboard: {

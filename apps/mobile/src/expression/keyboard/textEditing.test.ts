@@ -21,6 +21,9 @@ function pressKeys(labels, initialState = { text: '', selection: { start: 0, end
 test.each([
   ['y = x □² − 3', 'y=x^2-3'],
   ['a sin x', 'a*sin(x)'],
+  ['sin x ← ← ← ← ← a', 'a*sin(x)'],
+  ['|□| x |□| + 1', '|x|+1'],
+  ['|□| |□| x → − 1', '||x|-1|'],
   ['2 sin x', '2sin(x)'],
   ['sin x ) + 1', 'sin(x)+1'],
   ['sin ( x + 1 ) ÷ 2', 'sin((x+1)/2)'],
@@ -41,6 +44,10 @@ test.each([
   ['← 2', 'y=2x+1'],
 ])('with x+1 selected in y=x+1, the keys %s give %s', (labels, expected) => {
   expect(pressKeys(labels, { text: 'y=x+1', selection: { start: 2, end: 5 } })).toBe(expected);
+});
+
+test('the caret steps over both code units of a pasted italic letter', () => {
+  expect(pressKeys('← 2', { text: '𝑥', selection: { start: 2, end: 2 } })).toBe('2𝑥');
 });
 
 test.each(KEYS.filter(({ appearance }) => appearance === 'function'))(

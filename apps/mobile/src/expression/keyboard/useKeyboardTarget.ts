@@ -9,7 +9,8 @@ import {
 import type { TextInput, TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 import { attachTarget, useKeyboardStore } from './keyboardStore';
-import { applyKeyAction, type KeyAction, type TextSelection } from './textEditing';
+import { applyKeyAction, type KeyAction } from './textEditing';
+import { useInputSelection } from './useInputSelection';
 
 export interface KeyboardTargetOptions {
   readonly value: string;
@@ -29,23 +30,27 @@ export function useKeyboardTarget(
 ): TextInputProps {
   const keyboardStore = useKeyboardStore();
   const isSystemKeyboard = useStore(keyboardStore, (state) => state.isSystemKeyboard);
-  const initialSelection = { start: isInitiallySelected ? 0 : value.length, end: value.length };
-  const selectionRef = useRef<TextSelection>(initialSelection);
-  // A selection that is always controlled races with native typing, so this is soon cleared.
-  const [requestedSelection, setRequestedSelection] = useState<TextSelection | undefined>(
-    initialSelection,
-  );
+  const [initialValue] = useState(value);
+  const typedTextRef = useRef(value);
+  const { getSelection, requestSelection, releaseSelection, selectionProps } = useInputSelection({
+    start: isInitiallySelected ? 0 : value.length,
+    end: value.length,
+  });
+
+  function reportText(text: string): void {
+    typedTextRef.current = text;
+    onChangeText(text);
+  }
 
   const handleAction = useEffectEvent((action: KeyAction) => {
-    // Undo can shorten the text without a selection event.
-    const start = Math.min(selectionRef.current.start, value.length);
-    const end = Math.min(selectionRef.current.end, value.length);
-    const { text, selection } = applyKeyAction({ text: value, selection: { start, end } }, action);
+    const { text, selection } = applyKeyAction({ text: value, selection: getSelection() }, action);
     inputRef.current?.focus();
-    selectionRef.current = selection;
-    setRequestedSelection(selection);
-    if (text !== value) onChangeText(text);
+    requestSelection(selection);
+    if (text !== value) reportText(text);
   });
+  const moveCaretToEnd = useEffectEvent(() =>
+    requestSelection({ start: value.length, end: value.length }),
+  );
   const handleSubmit = useEffectEvent(onSubmit);
   const handleClose = useEffectEvent(onClose);
 
@@ -66,19 +71,25 @@ export function useKeyboardTarget(
     input?.focus();
   }, [inputRef, isSystemKeyboard]);
 
+  // Undo and redo replace the text, and iOS then moves the caret without an event.
+  useLayoutEffect(() => {
+    if (value !== typedTextRef.current) moveCaretToEnd();
+    typedTextRef.current = value;
+  }, [value]);
+
   return {
+    ...selectionProps,
     value,
-    selection: requestedSelection,
+    // iOS moves the caret to the end on focus, which discards the initial `selection`.
+    selectTextOnFocus: isInitiallySelected && value === initialValue,
+    // Without smart punctuation, which on iOS turns the two signs of `x--1` into one dash.
+    keyboardType: 'ascii-capable',
     showSoftInputOnFocus: isSystemKeyboard,
     submitBehavior: 'submit',
     onSubmitEditing: () => onSubmit(),
     onChangeText: (text) => {
-      setRequestedSelection(undefined);
-      onChangeText(text);
-    },
-    onSelectionChange: ({ nativeEvent }) => {
-      selectionRef.current = nativeEvent.selection;
-      setRequestedSelection(undefined);
+      releaseSelection();
+      reportText(text);
     },
   };
 }

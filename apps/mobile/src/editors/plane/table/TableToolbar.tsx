@@ -74,7 +74,7 @@ export const TableToolbar = memo(function TableToolbar(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', padding: 4, paddingLeft: 16 },
-  toggles: { flex: 1, flexDirection: 'row', gap: 8, marginRight: 4 },
+  toolbar: { flexDirection: 'row', alignItems: 'flex-start', padding: 4, paddingLeft: 16 },
+  toggles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginRight: 4 },
   importButtons: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8 },
 });
