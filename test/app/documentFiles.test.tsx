@@ -17,13 +17,13 @@ const BOARD = {
   }),
 };
 
-const mockToDataUrl = jest.fn((callback) => callback(PNG_BASE64));
+const mockToDataUrl = jest.fn((callback, _svgProps) => callback(PNG_BASE64));
 
 // Only the native module can rasterize.
 jest.mock('react-native-svg', () => {
   const actualModule = jest.requireActual('react-native-svg');
   class Svg extends actualModule.Svg {
-    toDataURL = (callback) => mockToDataUrl(callback);
+    toDataURL = (callback) => mockToDataUrl(callback, this.props);
   }
   return { ...actualModule, __esModule: true, default: Svg };
 });
@@ -32,6 +32,14 @@ async function waitForSharedFile({ sharedFiles }) {
   await waitFor(() => expect(sharedFiles).toHaveLength(1));
   return sharedFiles[0];
 }
+
+test('a thumbnail of 480 pixels is captured from a view of 160 points on a 3× screen', async () => {
+  await renderLibrary(BOARD);
+
+  await screen.findByTestId('thumbnail');
+
+  expect(mockToDataUrl.mock.lastCall[1].width).toBe(160);
+});
 
 test('a card shows the thumbnail that was drawn for it', async () => {
   await renderLibrary(BOARD);

@@ -1,3 +1,4 @@
+import type { Size } from '@app/core/math/viewport';
 import type { Scene, SceneNode } from '@app/core/scene/sceneNode';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -13,8 +14,6 @@ const MOUNT_DELAY_MS = 30;
 /** react-native-svg decodes an `Image` in the background, and draws nothing until it is done. */
 const IMAGE_DECODE_DELAY_MS = 700;
 const CAPTURE_TIMEOUT_MS = 20_000;
-/** The view is only a host: the capture draws the scene again at the requested size. */
-const HOST_VIEW_WIDTH = 240;
 
 interface PngRequest {
   readonly scene: Scene;
@@ -33,10 +32,20 @@ function containsImage(node: SceneNode): boolean {
   return node.kind === 'group' ? node.children.some(containsImage) : node.kind === 'image';
 }
 
-function captureSvg(svg: Svg | null, { scene, pixelScale }: PngRequest): Promise<string> {
+function getSizeInPixels({ scene, pixelScale }: PngRequest): Size {
+  return {
+    width: Math.round(scene.width * pixelScale),
+    height: Math.round(scene.height * pixelScale),
+  };
+}
+
+function getSizeInPoints({ scene, pixelScale }: PngRequest): Size {
+  return getSizeInPixels({ scene, pixelScale: pixelScale / PixelRatio.get() });
+}
+
+function captureSvg(svg: Svg | null, request: PngRequest): Promise<string> {
   // `toDataURL` takes points on iOS and pixels on Android.
-  const scale = Platform.OS === 'ios' ? pixelScale / PixelRatio.get() : pixelScale;
-  const size = { width: Math.round(scene.width * scale), height: Math.round(scene.height * scale) };
+  const size = Platform.OS === 'ios' ? getSizeInPoints(request) : getSizeInPixels(request);
   return new Promise((resolve, reject) => {
     svg?.toDataURL((base64) => {
       if (base64) resolve(base64);
@@ -68,12 +77,12 @@ function CaptureView({ job }: { readonly job: PendingJob<PngRequest, string> }):
     };
   }, [clock, job]);
 
+  // The view has the image's size: iOS draws it into the image unscaled.
   return (
     <View aria-hidden style={styles.host}>
       <Svg
         ref={svgRef}
-        width={HOST_VIEW_WIDTH}
-        height={(HOST_VIEW_WIDTH * height) / width}
+        {...getSizeInPoints(job.input)}
         viewBox={`0 0 ${width} ${height}`}
         preserveAspectRatio="none"
       >
