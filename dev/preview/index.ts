@@ -34,5 +34,6 @@ registerAppWithFakeStore({
   photoPicker: browserPhotoPicker,
   acquireWakeLock: () => () => undefined,
   playSelectionHaptic: () => undefined,
+  setNativeColorScheme: () => undefined,
   WebView: IframeWebView,
 });

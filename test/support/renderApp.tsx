@@ -46,6 +46,7 @@ export function createTestServices(backend = createFakeBackend()) {
     photoPicker: createFakePhotoPicker(),
     acquireWakeLock: jest.fn(() => jest.fn()),
     playSelectionHaptic: jest.fn(),
+    setNativeColorScheme: jest.fn(),
     WebView: webViews.WebView,
     webViews,
   };

@@ -4,6 +4,7 @@ import { systemClock } from '../services/systemClock';
 import { copyText, readClipboardText } from './clipboard';
 import { playSelectionHaptic } from './haptics';
 import { getLegalUrls } from './legalUrls';
+import { setNativeColorScheme } from './nativeColorScheme';
 import { openNativeDatabase } from './nativeDatabase';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileSharer } from './nativeFileSharer';
@@ -44,6 +45,7 @@ export function createNativeServices(): AppServices {
     photoPicker: nativePhotoPicker,
     acquireWakeLock,
     playSelectionHaptic,
+    setNativeColorScheme,
     WebView: NativeWebView,
   };
 }

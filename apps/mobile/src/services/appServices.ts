@@ -4,6 +4,7 @@ import type { Clock } from '@app/core/common/clock';
 import type { CreateId } from '@app/core/common/id';
 import type { StoreClient } from '@app/core/membership/storeClient';
 import type { ComputeSha256 } from '../storage/assetRepository';
+import type { ThemeMode } from '../theme/themeMode';
 import { createRequiredContext } from '../ui/createRequiredContext';
 import type { FilePicker } from './filePicker';
 import type { FileSharer } from './fileSharer';
@@ -40,6 +41,8 @@ export interface AppServices {
   /** Keeps the screen on until the returned function is called. */
   readonly acquireWakeLock: () => () => void;
   readonly playSelectionHaptic: () => void;
+  /** Applies the theme to keyboards, pickers and other system views. */
+  readonly setNativeColorScheme: (themeMode: ThemeMode) => void;
   readonly WebView: WebViewComponent;
 }
 

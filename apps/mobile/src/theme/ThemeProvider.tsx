@@ -1,15 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import * as z from 'zod';
+import { useServices } from '../services/appServices';
 import type { Preference } from '../storage/preferenceRepository';
 import { usePreference } from '../storage/usePreference';
 import { DARK_THEME, LIGHT_THEME } from './theme';
+import { themeModeSchema, type ThemeMode } from './themeMode';
 import { ThemeContext } from './useTheme';
-
-const themeModeSchema = z.enum(['system', 'light', 'dark']);
-
-export type ThemeMode = z.infer<typeof themeModeSchema>;
 
 export const THEME_PREFERENCE: Preference<ThemeMode> = {
   key: 'theme',
@@ -18,9 +15,15 @@ export const THEME_PREFERENCE: Preference<ThemeMode> = {
 };
 
 export function ThemeProvider({ children }: { readonly children: ReactNode }): ReactElement {
+  const { setNativeColorScheme } = useServices();
   const [themeMode] = usePreference(THEME_PREFERENCE);
-  const systemScheme = useColorScheme();
-  const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
+  const nativeScheme = useColorScheme();
+  const isDark = (themeMode === 'system' ? nativeScheme : themeMode) === 'dark';
+
+  useEffect(() => {
+    setNativeColorScheme(themeMode);
+  }, [setNativeColorScheme, themeMode]);
+
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -38,7 +38,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, scene } = useTheme();
+  const { colors } = useTheme();
   const hasError = errorMessage !== undefined;
   return (
     <View style={[styles.container, containerStyle]}>
@@ -48,7 +48,6 @@ export function TextField({
       <TextInput
         aria-label={label}
         disableFullscreenUI
-        keyboardAppearance={scene.isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.secondaryText}
         {...inputProps}
         style={[

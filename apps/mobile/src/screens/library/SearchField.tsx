@@ -14,7 +14,7 @@ interface SearchFieldProps {
 
 export function SearchField({ value, onChange }: SearchFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, scene } = useTheme();
+  const { colors } = useTheme();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} color="secondaryText" />
@@ -23,7 +23,6 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactElement
         aria-label="Search documents"
         placeholder="Search"
         placeholderTextColor={colors.secondaryText}
-        keyboardAppearance={scene.isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
         disableFullscreenUI
