@@ -98,7 +98,13 @@ export function Slider({
 }
 
 const useStyles = createThemedStyles(({ colors, scene }) => ({
-  target: { flex: 1, minWidth: 2 * THUMB_SIZE, height: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    flex: 1,
+    minWidth: 2 * THUMB_SIZE,
+    height: MIN_TARGET_SIZE,
+    marginHorizontal: 4,
+    justifyContent: 'center',
+  },
   track: {
     height: 4,
     marginHorizontal: THUMB_SIZE / 2,
