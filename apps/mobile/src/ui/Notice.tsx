@@ -8,6 +8,7 @@ import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { icon: Info, color: 'accent', background: 'accentBackground' },
@@ -26,10 +27,11 @@ interface NoticeProps {
 export function Notice({ tone, message, action, style }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { icon, color, background } = TONES[tone];
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} size={20} color={color} />
-      <AppText role="alert" aria-live="polite" color={color} style={styles.message}>
+      <AppText role="alert" color={color} style={styles.message}>
         {message}
       </AppText>
       {action && (

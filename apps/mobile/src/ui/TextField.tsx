@@ -1,8 +1,10 @@
-import type { ReactElement, Ref } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE, RADII, TYPOGRAPHY } from '../theme/theme';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
+import { useAutoFocus } from './useAutoFocus';
 
 /** Stops the system keyboard from rewriting mathematics. */
 export const MATH_INPUT_PROPS = {
@@ -26,7 +28,6 @@ export interface TextFieldProps extends TextInputProps {
   readonly errorMessage?: string;
   readonly hint?: string;
   readonly containerStyle?: StyleProp<ViewStyle>;
-  readonly ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -35,10 +36,14 @@ export function TextField({
   hint,
   containerStyle,
   style,
+  autoFocus = false,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const hasNativeAutoFocus = useAutoFocus(inputRef, autoFocus);
+  useAnnouncement(errorMessage);
   const hasError = errorMessage !== undefined;
   return (
     <View style={[styles.container, containerStyle]}>
@@ -46,7 +51,9 @@ export function TextField({
         {label}
       </AppText>
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        autoFocus={hasNativeAutoFocus}
         disableFullscreenUI
         placeholderTextColor={colors.secondaryText}
         {...inputProps}
@@ -58,7 +65,7 @@ export function TextField({
         ]}
       />
       {hasError && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error">
+        <AppText role="alert" variant="caption" color="error">
           {errorMessage}
         </AppText>
       )}
