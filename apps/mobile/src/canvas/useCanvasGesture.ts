@@ -60,6 +60,7 @@ export function useCanvasGesture(options: CanvasGestureOptions): ComposedGesture
   const sequence = useSharedValue(INITIAL_SEQUENCE);
   const pressure = useSharedValue<number | undefined>(undefined);
 
+  // The Babel plugin does not hoist worklets, so each is declared before those that call it.
   return useMemo(() => {
     function sendPointer(type: PointerMessage['type'], { x, y }: Point): void {
       'worklet';
@@ -89,18 +90,29 @@ export function useCanvasGesture(options: CanvasGestureOptions): ComposedGesture
       scheduleOnRN(onMessage, { type: 'navigate', panZoom: next });
     }
 
+    function endSequence(type: 'up' | 'cancel', screenPoint: Point): void {
+      'worklet';
+      const current = sequence.get();
+      if (current.mode === 'pointer') sendPointer(type, screenPoint);
+      if (current.mode === 'navigation') {
+        scheduleOnRN(onMessage, { type: 'endNavigation', panZoom: panZoom.get() });
+      }
+      sequence.set({ ...current, mode: 'idle', touches: [] });
+    }
+
     function addTouch(touch: TouchData, pointerType: PointerType): void {
       'worklet';
       const current = sequence.get();
-      if (current.mode === 'idle') {
+      // A touch beside a stylus is the palm, whichever of the two came first.
+      if (current.mode !== 'idle' && current.pointerType === 'stylus') return;
+      if (current.mode === 'idle' || pointerType === 'stylus') {
+        endSequence('cancel', current.downPoint);
         const id = current.id + 1;
         sequence.set({ id, mode: 'pointer', pointerType, downPoint: touch, touches: [touch] });
         pressure.set(undefined);
         sendPointer('down', touch);
         return;
       }
-      // A touch beside a stylus is the palm.
-      if (current.pointerType === 'stylus') return;
 
       if (current.mode === 'pointer') sendPointer('cancel', touch);
       sequence.set({ ...current, mode: 'navigation', touches: [...current.touches, touch] });
@@ -126,16 +138,6 @@ export function useCanvasGesture(options: CanvasGestureOptions): ComposedGesture
         sequence.set({ ...current, touches, mode: 'navigation' });
         moveView([downPoint], touches);
       }
-    }
-
-    function endSequence(type: 'up' | 'cancel', screenPoint: Point): void {
-      'worklet';
-      const current = sequence.get();
-      if (current.mode === 'pointer') sendPointer(type, screenPoint);
-      if (current.mode === 'navigation') {
-        scheduleOnRN(onMessage, { type: 'endNavigation', panZoom: panZoom.get() });
-      }
-      sequence.set({ ...current, mode: 'idle', touches: [] });
     }
 
     function removeTouch(touch: TouchData): void {
