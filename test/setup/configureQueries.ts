@@ -1,8 +1,7 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // Opening the database and the first render take more than the default second on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-// React Query notifies components from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction((notifyObserver) => act(notifyObserver));
+// The library's own cleanup, which runs after this one, first lets timers fire outside `act`.
+afterEach(cleanupAsync);

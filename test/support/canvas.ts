@@ -10,7 +10,8 @@ export const CANVAS_SIZE = { width: 390, height: 400 };
 /** Jest has no layout pass, so a newly opened editor waits for this. */
 export async function layoutCanvas() {
   const layout = { x: 0, y: 0, ...CANVAS_SIZE };
-  fireEvent(await screen.findByTestId('canvas-area'), 'layout', { nativeEvent: { layout } });
+  const canvasArea = await screen.findByTestId('canvas-area');
+  await act(async () => fireEvent(canvasArea, 'layout', { nativeEvent: { layout } }));
 }
 
 /** Calls the canvas's gesture worklets as the native recognizer does, then waits for a frame. */
