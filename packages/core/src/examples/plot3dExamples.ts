@@ -70,7 +70,7 @@ export const CUBE_SECTION: Example = {
   buildBody: () => ({
     type: '3d',
     content: buildCubeSection(),
-    view: { ...DEFAULT_CAMERA, yaw: 25 },
+    view: { ...DEFAULT_CAMERA, yaw: 25, zoom: 0.88 },
   }),
 };
 

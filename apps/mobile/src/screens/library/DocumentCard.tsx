@@ -5,7 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardDetail, type CardDetailProps } from '../../documents/CardDetail';
 import { CARD_MARGIN } from '../../documents/cardGrid';

@@ -16,7 +16,11 @@ function addCentroid({ addObject }: PlaneBuilder): void {
   addObject('N', { kind: 'midpoint', parentIds: ['B', 'C'] }, HIDDEN);
   addObject('m1', { kind: 'segment', parentIds: ['C', 'M'] }, medianStyle);
   addObject('m2', { kind: 'segment', parentIds: ['A', 'N'] }, medianStyle);
-  addObject('G', { kind: 'intersection', parentIds: ['m1', 'm2'], branch: 1 }, { color: GREEN });
+  addObject(
+    'G',
+    { kind: 'intersection', parentIds: ['m1', 'm2'], branch: 1 },
+    { color: GREEN, labelOffset: { x: -5, y: 18 } },
+  );
 }
 
 function addOrthocenter({ addObject }: PlaneBuilder): void {
