@@ -1,7 +1,7 @@
 import type { Result } from '../common/result';
 
 /** In UTF-16 code units. */
-export const MAX_TITLE_LENGTH = 60;
+const MAX_TITLE_LENGTH = 60;
 
 /** Turns pasted line breaks and control characters into spaces. The error is shown to the user. */
 export function parseTitle(text: string): Result<string> {

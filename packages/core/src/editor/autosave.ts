@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '../common/clock';
 
 export const AUTOSAVE_DELAY_MS = 2000;
-export const MAX_AUTOSAVE_DELAY_MS = 5000;
+const MAX_AUTOSAVE_DELAY_MS = 5000;
 export const SAVE_RETRY_DELAY_MS = 5000;
 
 /** `failed` lasts until a save succeeds. */

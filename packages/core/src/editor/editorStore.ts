@@ -4,7 +4,7 @@ import { createAutosave, type SaveStatus } from './autosave';
 import { createHistory, pushEntry, redoEntry, undoEntry, type History } from './history';
 
 /** Commits with the same `mergeKey` share an undo entry when they are at most this far apart. */
-export const MERGE_INTERVAL_MS = 3000;
+const MERGE_INTERVAL_MS = 3000;
 
 /** A pure function. Returning `content` itself means that nothing changed. */
 export type Edit<Content> = (content: Content) => Content;
@@ -91,12 +91,8 @@ export function createEditorStore<Content, View>({
     if (hasChanged) autosave.scheduleSave();
   }
 
-  function previewEdit(edit: Edit<Content>): void {
-    setState({ content: edit(store.getState().history.present) });
-  }
-
   function cancelPreview(): void {
-    previewEdit((content) => content);
+    setState({ content: store.getState().history.present });
   }
 
   function commitEdit(edit: Edit<Content>, { mergeKey }: CommitOptions = {}): void {
@@ -124,7 +120,7 @@ export function createEditorStore<Content, View>({
 
   return {
     ...store,
-    previewEdit,
+    previewEdit: (edit) => setState({ content: edit(store.getState().history.present) }),
     commitPreview: () => commitEdit(() => store.getState().content),
     cancelPreview,
     commitEdit,

@@ -9,7 +9,7 @@ export const PATH_UNITS_PER_PIXEL = 10;
 const MAX_PATH_COORDINATE = 10_000_000;
 
 /** Always returns a finite integer: NaN or Infinity in path data crashes the native parser. */
-export function toPathUnits(pixels: number): number {
+function toPathUnits(pixels: number): number {
   const units = Math.round(pixels * PATH_UNITS_PER_PIXEL);
   if (units > MAX_PATH_COORDINATE) return MAX_PATH_COORDINATE;
   return units >= -MAX_PATH_COORDINATE ? units : -MAX_PATH_COORDINATE;
