@@ -42,26 +42,35 @@ function renderPath({ pathData, stroke, fill }: PathNode): ReactElement {
   );
 }
 
+// Props are listed, not spread: on Hermes, spreading them takes a measurable part of a frame.
+function renderGlyphs(node: TextNode, fillColor: string, strokeColor?: string): ReactElement {
+  const { fontFamily, fontWeight, fontStyle } = FONT_PROPS[node.font];
+  return (
+    <Text
+      x={node.x}
+      y={node.y}
+      textAnchor={node.anchor}
+      fontSize={node.fontSize}
+      fontFamily={fontFamily}
+      fontWeight={fontWeight}
+      fontStyle={fontStyle}
+      fill={fillColor}
+      stroke={strokeColor}
+      strokeWidth={HALO_WIDTH_PX}
+      strokeLinejoin="round"
+    >
+      {node.text}
+    </Text>
+  );
+}
+
 function renderText(node: TextNode): ReactElement {
-  const { x, y, fontSize, haloColor } = node;
-  const textProps = { x, y, fontSize, textAnchor: node.anchor, ...FONT_PROPS[node.font] };
+  const { color, haloColor } = node;
   // react-native-svg has no paint-order, so the halo is a second element behind the text.
   return (
     <>
-      {haloColor !== undefined && (
-        <Text
-          {...textProps}
-          fill={haloColor}
-          stroke={haloColor}
-          strokeWidth={HALO_WIDTH_PX}
-          strokeLinejoin="round"
-        >
-          {node.text}
-        </Text>
-      )}
-      <Text {...textProps} fill={node.color}>
-        {node.text}
-      </Text>
+      {haloColor !== undefined && renderGlyphs(node, haloColor, haloColor)}
+      {renderGlyphs(node, color)}
     </>
   );
 }
