@@ -93,7 +93,8 @@ function findMismatch(
 
   const operands = claim.points.map((stepId) => ({ id: resolveId(stepId) }));
   const status = checkClaim(figure, { relation: claim.relation, operands });
-  return status === 'always' || status === 'nearby'
+  // A case states its theorem for the arrangement that it draws, so both statuses confirm it.
+  return status === 'always' || status === 'inThisArrangement'
     ? undefined
     : `the status of ${claim.relation} is ${status}`;
 }

@@ -45,8 +45,8 @@ export const FORCE_KINDS = {
       MAGNITUDE_FIELD,
       { label: 'Direction', quantity: 'angle', defaultSource: '270' },
     ],
-    evaluate: ([origin, magnitude, degrees], _, { forceScale }) =>
-      createForce(origin, magnitude / forceScale, toRadians(degrees)),
+    evaluate: ([origin, magnitude, degrees], _, { settings }) =>
+      createForce(origin, magnitude / settings.forceScale, toRadians(degrees)),
     describe: ([origin, magnitude, angle]) => `Force of ${magnitude} at ${angle} from ${origin}`,
   }),
   ...defineKind('forceAlongLine', {
@@ -54,9 +54,13 @@ export const FORCE_KINDS = {
     parentTypes: [POINT_TYPES, LINEAR_TYPES],
     incidentParentIndices: [0],
     formulaFields: [MAGNITUDE_FIELD],
-    evaluate: ([origin, line, magnitude], { quarterTurnCount }, { forceScale }) =>
+    evaluate: ([origin, line, magnitude], { quarterTurnCount }, { settings }) =>
       hasDirection(line.direction)
-        ? createForce(origin, magnitude / forceScale, getTurnedAngle(line, quarterTurnCount))
+        ? createForce(
+            origin,
+            magnitude / settings.forceScale,
+            getTurnedAngle(line, quarterTurnCount),
+          )
         : undefined,
     describe: ([origin, line, magnitude], { quarterTurnCount }) => {
       const relation = quarterTurnCount % 2 === 0 ? 'along' : 'perpendicular to';

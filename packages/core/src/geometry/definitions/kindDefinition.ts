@@ -1,3 +1,4 @@
+import type { ParameterValues } from '../../expression/scope';
 import type { GeometrySettings } from '../model/geometryContent';
 import type { GeometryObject, ObjectKind, ObjectOfKind } from '../model/geometryObject';
 import type { GeometryValue, ValueOfType, ValueType } from '../values/geometryValue';
@@ -9,6 +10,13 @@ export interface FormulaField {
   readonly label: string;
   readonly quantity: Quantity;
   readonly defaultSource: string;
+}
+
+/** What a value may depend on besides its object and that object's inputs. */
+export interface EvaluationContext {
+  readonly settings: GeometrySettings;
+  /** An entry under the id of a point on a path replaces its path parameter, to animate it. */
+  readonly overrides: ParameterValues;
 }
 
 type TypeLists = readonly (readonly ValueType[])[];
@@ -39,7 +47,7 @@ interface KindFunctions<Values, Texts, Instance> {
   readonly evaluate?: (
     inputs: Values,
     object: Instance,
-    settings: GeometrySettings,
+    context: EvaluationContext,
   ) => GeometryValue | undefined;
   readonly describe: (inputs: Texts, object: Instance) => string;
 }

@@ -1,4 +1,5 @@
 import type { ObjectKind } from '../model/geometryObject';
+import type { ValueType } from '../values/geometryValue';
 import { CURVE_KINDS } from './curveKinds';
 import { FORCE_KINDS } from './forceKinds';
 import type { KindDefinition } from './kindDefinition';
@@ -15,3 +16,13 @@ export const KIND_DEFINITIONS: Readonly<Record<ObjectKind, KindDefinition>> = {
   ...TRANSFORMATION_KINDS,
   ...FORCE_KINDS,
 };
+
+export function areParentTypesValid(
+  kind: ObjectKind,
+  actualTypes: readonly (ValueType | undefined)[],
+): boolean {
+  const { parentTypes } = KIND_DEFINITIONS[kind];
+  return actualTypes.every(
+    (type, index) => type !== undefined && (parentTypes[index] ?? parentTypes[0])?.includes(type),
+  );
+}

@@ -34,7 +34,8 @@ export const POINT_KINDS = {
     valueType: 'point',
     parentTypes: [PATH_TYPES],
     incidentParentIndices: [0],
-    evaluate: ([path], { pathParameter }) => toPointValue(getPathPoint(path, pathParameter)),
+    evaluate: ([path], { id, pathParameter }, { overrides }) =>
+      toPointValue(getPathPoint(path, overrides[id] ?? pathParameter)),
     describe: ([path]) => `Point on ${path}`,
   }),
   ...defineKind('midpoint', {

@@ -77,6 +77,10 @@ export function isDraggablePoint({ kind }: Construction): boolean {
   return DRAGGABLE_POINT_KINDS.includes(kind);
 }
 
+export function isForce({ kind }: Construction): boolean {
+  return FORCE_KINDS.includes(kind);
+}
+
 function getDefaults(figure: Figure, construction: Construction): ObjectDefaults {
   const { kind, parentIds } = construction;
   const valueType = KIND_DEFINITIONS[kind].valueType ?? findValueType(figure, parentIds[0]);
@@ -88,9 +92,9 @@ function getDefaults(figure: Figure, construction: Construction): ObjectDefaults
 
   if (isDraggablePoint(construction)) return withColor(blue);
   if (kind === 'resultant') return { ...withColor(black), labelStems: 'R' };
-  if (!FORCE_KINDS.includes(kind)) return defaults;
+  if (!isForce(construction)) return defaults;
 
-  const forceCount = figure.objects.filter((object) => FORCE_KINDS.includes(object.kind)).length;
+  const forceCount = figure.objects.filter(isForce).length;
   const color = FORCE_COLORS[forceCount % FORCE_COLORS.length] ?? red;
   return { ...withColor(color), labelStems: 'F', isNumbered: true };
 }

@@ -1,4 +1,5 @@
 import { addVectors, type Point } from '../../math/vector';
+import { createConstantFormula } from '../model/geometryFormula';
 import type { FigureBuilder } from './figureBuilder';
 
 export type BuildFigure = (builder: FigureBuilder, center: Point) => void;
@@ -28,7 +29,7 @@ const buildCircleAngles: BuildFigure = (builder, center) => {
     { kind: 'point', parentIds: [], position: center },
     { label: 'O' },
   );
-  const formulas = [{ source: '3.5', references: [] }];
+  const formulas = [createConstantFormula('3.5')];
   const circleId = builder.addObject({ kind: 'circleByRadius', parentIds: [centerId], formulas });
   const addRimPoint = (pathParameter: number): string =>
     builder.addObject({ kind: 'pointOnPath', parentIds: [circleId], pathParameter });
@@ -47,7 +48,7 @@ const buildTwoForces: BuildFigure = (builder, center) => {
     builder.addObject({
       kind: 'force',
       parentIds: [originId],
-      formulas: sources.map((source) => ({ source, references: [] })),
+      formulas: sources.map(createConstantFormula),
     });
   const parentIds = [addForce('25', '0'), addForce('30', '70')];
   builder.addObject({ kind: 'resultant', parentIds, guide: 'parallelogram' });

@@ -1,5 +1,6 @@
 import { KIND_DEFINITIONS } from '../definitions/kindDefinitions';
 import type { GeometryObject } from '../model/geometryObject';
+import { AXES } from '../values/axes';
 
 /** The parents, followed by the objects that the formulas measure. */
 export function listDependencyIds({ parentIds, formulas }: GeometryObject): readonly string[] {
@@ -39,12 +40,12 @@ function hasExpectedInputCounts({ kind, parentIds, formulas = [] }: GeometryObje
   return hasExpectedParentCount && formulas.length === formulaFields.length;
 }
 
-/** Checks that ids are unique and that each dependency is a row or an earlier object. */
+/** Checks that ids are unique and that each dependency is an axis, a row or an earlier object. */
 export function findDependencyError(
   objects: readonly GeometryObject[],
   rowIds: readonly string[],
 ): string | undefined {
-  const knownIds = new Set(rowIds);
+  const knownIds = new Set([...rowIds, ...AXES.map(({ id }) => id)]);
   for (const object of objects) {
     if (knownIds.has(object.id)) return `Duplicate id "${object.id}"`;
     if (!hasExpectedInputCounts(object)) {

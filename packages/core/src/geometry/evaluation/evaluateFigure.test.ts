@@ -1,4 +1,5 @@
 import { evaluatePlane } from '../../plane/evaluatePlane';
+import { EMPTY_GRAPH_CONTENT } from '../../plane/planeContent';
 import { createPointMatcher, createTestEditor, type TestEditor } from '../test/testEditor';
 import { findDependencyError } from './dependencies';
 import { findValue } from './figure';
@@ -42,6 +43,17 @@ describe('intersections', () => {
     expect(editor.getValue('D')).toMatchObject(createPointMatcher([0, -5]));
   });
 
+  test('a circle on a diameter is known to pass through its far end', () => {
+    editor.applyTool('midpoint', [-5, 0], [5, 0]);
+    editor.applyTool('circle', [0, 0], [-5, 0]);
+    editor.applyTool('line', [5, 0], [3, 2]);
+    editor.applyTool('intersection', [0, 5]);
+
+    editor.dragObject([3, 2], [7, 2]);
+
+    expect(editor.getValue('E')).toMatchObject(createPointMatcher([0, -5]));
+  });
+
   test('two crossings of a graph stay apart when both move to the side of one', () => {
     editor.addExpression('y=(x-a)^2');
     editor.addExpression('y=1');
@@ -81,10 +93,35 @@ describe('expression rows as parents', () => {
     expect(editor.getValue('B')).toMatchObject(createPointMatcher([1 + 25 / 13, 60 / 13]));
   });
 
-  test('the equation of an ellipse is not taken for a circle', () => {
-    editor.addExpression('x^2/25+y^2/16=1');
+  test.each([
+    ['x^2/25+y^2/16=1', [3, 3.2]],
+    ['(x-3)^2/4+(y-1)^2/9=1', [4.2, 3.4]],
+    ['x^2/9-y^2/16=1', [-5, 16 / 3]],
+    ['y^2-x^2=9', [4, -5]],
+    ['x^2+xy+y^2=7', [1, 2]],
+    ['(x-y)^2=x+y', [3, 1]],
+  ] as const)('the conic %s meets a vertical line at %j', (equation, [x, y]) => {
+    editor.addExpression(equation);
+    editor.addExpression(`x=${x}`);
 
-    editor.applyTool('pointOnPath', [0, 5]);
+    editor.applyTool('intersection', [x + 0.05, y + 0.05]);
+
+    expect(editor.getValue('A')).toMatchObject(createPointMatcher([x, y]));
+  });
+
+  test('a point on a typed ellipse follows its slider', () => {
+    editor.addExpression('(x-a)^2/25+y^2/16=1');
+    editor.applyTool('pointOnPath', [1, 4]);
+
+    editor.setSlider('a', -2);
+
+    expect(editor.getValue('A')).toMatchObject(createPointMatcher([-2, 4], 5));
+  });
+
+  test('a quartic is not taken for a conic', () => {
+    editor.addExpression('x^4+y^4=1');
+
+    editor.applyTool('pointOnPath', [0, 1]);
 
     expect(editor.listLabels()).toEqual([]);
   });
@@ -99,6 +136,35 @@ describe('expression rows as parents', () => {
     }));
 
     expect(editor.getValue('s1')).toBeUndefined();
+  });
+});
+
+describe('the axes as parents', () => {
+  beforeEach(() => {
+    editor = createTestEditor(EMPTY_GRAPH_CONTENT);
+  });
+
+  test('a reflection in the y axis survives reopening', () => {
+    editor.applyTool('point', [3, 2]);
+    editor.applyTool('reflect', [3, 2], [0, 6]);
+
+    editor.reopenDocument();
+
+    expect(editor.getValue("A'")).toMatchObject({ x: -3, y: 2 });
+  });
+
+  test('a graph meets the x axis at its root', () => {
+    editor.addExpression('y=x^2-2');
+
+    editor.applyTool('intersection', [1.4, 0]);
+
+    expect(editor.getValue('A')).toMatchObject(createPointMatcher([Math.SQRT2, 0]));
+  });
+
+  test('a point placed on an axis stays free', () => {
+    editor.applyTool('point', [3, 0]);
+
+    expect(editor.getObject('A').kind).toBe('point');
   });
 });
 

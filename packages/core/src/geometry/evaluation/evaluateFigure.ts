@@ -1,6 +1,6 @@
 import type { ParameterValues } from '../../expression/scope';
 import type { GraphEvaluation } from '../../graph/evaluateGraph';
-import { listFormulaParameterNames } from '../formulas/formulaParameters';
+import { hasChangedScope } from '../formulas/formulaParameters';
 import type { GeometryContent } from '../model/geometryContent';
 import type { GeometryObject } from '../model/geometryObject';
 import type { GeometryValue } from '../values/geometryValue';
@@ -9,10 +9,10 @@ import { findValue, type Figure, type FigureInputs } from './figure';
 import { createFigureStructure, hasSameStructure } from './figureStructure';
 import { findRowValue } from './rowValues';
 
-function hasChangedParameter(object: GeometryObject, a: FigureInputs, b: FigureInputs): boolean {
-  return listFormulaParameterNames([object]).some(
-    (name) => a.graph.scope.values[name] !== b.graph.scope.values[name],
-  );
+/** Whether an override, a slider or a function that `object` uses differs between two figures. */
+function hasChangedInput(object: GeometryObject, a: FigureInputs, b: FigureInputs): boolean {
+  if (object.kind === 'pointOnPath') return a.overrides[object.id] !== b.overrides[object.id];
+  return object.formulas?.some((formula) => hasChangedScope(formula, a.graph, b.graph)) ?? false;
 }
 
 function hasAnyFlag(flags: Uint8Array, indices: readonly number[]): boolean {
@@ -26,7 +26,8 @@ function hasAnyFlag(flags: Uint8Array, indices: readonly number[]): boolean {
  * Keeps the value from `previous` of each object whose inputs have not changed. The solver uses
  * indexed loops, which run several times faster than array methods on Hermes.
  */
-function solveFigure({ objects, settings, graph }: FigureInputs, previous?: Figure): Figure {
+function solveFigure(inputs: FigureInputs, previous?: Figure): Figure {
+  const { objects, settings, graph, overrides } = inputs;
   const structure =
     previous && hasSameStructure(previous.objects, objects)
       ? previous.structure
@@ -34,7 +35,7 @@ function solveFigure({ objects, settings, graph }: FigureInputs, previous?: Figu
   const { nodes, rowIds } = structure;
   const values = new Array<GeometryValue | undefined>(nodes.length + rowIds.length);
   const changedFlags = new Uint8Array(values.length);
-  const figure: Figure = { objects, settings, graph, structure, values };
+  const figure: Figure = { objects, settings, graph, overrides, structure, values };
   const reusable = previous?.settings === settings ? previous : undefined;
 
   rowIds.forEach((rowId, offset) => {
@@ -47,9 +48,9 @@ function solveFigure({ objects, settings, graph }: FigureInputs, previous?: Figu
     const object = objects[index]!;
     const node = nodes[index]!;
     if (
-      object === reusable?.objects[index] &&
       !hasAnyFlag(changedFlags, node.dependencyIndices) &&
-      !(object.formulas && hasChangedParameter(object, reusable, figure))
+      object === reusable?.objects[index] &&
+      !hasChangedInput(object, reusable, figure)
     ) {
       values[index] = reusable.values[index];
     } else {
@@ -62,32 +63,14 @@ function solveFigure({ objects, settings, graph }: FigureInputs, previous?: Figu
   return isUnchanged ? { ...figure, values: reusable.values } : figure;
 }
 
-/** Gives each point on a path the parameter that `overrides` holds under its id, if any. */
-export function applyOverrides(
-  objects: readonly GeometryObject[],
-  overrides: ParameterValues,
-): readonly GeometryObject[] {
-  if (Object.keys(overrides).length === 0) return objects;
-  return objects.map((object) => {
-    const pathParameter = overrides[object.id];
-    return object.kind === 'pointOnPath' && pathParameter !== undefined
-      ? { ...object, pathParameter }
-      : object;
-  });
-}
-
-/**
- * An entry of `overrides` whose key is the id of a point on a path replaces its path parameter.
- * With `previous`, only the objects whose inputs changed are solved; other values keep their identity.
- */
+/** With `previous`, only the objects whose inputs changed are solved. */
 export function evaluateFigure(
-  content: GeometryContent,
+  { objects, settings }: GeometryContent,
   graph: GraphEvaluation,
   overrides: ParameterValues = {},
   previous?: Figure,
 ): Figure {
-  const objects = applyOverrides(content.objects, overrides);
-  return solveFigure({ objects, settings: content.settings.geometry, graph }, previous);
+  return solveFigure({ objects, settings: settings.geometry, graph, overrides }, previous);
 }
 
 /** Evaluates other objects with the rows, sliders and settings of `figure`. */

@@ -1,4 +1,5 @@
 import type { Point } from '../../math/vector';
+import { areParentTypesValid } from '../definitions/kindDefinitions';
 import { evaluateFormula } from '../formulas/evaluateFormula';
 import type { GeometryFormula } from '../model/geometryFormula';
 import type { GeometryObject } from '../model/geometryObject';
@@ -44,7 +45,11 @@ function createLocus(figure: Figure, { parentIndices }: DependencyNode): CurveVa
     return undefined;
   }
 
-  const movingIndices = listIndicesBetween(nodes, driverIndex, tracedIndex);
+  const steps = listIndicesBetween(nodes, driverIndex, tracedIndex).map((index) => ({
+    index,
+    object: figure.objects[index]!,
+    node: nodes[index]!,
+  }));
   const values = figure.values.slice();
   const scratchFigure = { ...figure, values };
   return {
@@ -52,9 +57,9 @@ function createLocus(figure: Figure, { parentIndices }: DependencyNode): CurveVa
     range: getParameterRange(path),
     getPoint: (parameter) => {
       values[driverIndex] = toPointValue(getPathPoint(path, parameter));
-      for (let position = 0; position < movingIndices.length; position++) {
-        const index = movingIndices[position]!;
-        values[index] = evaluateObject(scratchFigure, figure.objects[index]!, nodes[index]!);
+      for (let position = 0; position < steps.length; position++) {
+        const { index, object, node } = steps[position]!;
+        values[index] = evaluateObject(scratchFigure, object, node);
       }
       const tracedPoint = values[tracedIndex];
       return tracedPoint?.type === 'point' ? tracedPoint : UNDEFINED_POINT;
@@ -75,26 +80,31 @@ function fillFormulaInputs(
   });
 }
 
+function hasValidParents(
+  { values }: Figure,
+  object: GeometryObject,
+  node: DependencyNode,
+): boolean {
+  const parentTypes = node.parentIndices.map((index) => values[index]?.type);
+  return areParentTypesValid(object.kind, parentTypes);
+}
+
 /** Computes the value of `object` from the values of its dependencies, which must be current. */
 export function evaluateObject(
   figure: Figure,
   object: GeometryObject,
   node: DependencyNode,
 ): GeometryValue | undefined {
-  const { definition, parentIndices, inputBuffer } = node;
-  const { evaluate, parentTypes } = definition;
+  const { evaluate, formulas, parentIndices, inputBuffer } = node;
   if (evaluate === undefined) return createLocus(figure, node);
+  if (!node.hasFixedParentTypes && !hasValidParents(figure, object, node)) return undefined;
 
   const { values } = figure;
   for (let position = parentIndices.length - 1; position >= 0; position--) {
     const parent = values[parentIndices[position]!];
     if (parent === undefined) return undefined;
-
-    // A row can change type as it is edited, from a point to a curve for example.
-    const types = parentTypes[position] ?? parentTypes[0]!;
-    if (parent.type !== types[0] && !hasValueType(parent, types)) return undefined;
     inputBuffer[position] = parent;
   }
-  if (object.formulas && !fillFormulaInputs(figure, object.formulas, node)) return undefined;
-  return evaluate(inputBuffer, object, figure.settings);
+  if (formulas && !fillFormulaInputs(figure, formulas, node)) return undefined;
+  return evaluate(inputBuffer, object, figure);
 }

@@ -1,6 +1,6 @@
 import type { GraphEvaluation } from '../../graph/evaluateGraph';
+import type { EvaluationContext } from '../definitions/kindDefinition';
 import { KIND_DEFINITIONS } from '../definitions/kindDefinitions';
-import type { GeometrySettings } from '../model/geometryContent';
 import type { GeometryObject } from '../model/geometryObject';
 import {
   hasValueType,
@@ -12,9 +12,8 @@ import type { FigureStructure } from './figureStructure';
 import { findRowValue } from './rowValues';
 
 /** Everything that determines the values of a figure. */
-export interface FigureInputs {
+export interface FigureInputs extends EvaluationContext {
   readonly objects: readonly GeometryObject[];
-  readonly settings: GeometrySettings;
   readonly graph: GraphEvaluation;
 }
 
@@ -29,7 +28,7 @@ export function findObject(figure: Figure, id: string | undefined): GeometryObje
   return figure.objects[figure.structure.indexById.get(id ?? '') ?? -1];
 }
 
-/** `id` is that of an object or of an expression row. */
+/** `id` is that of an object, an expression row or an axis. */
 export function findValue(figure: Figure, id: string | undefined): GeometryValue | undefined {
   if (id === undefined) return undefined;
 

@@ -1,11 +1,15 @@
 import type { KindDefinition } from '../definitions/kindDefinition';
-import { KIND_DEFINITIONS } from '../definitions/kindDefinitions';
+import { areParentTypesValid, KIND_DEFINITIONS } from '../definitions/kindDefinitions';
 import type { GeometryObject } from '../model/geometryObject';
-import type { GeometryValue } from '../values/geometryValue';
+import type { GeometryValue, ValueType } from '../values/geometryValue';
 import { listDependencyIds } from './dependencies';
 
+/** All that the solver reads for one object. Nodes have one shape, which Hermes reads fastest. */
 export interface DependencyNode {
-  readonly definition: KindDefinition;
+  readonly evaluate: KindDefinition['evaluate'];
+  readonly formulas: GeometryObject['formulas'];
+  /** False when a parent's type must be checked on each solve: a row can change type, for example. */
+  readonly hasFixedParentTypes: boolean;
   readonly parentIndices: readonly number[];
   /** The parents, and the objects that the formulas measure. */
   readonly dependencyIndices: readonly number[];
@@ -17,7 +21,7 @@ export interface DependencyNode {
 export interface FigureStructure {
   /** One for each object. */
   readonly nodes: readonly DependencyNode[];
-  /** The expression rows that are dependencies. Their indices follow those of the objects. */
+  /** The expression rows and axes that are dependencies. Their indices follow those of the objects. */
   readonly rowIds: readonly string[];
   readonly indexById: ReadonlyMap<string, number>;
 }
@@ -36,12 +40,21 @@ export function createFigureStructure(objects: readonly GeometryObject[]): Figur
     return rowIndex;
   }
 
-  const nodes = objects.map((object) => ({
-    definition: KIND_DEFINITIONS[object.kind],
-    parentIndices: object.parentIds.map(resolveIndex),
-    dependencyIndices: listDependencyIds(object).map(resolveIndex),
-    inputBuffer: [],
-  }));
+  const fixedTypes: (ValueType | undefined)[] = [];
+  const nodes = objects.map((object) => {
+    const { evaluate, valueType } = KIND_DEFINITIONS[object.kind];
+    const parentIndices = object.parentIds.map(resolveIndex);
+    const parentTypes = parentIndices.map((index) => fixedTypes[index]);
+    fixedTypes.push(valueType ?? parentTypes[0]);
+    return {
+      evaluate,
+      formulas: object.formulas,
+      hasFixedParentTypes: areParentTypesValid(object.kind, parentTypes),
+      parentIndices,
+      dependencyIndices: listDependencyIds(object).map(resolveIndex),
+      inputBuffer: [],
+    };
+  });
   return { nodes, rowIds, indexById };
 }
 

@@ -4,14 +4,12 @@ import type { EvaluatedRow, GraphEvaluation, RowResult } from '../../graph/evalu
 import { getDistance, type Point } from '../../math/vector';
 import type { ExplicitCurve, ImplicitCurve, ParametricCurve } from '../../plot/curveDefinition';
 import { getLinearCoefficient } from '../../plot/linearForm';
-import { getPolarPoint } from '../values/angles';
-import { createCircle } from '../values/circles';
+import { findAxis } from '../values/axes';
+import { fitConic } from '../values/fitConic';
 import { toPointValue, type GeometryValue, type PathValue } from '../values/geometryValue';
 import { UNBOUNDED_RANGE } from '../values/paths';
 
-const RELATIVE_TOLERANCE = 1e-9;
-/** Irregular, so that a curve with symmetries is not taken for a circle. */
-const PROBE_ANGLES = [0.4, 1.3, 2.9, 3.7, 4.6, 5.8];
+const CLOSED_CURVE_TOLERANCE = 1e-9;
 
 const memoizeRowValue = createMemoizer<EvaluatedRow, GeometryValue | undefined>();
 
@@ -40,26 +38,14 @@ function convertParametricCurve({ variableName, x, y, range }: ParametricCurve):
   const evaluateX = compileExpression(x, [variableName]);
   const evaluateY = compileExpression(y, [variableName]);
   const getPoint = (t: number): Point => ({ x: evaluateX(t), y: evaluateY(t) });
-  const isClosed = getDistance(getPoint(range.min), getPoint(range.max)) < RELATIVE_TOLERANCE;
+  const isClosed = getDistance(getPoint(range.min), getPoint(range.max)) < CLOSED_CURVE_TOLERANCE;
   return { type: 'graph', range: { ...range, isClosed }, getPoint };
 }
 
-/** Fits k(x² + y²) + dx + ey + c to the equation. No other implicit curve is a path. */
+/** Of the implicit curves, only conics are paths. */
 function convertImplicitCurve({ expression }: ImplicitCurve): PathValue | undefined {
   const evaluateAt = compileExpression(expression, ['x', 'y']);
-  const constant = evaluateAt(0, 0);
-  const squareCoefficient = (evaluateAt(1, 0) + evaluateAt(-1, 0)) / 2 - constant;
-  const center = {
-    x: (evaluateAt(-1, 0) - evaluateAt(1, 0)) / (4 * squareCoefficient),
-    y: (evaluateAt(0, -1) - evaluateAt(0, 1)) / (4 * squareCoefficient),
-  };
-  const centerValue = evaluateAt(center.x, center.y);
-  const radius = Math.sqrt(-centerValue / squareCoefficient);
-  const isCircle = PROBE_ANGLES.every((angle) => {
-    const { x, y } = getPolarPoint(center, radius, angle);
-    return Math.abs(evaluateAt(x, y) / centerValue) < RELATIVE_TOLERANCE;
-  });
-  return isCircle ? createCircle(center, radius) : undefined;
+  return fitConic(({ x, y }) => evaluateAt(x, y));
 }
 
 function convertRowResult(result: RowResult): GeometryValue | undefined {
@@ -80,10 +66,11 @@ export function findRow(graph: GraphEvaluation, rowId: string): EvaluatedRow | u
   return graph.rows.find(({ row }) => row.id === rowId);
 }
 
-/** The value keeps its identity for as long as the evaluated row does. */
+/** An axis counts as a row. A value keeps its identity for as long as its evaluated row does. */
 export function findRowValue(graph: GraphEvaluation, rowId: string): GeometryValue | undefined {
   const row = findRow(graph, rowId);
-  return row && memoizeRowValue(row, [], () => convertRowResult(row.result));
+  if (row === undefined) return findAxis(rowId)?.value;
+  return memoizeRowValue(row, [], () => convertRowResult(row.result));
 }
 
 export interface LabeledId {

@@ -1,6 +1,8 @@
 import { parseFieldExpression } from '../../expression/numberInput';
 import type { Reference } from '../../expression/parse';
 import type { ExpressionNode } from '../../expression/syntaxTree';
+import { listVariableNames } from '../../expression/traverse';
+import type { GraphEvaluation } from '../../graph/evaluateGraph';
 import type { GeometryFormula } from '../model/geometryFormula';
 import type { GeometryObject } from '../model/geometryObject';
 
@@ -19,14 +21,17 @@ export function parseStoredFormula(formula: GeometryFormula): ParsedFormula {
   if (cached) return cached;
 
   const variableNames = formula.references.map(({ name }) => name);
-  const result = parseFieldExpression(formula.source, { variableNames });
+  const result = parseFieldExpression(formula.source, {
+    variableNames,
+    functionNames: formula.functionNames,
+  });
   const occurrences = result.ok ? result.value.references : [];
   const parsed = {
     tree: result.ok ? result.value.tree : undefined,
     occurrences,
     parameterNames: occurrences
-      .map(({ name }) => name)
-      .filter((name) => !variableNames.includes(name)),
+      .filter(({ kind, name }) => kind === 'variable' && !variableNames.includes(name))
+      .map(({ name }) => name),
   };
   parsedFormulas.set(formula, parsed);
   return parsed;
@@ -37,4 +42,24 @@ export function listFormulaParameterNames(objects: readonly GeometryObject[]): s
   return objects
     .flatMap((object) => object.formulas ?? [])
     .flatMap((formula) => parseStoredFormula(formula).parameterNames);
+}
+
+/** Whether a slider or a function that `formula` uses differs between `a` and `b`. */
+export function hasChangedScope(
+  formula: GeometryFormula,
+  a: GraphEvaluation,
+  b: GraphEvaluation,
+): boolean {
+  const hasChangedValue = (name: string): boolean => a.scope.values[name] !== b.scope.values[name];
+
+  function hasChangedFunction(name: string): boolean {
+    const definition = a.functions.get(name);
+    if (definition !== b.functions.get(name)) return true;
+    return definition !== undefined && listVariableNames([definition.body]).some(hasChangedValue);
+  }
+
+  return (
+    parseStoredFormula(formula).parameterNames.some(hasChangedValue) ||
+    (formula.functionNames ?? []).some(hasChangedFunction)
+  );
 }

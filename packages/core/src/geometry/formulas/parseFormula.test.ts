@@ -1,3 +1,4 @@
+import { EMPTY_GRAPH_CONTENT } from '../../plane/planeContent';
 import { deleteWithDependents } from '../edits/deleteObjects';
 import { renameObject } from '../edits/updateObjects';
 import { createTestEditor, type TestEditor } from '../test/testEditor';
@@ -82,4 +83,45 @@ test('deleting a measured object deletes the calculation', () => {
   editor.store.commitEdit((content) => deleteWithDependents(content, editor.getObject('c1').id));
 
   expect(editor.listLabels()).toEqual(['A', 'B', 'C', 'p1']);
+});
+
+describe('a function of an expression row', () => {
+  test.each([
+    ['f(x)=x^2', 'f(AB)+1', 17],
+    ['f(x)=x^2', "f'(x(B))", 8],
+    ['f(x)=x^2', 'f(sin(30))', 0.25],
+  ])('with %s, %s is %d', (definition, text, expected) => {
+    editor.addExpression(definition);
+
+    addCalculation(text);
+
+    expect(editor.getMeasures('k1').size).toBeCloseTo(expected, 10);
+  });
+
+  test('keeps the angle unit of its graph', () => {
+    editor = createTestEditor(EMPTY_GRAPH_CONTENT);
+    editor.addExpression('f(x)=sin(x)');
+
+    addCalculation('f(pi/2)');
+
+    expect(editor.getMeasures('k1').size).toBe(1);
+  });
+
+  test('follows a slider in its definition', () => {
+    editor.addExpression('f(x)=a*x');
+    addCalculation('f(3)');
+
+    editor.setSlider('a', 2);
+
+    expect(editor.getMeasures('k1').size).toBe(6);
+  });
+
+  test('is undefined after its row is deleted', () => {
+    editor.addExpression('f(x)=2x');
+    addCalculation('f(3)');
+
+    editor.store.commitEdit((content) => ({ ...content, expressions: [] }));
+
+    expect(editor.readPanel()['f(3)']).toBe('undefined');
+  });
 });

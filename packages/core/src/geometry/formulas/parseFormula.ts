@@ -1,5 +1,6 @@
 import type { Result } from '../../common/result';
 import { parseFieldExpression } from '../../expression/numberInput';
+import type { Reference } from '../../expression/parse';
 import { findValueType, type Figure } from '../evaluation/figure';
 import {
   MAX_FORMULA_LENGTH,
@@ -12,14 +13,14 @@ import { findReferences } from './findReferences';
 /** Returns undefined when `name`, which is not a measurement, is a slider or can become one. */
 function findNameError(figure: Figure, name: string): string | undefined {
   if (name in figure.graph.scope.values) return undefined;
-  if (figure.graph.functions.has(name)) return `The function ${name} can’t be used here.`;
 
   const object = figure.objects.find(({ label }) => label === name);
   if (object && findValueType(figure, object.id) === 'point') {
     return `${name} is a point. Use two points for a distance, or x(${name}) for a coordinate.`;
   }
-  if (object)
+  if (object) {
     return `${name} isn’t a number. Try radius(${name}), area(${name}) or slope(${name}).`;
+  }
   if (name !== name.toLowerCase()) return `Nothing in the figure is called ${name}.`;
   return 'xyz'.includes(name) ? `${name} can’t be a slider. Use another letter.` : undefined;
 }
@@ -35,6 +36,11 @@ function findReferenceError(
     (id) => !structure.rowIds.includes(id) && (structure.indexById.get(id) ?? -1) >= objectIndex,
   );
   return isForward ? `${name} can’t be used here: only earlier steps can.` : undefined;
+}
+
+function listUsedNames(occurrences: readonly Reference[], kind: Reference['kind']): string[] {
+  const matches = occurrences.filter((occurrence) => occurrence.kind === kind);
+  return [...new Set(matches.map(({ name }) => name))];
 }
 
 /**
@@ -56,11 +62,14 @@ export function parseFormula(
   // Every label is a name, so that the circle c1 is not read as the product of c and 1.
   const labels = figure.objects.map(({ label }) => label).filter((label) => source.includes(label));
   const variableNames = [...candidates.map(({ name }) => name), ...labels];
-  const parsed = parseFieldExpression(source, { variableNames });
+  const functionNames = [...figure.graph.functions.keys()].filter(
+    (name) => !variableNames.includes(name),
+  );
+  const parsed = parseFieldExpression(source, { variableNames, functionNames });
   if (!parsed.ok) return { ok: false, error: parsed.error.message };
 
   const references = [];
-  for (const name of new Set(parsed.value.references.map((occurrence) => occurrence.name))) {
+  for (const name of listUsedNames(parsed.value.references, 'variable')) {
     const reference = candidates.find((candidate) => candidate.name === name);
     const error = reference
       ? findReferenceError(figure, reference, objectIndex)
@@ -68,5 +77,10 @@ export function parseFormula(
     if (error !== undefined) return { ok: false, error };
     if (reference) references.push(reference);
   }
-  return { ok: true, value: { source, references } };
+  const calledNames = listUsedNames(parsed.value.references, 'function');
+  const formula = { source, references };
+  return {
+    ok: true,
+    value: calledNames.length > 0 ? { ...formula, functionNames: calledNames } : formula,
+  };
 }

@@ -24,12 +24,23 @@ const formulaReferenceSchema = z.strictObject({
   objectIds: z.array(idSchema).min(1).max(MAX_FORMULA_LENGTH).readonly(),
 });
 
-/** A numeric input: an expression over sliders and measurements of earlier objects. */
+/** A numeric input: an expression over sliders, functions and measurements of earlier objects. */
 export const geometryFormulaSchema = z.strictObject({
   source: z.string().min(1).max(MAX_FORMULA_LENGTH),
   references: z.array(formulaReferenceSchema).max(MAX_FORMULA_LENGTH).readonly(),
+  /** The document's functions that it calls, so that `f(2)` never becomes a product. */
+  functionNames: z
+    .array(z.string().min(1).max(MAX_FORMULA_LENGTH))
+    .max(MAX_FORMULA_LENGTH)
+    .readonly()
+    .optional(),
 });
 
 export type Measure = z.infer<typeof measureSchema>;
 export type FormulaReference = Readonly<z.infer<typeof formulaReferenceSchema>>;
 export type GeometryFormula = Readonly<z.infer<typeof geometryFormulaSchema>>;
+
+/** `source` is a plain number. */
+export function createConstantFormula(source: string): GeometryFormula {
+  return { source, references: [] };
+}

@@ -9,7 +9,7 @@ export const MAX_OBJECT_COUNT = 2000;
 export const MAX_PARENT_COUNT = 100;
 export const MAX_LABEL_LENGTH = 12;
 export const MAX_TEXT_LENGTH = MAX_LATEX_LENGTH;
-export const MAX_MARK_COUNT = 3;
+const MAX_MARK_COUNT = 3;
 
 const objectStyleSchema = lineStyleSchema.extend({
   fillOpacity: z.number().min(0).max(1),

@@ -20,7 +20,8 @@ export function normalizeLabels(text: string): string {
 
 function collectUsedNames(figure: Figure): Set<string> {
   const labels = [...figure.objects, ...listLabeledRows(figure.graph)].map(({ label }) => label);
-  return new Set([...labels, ...Object.keys(figure.graph.scope.values)]);
+  const { scope, functions } = figure.graph;
+  return new Set([...labels, ...Object.keys(scope.values), ...functions.keys()]);
 }
 
 /** Returns the first of `stems` that is unused, then tries each with the suffix 1, 2 and so on. */

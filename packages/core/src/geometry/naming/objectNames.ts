@@ -3,6 +3,7 @@ import { findObject, type Figure } from '../evaluation/figure';
 import type { ObjectPart } from '../evaluation/objectPart';
 import { findRow, listLabeledRows } from '../evaluation/rowValues';
 import type { GeometryObject } from '../model/geometryObject';
+import { findAxis } from '../values/axes';
 import { formatLabel } from './labels';
 
 /** Returns undefined for an expression row that has no name. */
@@ -36,8 +37,11 @@ function listNamingPointIds(figure: Figure, object: GeometryObject): readonly st
 /** The object's label where the canvas shows it, otherwise a name made of its points' labels. */
 export function getName(figure: Figure, id: string): string {
   const object = findObject(figure, id);
-  if (object === undefined)
-    return findLabel(figure, id) ?? findRow(figure.graph, id)?.row.source ?? '';
+  if (object === undefined) {
+    return (
+      findLabel(figure, id) ?? findRow(figure.graph, id)?.row.source ?? findAxis(id)?.name ?? ''
+    );
+  }
 
   const { labelMode } = object.style;
   if (labelMode === 'name' || labelMode === 'both') return object.label;

@@ -79,7 +79,7 @@ test('angles on the same arc are equal only until a vertex crosses the chord', (
   editor.applyTool('circle', [0, 0], [5, 0]);
   editor.applyTool('angle', [-4, -3], [0, 5], [4, -3], [-4, -3], [-4, 3], [4, -3]);
 
-  expect(checkSelection([0, 4.65], [-3.85, 2.7])).toEqual({ '∠CDE = ∠CFE': 'nearby' });
+  expect(checkSelection([0, 4.65], [-3.85, 2.7])).toEqual({ '∠CDE = ∠CFE': 'inThisArrangement' });
 });
 
 test('an angle is not equal to its supplement', () => {
@@ -102,4 +102,53 @@ test('a near miss that the eye cannot see is false', () => {
   expect(checkSelection([0.5, 0.5], [4.5, 0.5], [9.5, 0.5])['A, B and C are collinear']).toBe(
     'false',
   );
+});
+
+test('the intercept theorem holds wherever the point is on its side', () => {
+  editor.applyTool('polygon', [0, 0], [12, 0], [0, 9], [0, 0]);
+  editor.applyTool('point', [4, 0]);
+  editor.applyTool('parallel', [4, 0], [8, 3]);
+  editor.applyTool('polygon', [0, 0], [4, 0], [0, 3], [0, 0]);
+
+  expect(checkSelection([1, 1], [4, 4])).toEqual({ 'Triangles ADE and ABC are similar': 'always' });
+});
+
+test('the angle in a semicircle is always a right angle', () => {
+  editor.applyTool('midpoint', [-5, 0], [5, 0]);
+  editor.applyTool('circle', [0, 0], [5, 0]);
+  editor.applyTool('polygon', [-5, 0], [5, 0], [3, 4], [-5, 0]);
+
+  expect(checkSelection([4, 2], [-1, 2])['BD and DA are perpendicular']).toBe('always');
+});
+
+test('the two tangents from a point are always equal', () => {
+  editor.applyTool('circle', [0, 0], [-5, 0]);
+  editor.applyTool('tangents', [6.25, 0], [0, 5]);
+  editor.applyTool('segment', [6.25, 0], [4, 3], [6.25, 0], [4, -3]);
+
+  expect(checkSelection([5.125, 1.5], [5.125, -1.5])['CD = CE']).toBe('always');
+});
+
+test('the angle bisectors of a triangle are always concurrent', () => {
+  editor.applyTool('angleBisector', [8, 0], [0, 0], [0, 6]);
+  editor.tapPoints([0, 0], [8, 0], [0, 6], [0, 0], [0, 6], [8, 0]);
+
+  expect(checkSelection([1, 1], [5, 1], [1, 4])['l₁, l₂ and l₃ are concurrent']).toBe('always');
+});
+
+test('forces whose tips can be dragged are perpendicular only here', () => {
+  editor.applyTool('force', [0, 0]);
+  editor.submitForm(['30', '0']);
+  editor.tapPoints([0, 0]);
+  editor.submitForm(['40', '90']);
+
+  expect(checkSelection([2, 0], [0, 2])['F₁ and F₂ are perpendicular']).toBe('onlyHere');
+});
+
+test('a tap that misses keeps the selection', () => {
+  editor.applyTool('point', [0, 0], [4, 0]);
+
+  editor.applyTool('relation', [0, 0], [4, 0], [9, 9]);
+
+  expect(editor.getToolState().picks).toHaveLength(2);
 });

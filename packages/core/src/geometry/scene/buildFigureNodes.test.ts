@@ -1,3 +1,4 @@
+import { cross, range } from 'd3-array';
 import { LIGHT_SCENE_THEME } from '../../scene/sceneTheme';
 import { updateFields, updateStyle } from '../edits/updateObjects';
 import type { ObjectStyle } from '../model/geometryObject';
@@ -109,6 +110,12 @@ test('the label of a point that did not move keeps its identity', () => {
   editor.dragObject([5, 5], [6, 6]);
 
   expect(findLabelNode()).toBe(nodeBefore);
+});
+
+test('a crowded view shows only its first 100 labels', () => {
+  editor.applyTool('point', ...cross(range(-5, 6), range(-5, 6)));
+
+  expect(buildNodes().filter(({ kind }) => kind === 'text')).toHaveLength(100);
 });
 
 test('the bounds enclose a circle and ignore a line', () => {

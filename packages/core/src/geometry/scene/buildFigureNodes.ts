@@ -8,10 +8,9 @@ import { resolveContentColor, type SceneTheme } from '../../scene/sceneTheme';
 import type { Figure } from '../evaluation/figure';
 import type { GeometryObject } from '../model/geometryObject';
 import { drawObject } from './drawObject';
-import { listLabelAngles } from './labelAngles';
-import { layoutLabel, type LabelLayout } from './labelLayout';
+import { listLabelLayouts, type LabelLayout } from './labelLayout';
 import { mergeShapes, type PaintedShape } from './paintedShapes';
-import { buildTextNodes, getTextBounds } from './textNodes';
+import { buildTextNodes, getTextBounds, type TextObject } from './textNodes';
 
 export interface FigureSceneOptions {
   readonly viewport: Viewport;
@@ -22,68 +21,68 @@ export interface FigureSceneOptions {
 
 /** From the centre of a capital letter down to the baseline. */
 const BASELINE_OFFSET_EM = 0.35;
-const NO_NODES: readonly SceneNode[] = [];
 
+const memoizeObjectNodes = createMemoizer<Figure['values'], readonly SceneNode[]>();
 const memoizeShapes = createMemoizer<GeometryObject, readonly PaintedShape[]>();
-const memoizeLabel = createMemoizer<GeometryObject, TextNode | undefined>();
+const memoizeLabel = createMemoizer<GeometryObject, TextNode>();
 
-function buildLabelNode(
-  id: string,
-  layout: LabelLayout,
-  color: string,
-  theme: SceneTheme,
-): TextNode {
-  const { text, font, fontSize, center } = layout;
+function buildLabelNode(layout: LabelLayout, theme: SceneTheme): TextNode {
+  const { object, text, font, fontSize, center } = layout;
   return {
     kind: 'text',
-    id,
+    id: object.id,
     text,
     x: center.x,
     y: center.y + BASELINE_OFFSET_EM * fontSize,
     font,
     fontSize,
-    color,
+    color: layout.isPointLabel ? theme.text : resolveContentColor(object.style.color, theme),
     anchor: 'middle',
     haloColor: theme.background,
   };
 }
 
+function buildLabelNodes(figure: Figure, { viewport, theme }: FigureSceneOptions): TextNode[] {
+  return listLabelLayouts(figure, viewport).map((layout) =>
+    memoizeLabel(layout.object, [layout, theme], () => buildLabelNode(layout, theme)),
+  );
+}
+
+function buildPathNodes(
+  figure: Figure,
+  { viewport, theme, quality }: FigureSceneOptions,
+): SceneNode[] {
+  const shapesByObject = figure.objects.map((object, index) => {
+    const value = figure.values[index];
+    if (value === undefined || object.style.isHidden) return [];
+    return memoizeShapes(object, [value, viewport, quality], () =>
+      drawObject(figure, object, value, viewport, quality),
+    );
+  });
+  return mergeShapes(shapesByObject.flat(), theme);
+}
+
+function buildVisibleTextNodes(object: TextObject, options: FigureSceneOptions): SceneNode[] {
+  const { viewport, theme, formulaLayouts } = options;
+  const bounds = getTextBounds(object, viewport, formulaLayouts);
+  const isVisible =
+    !object.style.isHidden && areBoundsOverlapping(bounds, getScreenBounds(viewport));
+  return isVisible ? buildTextNodes(object, bounds, theme, formulaLayouts) : [];
+}
+
 /** An object whose value has kept its identity since the previous call is not drawn again. */
 export function buildFigureNodes(
   figure: Figure,
-  { viewport, theme, formulaLayouts, quality }: FigureSceneOptions,
+  options: FigureSceneOptions,
 ): readonly SceneNode[] {
-  if (figure.objects.length === 0) return NO_NODES;
-
-  const labelAngles = listLabelAngles(figure);
-  const shapes: PaintedShape[] = [];
-  const textNodes: SceneNode[] = [];
-  figure.objects.forEach((object, index) => {
-    const value = figure.values[index];
-    if (value === undefined || object.style.isHidden) return;
-
-    if (object.kind === 'text') {
-      const bounds = getTextBounds(object, viewport, formulaLayouts);
-      if (!areBoundsOverlapping(bounds, getScreenBounds(viewport))) return;
-      textNodes.push(...buildTextNodes(object, bounds, theme, formulaLayouts));
-      return;
-    }
-
-    memoizeShapes(object, [value, viewport, quality], () =>
-      drawObject(figure, object, value, viewport, quality),
-    ).forEach((shape) => shapes.push(shape));
-    if (object.style.labelMode === 'none') return;
-
-    const labelAngle = labelAngles[index];
-    const labelNode = memoizeLabel(object, [value, viewport, theme, labelAngle], () => {
-      const layout = layoutLabel(figure, index, viewport, labelAngle);
-      const color =
-        value.type === 'point' ? theme.text : resolveContentColor(object.style.color, theme);
-      return layout && buildLabelNode(object.id, layout, color, theme);
-    });
-    if (labelNode) textNodes.push(labelNode);
-  });
-  return [...mergeShapes(shapes, theme), ...textNodes];
+  const { viewport, theme, quality } = options;
+  const objectNodes = memoizeObjectNodes(figure.values, [viewport, theme, quality], () =>
+    buildPathNodes(figure, options).concat(buildLabelNodes(figure, options)),
+  );
+  const textNodes = figure.objects
+    .filter((object) => object.kind === 'text')
+    .flatMap((object) => buildVisibleTextNodes(object, options));
+  return objectNodes.concat(textNodes);
 }
 
 /** The formulas that `buildFigureNodes` looks up in `formulaLayouts`. */

@@ -1,7 +1,7 @@
 import { containsPoint } from '../../math/bounds';
 import { toScreenPoint, type Viewport } from '../../math/viewport';
 import type { PlotQuality } from '../../plot/plotQuality';
-import { getPlotBounds } from '../../plot/screenPolyline';
+import { getPlotBounds, getScreenDistance } from '../../plot/screenPolyline';
 import { formatCircle, formatPolygon, formatPolyline } from '../../scene/pathData';
 import { CONTENT_COLORS } from '../../scene/sceneTheme';
 import { isDraggablePoint } from '../edits/objectDefaults';
@@ -10,7 +10,6 @@ import type { GeometryObject, ObjectStyle } from '../model/geometryObject';
 import type { AngleValue, GeometryValue, LinearValue, PointValue } from '../values/geometryValue';
 import { createSegment, getLinePoint } from '../values/lines';
 import { listSides } from '../values/polygons';
-import { getScreenDistance } from '../values/projection';
 import { listAngleArms, listVectorGuides } from './guides';
 import type { PaintedShape } from './paintedShapes';
 import { formatInterior, formatLinear, formatOutline } from './pathOutline';

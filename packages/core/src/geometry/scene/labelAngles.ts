@@ -1,4 +1,5 @@
 import { subtractVectors, type Vector } from '../../math/vector';
+import { KIND_DEFINITIONS } from '../definitions/kindDefinitions';
 import type { Figure } from '../evaluation/figure';
 import { FULL_TURN } from '../values/angles';
 import type { GeometryValue, PointValue } from '../values/geometryValue';
@@ -50,18 +51,19 @@ export function listLabelAngles({ objects, structure, values }: Figure): (number
     }
   }
 
-  structure.nodes.forEach(({ definition, parentIndices }, index) => {
+  structure.nodes.forEach(({ parentIndices }, index) => {
     const { kind, style } = objects[index]!;
+    const { incidentParentIndices } = KIND_DEFINITIONS[kind];
     const value = style.isHidden ? undefined : values[index];
     const firstParent = values[parentIndices[0] ?? index];
     if (value?.type === 'point' && kind === 'midpoint' && firstParent?.type === 'point') {
       addCrossing(index, subtractVectors(value, firstParent));
     } else if (value?.type === 'point') {
-      definition.incidentParentIndices?.forEach((position) =>
+      incidentParentIndices?.forEach((position) =>
         addParentPath(index, value, values[parentIndices[position]!]),
       );
     } else if (value?.type === 'line' || value?.type === 'ray') {
-      definition.incidentParentIndices?.forEach((position) =>
+      incidentParentIndices?.forEach((position) =>
         addCrossing(parentIndices[position], value.direction),
       );
     } else if (value?.type === 'segment' || value?.type === 'vector') {

@@ -1,22 +1,7 @@
-import { mean } from 'd3-array';
+import { createMemoizer, type Memoize } from '../../common/memoize';
 import { containsPoint, expandBounds } from '../../math/bounds';
-import { clipLineRange } from '../../math/clipping';
-import {
-  addVectors,
-  ORIGIN,
-  rotateVector,
-  scaleVector,
-  subtractVectors,
-  type Point,
-  type Vector,
-} from '../../math/vector';
-import {
-  getScreenBounds,
-  getWorldBounds,
-  toScreenPoint,
-  type Size,
-  type Viewport,
-} from '../../math/viewport';
+import { addVectors, ORIGIN, scaleVector, type Point, type Vector } from '../../math/vector';
+import { getScreenBounds, toScreenPoint, type Size, type Viewport } from '../../math/viewport';
 import type { SceneFont } from '../../scene/sceneNode';
 import { estimateTextWidth } from '../../scene/textWidth';
 import type { Figure } from '../evaluation/figure';
@@ -26,106 +11,52 @@ import type { GeometryObject } from '../model/geometryObject';
 import { formatLabel } from '../naming/labels';
 import { getPolarPoint } from '../values/angles';
 import type { GeometryValue } from '../values/geometryValue';
-import { getLinePoint, getNormalVector } from '../values/lines';
-import { getParameterAtFraction, getParameterRange, getPathPoint } from '../values/paths';
-import { DEFAULT_LABEL_ANGLE } from './labelAngles';
-import { ANGLE_RADIUS_PX, toScreenDirection } from './screenShapes';
+import { getLabelAnchor, type LabelAnchor } from './labelAnchor';
+import { DEFAULT_LABEL_ANGLE, listLabelAngles } from './labelAngles';
+import { toScreenDirection } from './screenShapes';
 
+const NAME_FONT_SIZE = 19;
+const VALUE_FONT_SIZE = 14;
 const LABEL_GAP_PX = 7;
-const OFFSCREEN_MARGIN_PX = 200;
-const VECTOR_LABEL_TURN = Math.PI / 4;
+/** More labels than this are illegible, and each is two native views. */
+const MAX_LABEL_COUNT = 100;
 const UPPER_RIGHT: Vector = { x: Math.SQRT1_2, y: -Math.SQRT1_2 };
 
-/** Positions along the visible part of a line, and along the range of another path. */
-const LINE_LABEL_FRACTION = 0.8;
-const CIRCLE_LABEL_FRACTION = 0.375;
-const CURVE_LABEL_FRACTION = 0.65;
-
-interface LabelText {
+interface LabelText extends Size {
   readonly text: string;
   readonly font: SceneFont;
   readonly fontSize: number;
 }
 
 /** In screen pixels. */
-export interface LabelLayout extends LabelText, Size {
+export interface LabelLayout extends LabelText {
+  readonly object: GeometryObject;
+  readonly isPointLabel: boolean;
   readonly anchor: Point;
   readonly center: Point;
 }
 
-interface LabelAnchor {
-  readonly position: Point;
-  /** The world direction in which the label stands off. Without one it is centred. */
-  readonly direction?: Vector;
-  readonly clearancePx?: number;
+type MemoizeLayout = Memoize<GeometryObject, LabelLayout | undefined>;
+
+/** One cache for each viewport, so that a hit test or an export does not evict the canvas's. */
+const memoizeLayoutCache = createMemoizer<Viewport, MemoizeLayout>();
+const memoizeName = createMemoizer<GeometryObject, LabelText>();
+
+function measureText(text: string, font: SceneFont, fontSize: number): LabelText {
+  return { text, font, fontSize, width: estimateTextWidth(text, fontSize), height: fontSize };
 }
 
-function getLabelText(
-  figure: Figure,
-  { label, style: { labelMode } }: GeometryObject,
-  value: GeometryValue,
-): LabelText {
+function getLabelText(figure: Figure, object: GeometryObject, value: GeometryValue): LabelText {
+  const { labelMode } = object.style;
+  const name = memoizeName(object, [], () =>
+    measureText(formatLabel(object.label), 'serifItalic', NAME_FONT_SIZE),
+  );
   const valueText = labelMode === 'name' ? undefined : formatValue(value, figure.settings);
-  if (valueText === undefined)
-    return { text: formatLabel(label), font: 'serifItalic', fontSize: 19 };
+  if (valueText === undefined) return name;
 
   const separator = /^[\d−]/.test(valueText) ? ' = ' : ' ';
-  const text = labelMode === 'both' ? formatLabel(label) + separator + valueText : valueText;
-  return { text, font: value.type === 'angle' ? 'sansBold' : 'sans', fontSize: 14 };
-}
-
-function getLabelAnchor(
-  value: GeometryValue,
-  viewport: Viewport,
-  freeDirection: Vector,
-): LabelAnchor | undefined {
-  switch (value.type) {
-    case 'point':
-      return { position: value, direction: freeDirection, clearancePx: 2 };
-    case 'vector': {
-      // Turned towards the horizontal, so that the label clears a line along which the vector lies.
-      const turn =
-        value.direction.x * value.direction.y > 0 ? -VECTOR_LABEL_TURN : VECTOR_LABEL_TURN;
-      return { position: getLinePoint(value, 1), direction: rotateVector(value.direction, turn) };
-    }
-    case 'segment':
-      return { position: getLinePoint(value, 0.5), direction: getNormalVector(value.direction) };
-    case 'line':
-    case 'ray': {
-      const { origin, direction } = value;
-      const range = clipLineRange(
-        origin,
-        direction,
-        getParameterRange(value),
-        getWorldBounds(viewport),
-      );
-      const position =
-        range && getLinePoint(value, getParameterAtFraction(range, LINE_LABEL_FRACTION));
-      return position && { position, direction: getNormalVector(direction) };
-    }
-    case 'circle':
-    case 'arc': {
-      const position = getPathPoint(value, value.type === 'arc' ? 0.5 : CIRCLE_LABEL_FRACTION);
-      return { position, direction: subtractVectors(position, value.center) };
-    }
-    case 'polygon': {
-      const x = mean(value.vertices, (vertex) => vertex.x) ?? 0;
-      return { position: { x, y: mean(value.vertices, (vertex) => vertex.y) ?? 0 } };
-    }
-    case 'angle': {
-      const direction = getPolarPoint(ORIGIN, 1, value.startAngle + value.sweep / 2);
-      return { position: value.vertex, direction, clearancePx: ANGLE_RADIUS_PX };
-    }
-    case 'conic':
-    case 'graph':
-    case 'locus': {
-      const position = value.getPoint(getParameterAtFraction(value.range, CURVE_LABEL_FRACTION));
-      return { position, direction: freeDirection };
-    }
-    case 'number':
-    case 'text':
-      return undefined;
-  }
+  const text = labelMode === 'both' ? name.text + separator + valueText : valueText;
+  return measureText(text, value.type === 'angle' ? 'sansBold' : 'sans', VALUE_FONT_SIZE);
 }
 
 function getAutomaticOffset(anchor: LabelAnchor, size: Size, viewport: Viewport): Vector {
@@ -136,27 +67,43 @@ function getAutomaticOffset(anchor: LabelAnchor, size: Size, viewport: Viewport)
   return scaleVector(direction, LABEL_GAP_PX + (anchor.clearancePx ?? 0) + halfExtent);
 }
 
-/** Returns undefined when the object at `index` shows no label in `viewport`. */
-export function layoutLabel(
+function layoutLabel(
   figure: Figure,
-  index: number,
+  object: GeometryObject,
+  value: GeometryValue,
   viewport: Viewport,
-  labelAngle = DEFAULT_LABEL_ANGLE,
+  labelAngle: number,
 ): LabelLayout | undefined {
-  const object = figure.objects[index];
-  const value = figure.values[index];
-  if (object === undefined || value === undefined) return undefined;
-  if (object.style.isHidden || object.style.labelMode === 'none') return undefined;
-
   const labelAnchor = getLabelAnchor(value, viewport, getPolarPoint(ORIGIN, 1, labelAngle));
   if (labelAnchor === undefined || isInEquilibrium(figure, object)) return undefined;
 
-  const { text, font, fontSize } = getLabelText(figure, object, value);
-  const size = { width: estimateTextWidth(text, fontSize), height: fontSize };
+  const labelText = getLabelText(figure, object, value);
+  const { text, font, fontSize, width, height } = labelText;
   const anchor = toScreenPoint(viewport, labelAnchor.position);
-  const offset = object.style.labelOffset ?? getAutomaticOffset(labelAnchor, size, viewport);
+  const offset = object.style.labelOffset ?? getAutomaticOffset(labelAnchor, labelText, viewport);
   const center = addVectors(anchor, offset);
-  return containsPoint(expandBounds(getScreenBounds(viewport), OFFSCREEN_MARGIN_PX), center)
-    ? { text, font, fontSize, width: size.width, height: size.height, anchor, center }
-    : undefined;
+  if (!containsPoint(expandBounds(getScreenBounds(viewport), width), center)) return undefined;
+
+  const isPointLabel = value.type === 'point';
+  return { object, isPointLabel, text, font, fontSize, width, height, anchor, center };
+}
+
+/** The labels in view, earliest objects first. One that has not moved keeps its identity. */
+export function listLabelLayouts(figure: Figure, viewport: Viewport): LabelLayout[] {
+  const memoizeLayout = memoizeLayoutCache(viewport, [], createMemoizer);
+  const labelAngles = listLabelAngles(figure);
+  const layouts: LabelLayout[] = [];
+  figure.objects.forEach((object, index) => {
+    const value = figure.values[index];
+    const { isHidden, labelMode } = object.style;
+    if (value === undefined || isHidden || labelMode === 'none') return;
+    if (layouts.length === MAX_LABEL_COUNT) return;
+
+    const labelAngle = labelAngles[index] ?? DEFAULT_LABEL_ANGLE;
+    const layout = memoizeLayout(object, [value, viewport, labelAngle], () =>
+      layoutLabel(figure, object, value, viewport, labelAngle),
+    );
+    if (layout) layouts.push(layout);
+  });
+  return layouts;
 }

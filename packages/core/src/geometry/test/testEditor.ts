@@ -32,6 +32,19 @@ export function createPointMatcher([x, y]: Coordinates, digitCount = 7) {
   return { x: expect.closeTo(x, digitCount), y: expect.closeTo(y, digitCount) };
 }
 
+type PointerEventType = 'down' | 'move' | 'up';
+
+export function createPointerEvent(
+  type: PointerEventType,
+  [x, y]: Coordinates,
+  viewport = TEST_VIEWPORT,
+) {
+  const worldPoint = { x, y };
+  const screenPoint = toScreenPoint(viewport, worldPoint);
+  const sample = { worldPoint, screenPoint, pointerType: 'touch' } as const;
+  return { ...sample, type, coalescedSamples: [sample] };
+}
+
 /** Drives a document through the pointer events and commands that the screen sends. */
 export function createTestEditor(
   initialContent = EMPTY_GEOMETRY_CONTENT,
@@ -52,16 +65,17 @@ export function createTestEditor(
     return evaluation.figure;
   }
 
-  const getCanvas = () => ({ viewport, gridStep: { x: 1, y: 1 } });
-  const controller = createGeometryController({ store, evaluateContent, getCanvas, createId });
   const getContent = () => store.getState().content;
+  const getCanvas = () => ({
+    viewport,
+    gridStep: { x: 1, y: 1 },
+    hasAxes: getContent().settings.axes.hasAxes,
+  });
+  const controller = createGeometryController({ store, evaluateContent, getCanvas, createId });
   const getFigure = () => evaluateContent(getContent());
 
-  function sendPointerEvent(type: 'down' | 'move' | 'up', [x, y]: Coordinates) {
-    const worldPoint = { x, y };
-    const screenPoint = toScreenPoint(viewport, worldPoint);
-    const sample = { worldPoint, screenPoint, pointerType: 'touch' } as const;
-    return controller.handlePointerEvent({ ...sample, type, coalescedSamples: [sample] });
+  function sendPointerEvent(type: PointerEventType, position: Coordinates) {
+    return controller.handlePointerEvent(createPointerEvent(type, position, viewport));
   }
 
   function tapPoints(...taps: readonly Coordinates[]) {

@@ -1,9 +1,7 @@
 import type { PointerSample } from '../../editor/pointerEvent';
-import { addVectors, isFinitePoint, subtractVectors } from '../../math/vector';
-import { findObject, findTypedValue, type Figure } from '../evaluation/figure';
+import { addVectors, subtractVectors } from '../../math/vector';
+import { findObject, type Figure } from '../evaluation/figure';
 import type { GeometryObject } from '../model/geometryObject';
-import { PATH_TYPES } from '../values/geometryValue';
-import { projectOntoPath } from '../values/projection';
 import type { Drag } from './dragTool';
 import { createForceFormulas } from './forceTip';
 import { findSnap, snapAlongPath, type Snap } from './snapping';
@@ -44,16 +42,8 @@ export function applyDrag(
       return { objects: mapDraggedObject((object) => ({ ...object, formulas })) };
     }
     case 'alongPath': {
-      const path = findTypedValue(figure, drag.pathId, PATH_TYPES);
-      if (path === undefined) return { objects: figure.objects };
-
-      const pathParameter = projectOntoPath(path, point, canvas.viewport);
-      const snap = snapAlongPath(figure, canvas, {
-        part: { id: drag.pathId },
-        path,
-        pathParameter,
-      });
-      if (!isFinitePoint(snap.position)) return { objects: figure.objects };
+      const snap = snapAlongPath(figure, canvas, { id: drag.pathId }, point);
+      if (snap === undefined) return { objects: figure.objects };
       return {
         objects: mapDraggedObject((object) => ({ ...object, pathParameter: snap.pathParameter })),
         snap,

@@ -4,7 +4,7 @@ import type { FigureBuilder } from '../edits/figureBuilder';
 import { ensurePartObject } from '../edits/polygonParts';
 import { isSamePart, type ObjectPart } from '../evaluation/objectPart';
 import type { ConstructionTool, ToolInputs, ToolStep } from './catalog/constructionTool';
-import { findPartAt, findPointAt, listCandidates } from './hitTest';
+import { findPartAt, findPointAt, listAxisCandidates, listCandidates } from './hitTest';
 import { addSnappedPoint, findSnap, snapToPoint, type Snap, type SnapQuery } from './snapping';
 import type { ToolCanvas } from './toolCanvas';
 import { canCreatePoint, canFinish, listPendingSteps, sortPicksByStep } from './toolSteps';
@@ -59,7 +59,18 @@ function findExistingPart(
   return preferredPart ?? findPartAt(figure, query, eligibleCandidates);
 }
 
-/** Prefers an existing point, then any other existing object, then a new point. */
+function findAxisAt(
+  { figure, canvas, point }: SnapQuery,
+  { types }: ToolStep,
+): ObjectPart | undefined {
+  return findPartAt(
+    figure,
+    { point, viewport: canvas.viewport, types },
+    listAxisCandidates(canvas),
+  );
+}
+
+/** Prefers an existing point, then any other existing object, then a new point, then an axis. */
 function pickPart(
   builder: FigureBuilder,
   query: SnapQuery,
@@ -68,7 +79,9 @@ function pickPart(
 ): { readonly part?: ObjectPart; readonly snap?: Snap } {
   const objectStep = steps.find((step) => !canCreatePoint(step));
   const part = objectStep && findExistingPart(query, objectStep, picks);
-  if (!steps.some(canCreatePoint) || (part && !snapToPoint(query))) return { part };
+  if (objectStep && !steps.some(canCreatePoint))
+    return { part: part ?? findAxisAt(query, objectStep) };
+  if (part && !snapToPoint(query)) return { part };
 
   const snap = findSnap(query);
   return { part: { id: addSnappedPoint(builder, snap) }, snap };

@@ -87,11 +87,20 @@ test('a free point is grabbed before a dependent point at the same position', ()
 
 test('a point on a polygon moves round its corners', () => {
   const editor = createTriangleEditor();
-  editor.applyTool('point', [2.5, 0.1]);
+  editor.applyTool('pointOnPath', [2.5, 0.1]);
 
   editor.dragObject([2.5, 0], [-2, 3.5]);
 
   expect(editor.getValue('D')).toMatchObject(createPointMatcher([0, 3.5]));
+});
+
+test('a point that snapped to a side stays on that side', () => {
+  const editor = createTriangleEditor();
+  editor.applyTool('point', [2.5, 0.1]);
+
+  editor.dragObject([2.5, 0], [1, 3.5]);
+
+  expect(editor.getValue('D')).toMatchObject(createPointMatcher([1, 0]));
 });
 
 test('a point on a segment stops at its end', () => {

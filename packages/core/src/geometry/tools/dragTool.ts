@@ -1,6 +1,6 @@
 import type { PointerSample } from '../../editor/pointerEvent';
 import { getDistance, subtractVectors, type Point, type Vector } from '../../math/vector';
-import { toScreenPoint } from '../../math/viewport';
+import { toScreenPoint, type Viewport } from '../../math/viewport';
 import { collectAncestorIds, collectDependentIds } from '../evaluation/dependencies';
 import { findObject, findTypedValue, type Figure } from '../evaluation/figure';
 import type { GeometryObject } from '../model/geometryObject';
@@ -8,7 +8,7 @@ import { POINT_TYPES, SHAPE_TYPES } from '../values/geometryValue';
 import { getLinePoint } from '../values/lines';
 import { findForceTipAt } from './forceTip';
 import { findPartAt, findPointAt, listCandidates, type Candidate } from './hitTest';
-import { findLabelAt, findTextObjectAt, type LabelHit } from './hitTestText';
+import { findLabelAt, findTextObjectAt } from './hitTestText';
 import type { ToolCanvas } from './toolCanvas';
 
 /** `grabOffset` leads from the finger to what it holds: in pixels for a label, else in world units. */
@@ -82,10 +82,30 @@ function getHandlePosition({ value }: Candidate): Point | undefined {
   return value.type === 'point' ? value : undefined;
 }
 
-/** A label lies within the hit radius of its point, and takes only touches that are clearly on it. */
-function isLabelPreferred(label: LabelHit, screenPoint: Point, pointOnScreen?: Point): boolean {
-  if (pointOnScreen === undefined) return true;
-  return 2 * getDistance(screenPoint, label.center) < getDistance(screenPoint, pointOnScreen);
+/** A label lies within the hit radius of its handle, and takes only touches that are clearly on it. */
+function findLabelDrag(
+  figure: Figure,
+  viewport: Viewport,
+  screenPoint: Point,
+  handle: Candidate | undefined,
+): Drag | undefined {
+  const label = findLabelAt(figure, screenPoint, viewport);
+  if (label === undefined) return undefined;
+
+  const handlePosition = handle && getHandlePosition(handle);
+  const handleDistancePx = handlePosition
+    ? getDistance(screenPoint, toScreenPoint(viewport, handlePosition))
+    : Infinity;
+  if (2 * getDistance(screenPoint, label.center) >= handleDistancePx) return undefined;
+
+  const grabOffset = subtractVectors(subtractVectors(label.center, label.anchor), screenPoint);
+  return { type: 'label', objectId: label.object.id, grabOffset };
+}
+
+function createForceTipDrag({ id, value }: Candidate, worldPoint: Point): Drag | undefined {
+  if (value.type !== 'vector') return undefined;
+  const grabOffset = subtractVectors(getLinePoint(value, 1), worldPoint);
+  return { type: 'forceTip', objectId: id, origin: value.origin, grabOffset };
 }
 
 /** Finds the object under a finger, and how the finger would move it. */
@@ -96,36 +116,16 @@ export function findDragToolHit(
 ): DragToolHit | undefined {
   const { viewport } = canvas;
   const candidates = listCandidates(figure).filter(({ object }) => object !== undefined);
-  const pointHit = findPointAt(candidates, worldPoint, viewport);
-  const handle = pointHit ?? findForceTipAt(candidates, worldPoint, viewport);
-  const handlePosition = handle && getHandlePosition(handle);
-  const pointOnScreen = handlePosition && toScreenPoint(viewport, handlePosition);
-
-  const label = findLabelAt(figure, screenPoint, viewport);
-  if (label && isLabelPreferred(label, screenPoint, pointOnScreen)) {
-    const { objectId, center, anchor } = label;
-    const grabOffset = subtractVectors(subtractVectors(center, anchor), screenPoint);
-    return { objectId, drag: { type: 'label', objectId, grabOffset } };
-  }
-
-  if (handle?.value.type === 'vector' && handlePosition) {
-    const {
-      id: objectId,
-      value: { origin },
-    } = handle;
-    return {
-      objectId,
-      drag: {
-        type: 'forceTip',
-        objectId,
-        origin,
-        grabOffset: subtractVectors(handlePosition, worldPoint),
-      },
-    };
-  }
+  const handle =
+    findPointAt(candidates, worldPoint, viewport) ??
+    findForceTipAt(candidates, worldPoint, viewport);
+  const drag =
+    findLabelDrag(figure, viewport, screenPoint, handle) ??
+    (handle && createForceTipDrag(handle, worldPoint));
+  if (drag) return { objectId: drag.objectId, drag };
 
   const hit =
-    pointHit ??
+    handle ??
     findTextObjectAt(figure, screenPoint, canvas) ??
     findPartAt(
       figure,

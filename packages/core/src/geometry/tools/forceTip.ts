@@ -4,17 +4,18 @@ import { formatNumber } from '../../math/formatNumber';
 import { toDegrees } from '../../math/scalar';
 import { getVectorLength, type Point, type Vector } from '../../math/vector';
 import type { Viewport } from '../../math/viewport';
+import { getScreenDistance } from '../../plot/screenPolyline';
 import type { GeometrySettings } from '../model/geometryContent';
-import type { GeometryFormula } from '../model/geometryFormula';
+import { createConstantFormula, type GeometryFormula } from '../model/geometryFormula';
+import type { GeometryObject } from '../model/geometryObject';
 import { getDirectionAngle } from '../values/angles';
 import { getLinePoint } from '../values/lines';
-import { getScreenDistance } from '../values/projection';
 import type { Candidate } from './hitTest';
 
 const MAGNITUDE_DIGIT_COUNT = 2;
 
 /** A force whose inputs are formulas has no handle, because a drag would overwrite them. */
-function hasTipHandle({ object }: Candidate): boolean {
+export function hasTipHandle(object: GeometryObject | undefined): boolean {
   if (object?.kind !== 'force') return false;
   return (object.formulas ?? []).every(({ source }) => Number.isFinite(Number(source)));
 }
@@ -27,7 +28,9 @@ export function findForceTipAt(
   const getDistancePx = ({ value }: Candidate): number =>
     value.type === 'vector' ? getScreenDistance(viewport, getLinePoint(value, 1), point) : Infinity;
   return least(
-    candidates.filter((force) => hasTipHandle(force) && getDistancePx(force) <= HIT_RADIUS_PX),
+    candidates.filter(
+      (force) => hasTipHandle(force.object) && getDistancePx(force) <= HIT_RADIUS_PX,
+    ),
     getDistancePx,
   );
 }
@@ -39,5 +42,5 @@ export function createForceFormulas(
 ): GeometryFormula[] {
   const magnitude = formatNumber(getVectorLength(arrow) * forceScale, MAGNITUDE_DIGIT_COUNT);
   const degrees = Math.round(toDegrees(getDirectionAngle(arrow))) % 360;
-  return [magnitude, String(degrees)].map((source) => ({ source, references: [] }));
+  return [magnitude, String(degrees)].map(createConstantFormula);
 }

@@ -4,6 +4,7 @@ import type { Result } from '../../common/result';
 import type { EditorStore, ReadonlyStore } from '../../editor/editorStore';
 import type { CanvasPointerHandler } from '../../editor/pointerEvent';
 import { createFigureBuilder } from '../edits/figureBuilder';
+import { fitForceScale } from '../edits/forceScale';
 import { readFormulaInputs, type EvaluateContent, type FieldError } from '../edits/formulaInputs';
 import type { GeometryContent } from '../model/geometryContent';
 import { MAX_OBJECT_COUNT, MAX_TEXT_LENGTH } from '../model/geometryObject';
@@ -63,7 +64,8 @@ export function createGeometryController<Content extends GeometryContent, View>(
   getCanvas,
   createId,
 }: GeometryControllerOptions<Content, View>): GeometryController {
-  type Outcome = ToolOutcome & Partial<Pick<GeometryContent, 'parameters'>>;
+  /** `baseContent` has the sliders and the force scale that a form's inputs need. */
+  type Outcome = ToolOutcome & { readonly baseContent?: Content };
 
   const toolStore = createStore(() => IDLE_STATE);
   let gesture: Gesture | undefined;
@@ -84,9 +86,9 @@ export function createGeometryController<Content extends GeometryContent, View>(
   }
 
   function applyOutcome(content: Content, outcome: Outcome): Content {
-    const { objects, parameters = content.parameters } = outcome;
+    const { objects, baseContent = content } = outcome;
     const isUnchanged = objects === content.objects || findRefusal(outcome) !== undefined;
-    return isUnchanged ? content : { ...content, objects, parameters };
+    return isUnchanged ? content : { ...baseContent, objects };
   }
 
   function commitOutcome(outcome: Outcome): void {
@@ -136,14 +138,15 @@ export function createGeometryController<Content extends GeometryContent, View>(
       return { ok: true, value: { state, objects: figure.objects } };
     }
 
-    const inputs = readFormulaInputs(getCommittedContent(), evaluateContent, {
-      fields: tool.fields ?? [],
-      texts,
-    });
+    const { fields = [] } = tool;
+    const inputs = readFormulaInputs(getCommittedContent(), evaluateContent, { fields, texts });
     if (!inputs.ok) return inputs;
 
     const { content, formulas, values } = inputs.value;
-    const builder = createFigureBuilder(evaluateContent(content), createId);
+    const magnitude = values.find((_, index) => fields[index]?.quantity === 'force');
+    const baseContent =
+      magnitude === undefined ? content : fitForceScale(content, magnitude, canvas.viewport);
+    const builder = createFigureBuilder(evaluateContent(baseContent), createId);
     const { picks, notice } = completeConstruction(builder, tool, state.picks, {
       ...options,
       canvas,
@@ -153,10 +156,7 @@ export function createGeometryController<Content extends GeometryContent, View>(
     // A tool with no steps would reopen its form at once.
     const toolId = tool.steps.length === 0 ? IDLE_STATE.toolId : state.toolId;
     const { objects } = builder.getFigure();
-    return {
-      ok: true,
-      value: { objects, parameters: content.parameters, state: { toolId, picks, notice } },
-    };
+    return { ok: true, value: { objects, baseContent, state: { toolId, picks, notice } } };
   }
 
   function showFormPreview(input: FormInput): void {

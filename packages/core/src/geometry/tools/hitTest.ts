@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 import { HIT_RADIUS_PX } from '../../editor/pointerEvent';
 import { getDistance, subtractVectors, type Point } from '../../math/vector';
 import type { Viewport } from '../../math/viewport';
+import { getScreenDistance } from '../../plot/screenPolyline';
 import { isDraggablePoint } from '../edits/objectDefaults';
 import { findValue, type Figure } from '../evaluation/figure';
 import type { ObjectPart } from '../evaluation/objectPart';
@@ -9,17 +10,18 @@ import { measureValue } from '../measurements/measureValue';
 import type { GeometryObject } from '../model/geometryObject';
 import { ANGLE_RADIUS_PX } from '../scene/screenShapes';
 import { getDirectionAngle, normalizeAngle } from '../values/angles';
+import { AXES } from '../values/axes';
 import {
   hasValueType,
   PATH_TYPES,
   type AngleValue,
   type GeometryValue,
-  type PathValue,
   type ValueType,
 } from '../values/geometryValue';
 import { getCircleParameter, getPathPoint } from '../values/paths';
 import { isInsidePolygon } from '../values/polygons';
-import { getScreenDistance, projectOntoPath } from '../values/projection';
+import { projectOntoPath } from '../values/projection';
+import type { ToolCanvas } from './toolCanvas';
 
 /** Where objects overlap, these favour a point that can be dragged, and the shorter of two paths. */
 const DEPENDENT_POINT_PENALTY_PX = 4;
@@ -34,16 +36,8 @@ const PATH_PENALTIES_PX: Partial<Record<ValueType, number>> = {
 export interface Candidate {
   readonly id: string;
   readonly value: GeometryValue;
-  /** Absent for an expression row. */
+  /** Absent for an expression row or an axis. */
   readonly object?: GeometryObject;
-}
-
-export interface PathHit {
-  /** On a polygon, the nearest side. */
-  readonly part: ObjectPart;
-  readonly path: PathValue;
-  readonly pathParameter: number;
-  readonly distancePx: number;
 }
 
 /** The visible, defined objects and rows, topmost first. */
@@ -57,6 +51,11 @@ export function listCandidates(figure: Figure): Candidate[] {
     return value ? [{ id: object.id, value, object }] : [];
   });
   return [...rows, ...objects].reverse();
+}
+
+/** Tools try these last, so that an axis never takes a tap from an object. */
+export function listAxisCandidates({ hasAxes }: ToolCanvas): readonly Candidate[] {
+  return hasAxes ? AXES : [];
 }
 
 export function findPointAt(
@@ -75,28 +74,27 @@ export function findPointAt(
   );
 }
 
-/** Nearest first. */
+/** Nearest first. A polygon is listed as its nearest side. */
 export function listPathsAt(
   candidates: readonly Candidate[],
   point: Point,
   viewport: Viewport,
   radiusPx = HIT_RADIUS_PX,
-): PathHit[] {
-  const hits: PathHit[] = [];
+): ObjectPart[] {
+  const hits: { part: ObjectPart; rankPx: number }[] = [];
   candidates.forEach(({ id, value: path }) => {
     if (!hasValueType(path, PATH_TYPES)) return;
 
     const pathParameter = projectOntoPath(path, point, viewport);
     const distancePx = getScreenDistance(viewport, getPathPoint(path, pathParameter), point);
-    if (distancePx > radiusPx) return;
+    if (Number.isNaN(distancePx) || distancePx > radiusPx) return;
 
     const sideCount = path.type === 'polygon' ? path.vertices.length : undefined;
     const sideIndex = sideCount && Math.min(Math.floor(pathParameter * sideCount), sideCount - 1);
-    hits.push({ part: { id, sideIndex }, path, pathParameter, distancePx });
+    const rankPx = distancePx + (PATH_PENALTIES_PX[path.type] ?? 0);
+    hits.push({ part: { id, sideIndex }, rankPx });
   });
-  const getRank = (hit: PathHit): number =>
-    hit.distancePx + (PATH_PENALTIES_PX[hit.path.type] ?? 0);
-  return hits.sort((a, b) => getRank(a) - getRank(b));
+  return hits.sort((a, b) => a.rankPx - b.rankPx).map(({ part }) => part);
 }
 
 function isInsideAngleMarker(angle: AngleValue, point: Point, viewport: Viewport): boolean {
@@ -139,8 +137,8 @@ export function findPartAt(
     );
   if (pointOrAngle) return { id: pointOrAngle.id };
 
-  const [pathHit] = listPathsAt(candidates, point, viewport);
-  if (pathHit) return acceptsSides ? pathHit.part : { id: pathHit.part.id };
+  const [nearestPath] = listPathsAt(candidates, point, viewport);
+  if (nearestPath) return acceptsSides ? nearestPath : { id: nearestPath.id };
 
   const shape = least(
     candidates.filter(

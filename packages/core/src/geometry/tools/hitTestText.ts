@@ -4,31 +4,22 @@ import { getDistance, type Point } from '../../math/vector';
 import type { Viewport } from '../../math/viewport';
 import type { Figure } from '../evaluation/figure';
 import type { GeometryObject } from '../model/geometryObject';
-import { listLabelAngles } from '../scene/labelAngles';
-import { layoutLabel, type LabelLayout } from '../scene/labelLayout';
+import { listLabelLayouts, type LabelLayout } from '../scene/labelLayout';
 import { getTextBounds } from '../scene/textNodes';
 import type { ToolCanvas } from './toolCanvas';
 
 const TEXT_MARGIN_PX = 12;
 
-export interface LabelHit extends LabelLayout {
-  readonly objectId: string;
-}
-
 export function findLabelAt(
   figure: Figure,
   screenPoint: Point,
   viewport: Viewport,
-): LabelHit | undefined {
-  const labelAngles = listLabelAngles(figure);
-  const hits = figure.objects.flatMap((object, index) => {
-    const layout = layoutLabel(figure, index, viewport, labelAngles[index]);
-    const isHit =
-      layout !== undefined &&
-      Math.abs(screenPoint.x - layout.center.x) <= layout.width / 2 + TEXT_MARGIN_PX &&
-      Math.abs(screenPoint.y - layout.center.y) <= layout.height / 2 + TEXT_MARGIN_PX;
-    return isHit ? [{ ...layout, objectId: object.id }] : [];
-  });
+): LabelLayout | undefined {
+  const hits = listLabelLayouts(figure, viewport).filter(
+    ({ center, width, height }) =>
+      Math.abs(screenPoint.x - center.x) <= width / 2 + TEXT_MARGIN_PX &&
+      Math.abs(screenPoint.y - center.y) <= height / 2 + TEXT_MARGIN_PX,
+  );
   return least(hits, ({ center }) => getDistance(center, screenPoint));
 }
 

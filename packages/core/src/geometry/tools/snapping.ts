@@ -1,6 +1,7 @@
 import { least } from 'd3-array';
 import { HIT_RADIUS_PX } from '../../editor/pointerEvent';
-import type { Point } from '../../math/vector';
+import { isFinitePoint, type Point } from '../../math/vector';
+import { getScreenDistance } from '../../plot/screenPolyline';
 import {
   addIntersection,
   findNearestIntersection,
@@ -8,20 +9,24 @@ import {
   type Intersection,
 } from '../edits/addIntersections';
 import type { FigureBuilder } from '../edits/figureBuilder';
-import { ensureVertex } from '../edits/polygonParts';
+import { ensurePartObject, ensureVertex } from '../edits/polygonParts';
 import type { Figure } from '../evaluation/figure';
+import { findPartValue, type ObjectPart } from '../evaluation/objectPart';
+import { hasValueType, PATH_TYPES } from '../values/geometryValue';
 import { getPathPoint } from '../values/paths';
-import { getScreenDistance, projectOntoPath } from '../values/projection';
-import { findPointAt, listPathsAt, type Candidate, type PathHit } from './hitTest';
+import { projectOntoPath } from '../values/projection';
+import { findPointAt, listPathsAt, type Candidate } from './hitTest';
 import type { ToolCanvas } from './toolCanvas';
 
 export type Snap = { readonly position: Point } & (
   | { readonly type: 'point'; readonly id: string }
   | { readonly type: 'vertex'; readonly id: string; readonly vertexIndex: number }
   | { readonly type: 'intersection'; readonly intersection: Intersection }
-  | { readonly type: 'path'; readonly id: string; readonly pathParameter: number }
+  | { readonly type: 'path'; readonly part: ObjectPart; readonly pathParameter: number }
   | { readonly type: 'grid' | 'none' }
 );
+
+type PathSnap = Extract<Snap, { type: 'path' }>;
 
 export interface SnapQuery {
   readonly figure: Figure;
@@ -38,7 +43,7 @@ const ON_PATH_TOLERANCE_PX = 0.01;
 const MAX_INTERSECTED_PATH_COUNT = 4;
 
 /** Returns the grid point that attracts `point`, if any. */
-export function findGridPoint(
+function findGridPoint(
   figure: Figure,
   { gridStep, viewport }: ToolCanvas,
   point: Point,
@@ -55,23 +60,27 @@ export function findGridPoint(
   return getScreenDistance(viewport, gridPoint, point) <= GRID_RADIUS_PX ? gridPoint : undefined;
 }
 
-/** Moves along the path to a nearby grid point through which it passes, if there is one. */
+/** Projects `point` onto the path, then moves to a nearby grid point that the path passes through. */
 export function snapAlongPath(
   figure: Figure,
   canvas: ToolCanvas,
-  { part: { id }, path, pathParameter }: Omit<PathHit, 'distancePx'>,
-): Snap & { readonly type: 'path' } {
-  const createSnap = (parameter: number): Snap & { type: 'path' } => ({
-    type: 'path',
-    id,
-    pathParameter: parameter,
-    position: getPathPoint(path, parameter),
-  });
-  const snap = createSnap(pathParameter);
+  part: ObjectPart,
+  point: Point,
+): PathSnap | undefined {
+  const path = findPartValue(figure, part);
+  if (!hasValueType(path, PATH_TYPES)) return undefined;
+
+  const projectPoint = (target: Point): PathSnap => {
+    const pathParameter = projectOntoPath(path, target, canvas.viewport);
+    return { type: 'path', part, pathParameter, position: getPathPoint(path, pathParameter) };
+  };
+  const snap = projectPoint(point);
+  if (!isFinitePoint(snap.position)) return undefined;
+
   const gridPoint = findGridPoint(figure, canvas, snap.position);
   if (gridPoint === undefined) return snap;
 
-  const gridSnap = createSnap(projectOntoPath(path, gridPoint, canvas.viewport));
+  const gridSnap = projectPoint(gridPoint);
   const distancePx = getScreenDistance(canvas.viewport, gridSnap.position, gridPoint);
   return distancePx <= ON_PATH_TOLERANCE_PX ? gridSnap : snap;
 }
@@ -101,9 +110,9 @@ export function snapToPoint({ candidates, canvas, point, radiusPx }: SnapQuery):
 
 export function snapToIntersection(
   { figure, canvas: { viewport }, point, radiusPx }: SnapQuery,
-  pathHits: readonly PathHit[],
+  nearbyPaths: readonly ObjectPart[],
 ): Snap | undefined {
-  const parts = pathHits.slice(0, MAX_INTERSECTED_PATH_COUNT).map(({ part }) => part);
+  const parts = nearbyPaths.slice(0, MAX_INTERSECTED_PATH_COUNT);
   const intersections = parts
     .flatMap((a, index) =>
       parts.slice(index + 1).flatMap((b) => listIntersections(figure, a, b, viewport)),
@@ -117,8 +126,10 @@ function snapToPaths(query: SnapQuery): Snap | undefined {
   const { figure, canvas, candidates, point, radiusPx } = query;
   if (!figure.settings.isSnappingEnabled) return undefined;
 
-  const hits = listPathsAt(candidates, point, canvas.viewport, radiusPx);
-  return snapToIntersection(query, hits) ?? (hits[0] && snapAlongPath(figure, canvas, hits[0]));
+  const paths = listPathsAt(candidates, point, canvas.viewport, radiusPx);
+  return (
+    snapToIntersection(query, paths) ?? (paths[0] && snapAlongPath(figure, canvas, paths[0], point))
+  );
 }
 
 /** Prefers an existing point, then an intersection, then a path, then the grid. */
@@ -144,7 +155,7 @@ export function addSnappedPoint(builder: FigureBuilder, snap: Snap): string {
     case 'path':
       return builder.addObject({
         kind: 'pointOnPath',
-        parentIds: [snap.id],
+        parentIds: [ensurePartObject(builder, snap.part)],
         pathParameter: snap.pathParameter,
       });
     case 'grid':
@@ -158,5 +169,5 @@ export function addSnappedPoint(builder: FigureBuilder, snap: Snap): string {
 /** Identifies what a point has snapped to, so that each new target can give one haptic tick. */
 export function getSnapKey(snap: Snap | undefined): string | undefined {
   if (snap === undefined || snap.type === 'none') return undefined;
-  return snap.type === 'path' ? snap.id : `${snap.position.x} ${snap.position.y}`;
+  return snap.type === 'path' ? snap.part.id : `${snap.position.x} ${snap.position.y}`;
 }

@@ -72,10 +72,8 @@ function getDragOutcome(
   }
 
   const { objects, snap } = applyDrag(figure, canvas, hit.drag, end);
-  return {
-    objects,
-    state: { toolId, picks, cursor: snap && { snap, fingerPoint: end.screenPoint } },
-  };
+  const cursor = snap && { snap, fingerPoint: end.screenPoint, draggedId: hit.objectId };
+  return { objects, state: { toolId, picks, cursor } };
 }
 
 function getConstructionOutcome(
@@ -111,11 +109,11 @@ function toggleRelationOperand(
     prefersSides: true,
   });
   // The marker of an angle is mostly within the hit radius of its vertex, so its label counts too.
-  const labelId = findLabelAt(figure, screenPoint, viewport)?.objectId;
+  const labelId = findLabelAt(figure, screenPoint, viewport)?.object.id;
   const isOnAngleLabel =
     findValueType(figure, labelId) === 'angle' && findValueType(figure, hit?.id) !== 'point';
   const part = isOnAngleLabel && labelId !== undefined ? { id: labelId } : hit;
-  if (part === undefined) return [];
+  if (part === undefined) return picks;
 
   const otherPicks = picks.filter((pick) => !isSamePart(pick, part));
   return otherPicks.length < picks.length ? otherPicks : [...picks, part];

@@ -14,7 +14,11 @@ export interface ToolState {
   /** Why the last tap was refused. */
   readonly notice?: string;
   /** Present while a finger places or drags a point. */
-  readonly cursor?: { readonly fingerPoint: Point; readonly snap: Snap };
+  readonly cursor?: {
+    readonly fingerPoint: Point;
+    readonly snap: Snap;
+    readonly draggedId?: string;
+  };
 }
 
 export interface ToolHint {
@@ -37,7 +41,7 @@ export function listValidPicks(
   return missingIndex === -1 ? picks : picks.slice(0, missingIndex);
 }
 
-type ToolProgress = Pick<ToolState, 'toolId' | 'picks'>;
+export type ToolProgress = Pick<ToolState, 'toolId' | 'picks'>;
 
 /** Whether the tool has all its parents and waits for typed inputs. */
 export function isFormOpen(figure: Figure, { toolId, picks }: ToolProgress): boolean {

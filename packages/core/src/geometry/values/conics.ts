@@ -16,7 +16,7 @@ const POLAR_ANGLE_RANGE: ParameterRange = { min: -Math.PI, max: Math.PI, isClose
  * The conic r = semiLatusRectum / (1 + eccentricity · cos θ) about `focus`, with θ measured from
  * `axis`. A negative r gives the far branch of a hyperbola.
  */
-function createConic(
+export function createConic(
   focus: Point,
   axis: Vector,
   eccentricity: number,

@@ -1,3 +1,4 @@
+import { reflectInLine } from '../../math/line';
 import {
   getCrossProduct,
   getDistance,
@@ -14,7 +15,6 @@ import {
   getLinePoint,
   getNormalVector,
   getSignedDistance,
-  reflectInLine,
 } from './lines';
 import { isWithinExtent } from './paths';
 

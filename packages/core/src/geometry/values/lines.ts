@@ -58,15 +58,6 @@ export function getSignedDistance({ origin, direction }: LinearValue, point: Poi
   return getCrossProduct(direction, subtractVectors(point, origin)) / getVectorLength(direction);
 }
 
-export function reflectInLine(point: Point, line: LinearValue): Point {
-  const { origin, direction } = line;
-  const t = getLineParameter(line, point);
-  return {
-    x: 2 * (origin.x + direction.x * t) - point.x,
-    y: 2 * (origin.y + direction.y * t) - point.y,
-  };
-}
-
 export function createPerpendicularBisector(a: Point, b: Point): LinearValue | undefined {
   return createLine(interpolatePoints(a, b, 0.5), getNormalVector(subtractVectors(b, a)));
 }

@@ -1,9 +1,10 @@
-import { least, minIndex, range as createRange } from 'd3-array';
+import { range as createRange, least, minIndex } from 'd3-array';
 import type { Interval } from '../../math/interval';
 import { findMinimum } from '../../math/minimization';
 import { clampNumber } from '../../math/scalar';
-import { getDistance, type Point } from '../../math/vector';
+import { isFinitePoint, type Point } from '../../math/vector';
 import { getWorldBounds, toScreenPoint, type Viewport } from '../../math/viewport';
+import { getScreenDistance } from '../../plot/screenPolyline';
 import {
   hasValueType,
   LINEAR_TYPES,
@@ -21,12 +22,6 @@ import {
 import { listSides } from './polygons';
 
 const SCAN_INTERVAL_COUNT = 200;
-
-/** Distances on the screen differ from those in the world when the axes have unequal scales. */
-export function getScreenDistance(viewport: Viewport, a: Point, b: Point): number {
-  const distancePx = getDistance(toScreenPoint(viewport, a), toScreenPoint(viewport, b));
-  return Number.isNaN(distancePx) ? Infinity : distancePx;
-}
 
 /** The parameter of a function graph is a coordinate, so the view bounds its visible part. */
 export function getVisibleGraphRange(path: PathValue, viewport: Viewport): Interval | undefined {
@@ -57,8 +52,10 @@ function projectOntoPolygon(polygon: PolygonValue, point: Point, viewport: Viewp
 
 function projectByScanning(path: PathValue, point: Point, viewport: Viewport): number {
   const range = getVisibleGraphRange(path, viewport) ?? getParameterRange(path);
-  const getDistancePx = (fraction: number): number =>
-    getScreenDistance(viewport, getPathPoint(path, getParameterAtFraction(range, fraction)), point);
+  const getDistancePx = (fraction: number): number => {
+    const pathPoint = getPathPoint(path, getParameterAtFraction(range, fraction));
+    return isFinitePoint(pathPoint) ? getScreenDistance(viewport, pathPoint, point) : Infinity;
+  };
 
   const step = 1 / SCAN_INTERVAL_COUNT;
   const sampleIndices = createRange(SCAN_INTERVAL_COUNT + 1);

@@ -1,3 +1,4 @@
+import { reflectInLine } from '../../math/line';
 import {
   addVectors,
   getCrossProduct,
@@ -16,7 +17,7 @@ import {
   type PathValue,
   type PointValue,
 } from './geometryValue';
-import { createLine, getLinePoint, hasDirection, reflectInLine } from './lines';
+import { createLine, getLinePoint, hasDirection } from './lines';
 
 /** A map of the plane that preserves shape. */
 export interface Similarity {

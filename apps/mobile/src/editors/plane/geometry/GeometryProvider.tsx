@@ -38,14 +38,12 @@ export function GeometryProvider({ children }: { readonly children: ReactNode })
 
   useEffect(
     () =>
-      controller.toolStore.subscribe(({ toolId, cursor }, previous) => {
+      controller.toolStore.subscribe(({ cursor }, previous) => {
         const snapKey = getSnapKey(cursor?.snap);
-        if (snapKey !== undefined && snapKey !== getSnapKey(previous.cursor?.snap))
-          playSelectionHaptic();
-        // Tools work on the committed figure, which must then be the one on the screen.
-        if (toolId !== 'drag') animator.pausePoints();
+        const isNewSnap = snapKey !== undefined && snapKey !== getSnapKey(previous.cursor?.snap);
+        if (isNewSnap) playSelectionHaptic();
       }),
-    [controller, animator, playSelectionHaptic],
+    [controller, playSelectionHaptic],
   );
 
   useEffect(

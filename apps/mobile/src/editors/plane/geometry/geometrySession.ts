@@ -1,4 +1,5 @@
 import type { CreateId } from '@app/core/common/id';
+import type { ParameterValues } from '@app/core/expression/scope';
 import type { EvaluateContent } from '@app/core/geometry/edits/formulaInputs';
 import type { Figure } from '@app/core/geometry/evaluation/figure';
 import type { Trace } from '@app/core/geometry/scene/traces';
@@ -7,7 +8,11 @@ import {
   createGeometryController,
   type GeometryController,
 } from '@app/core/geometry/tools/geometryController';
-import { listValidPicks, type ToolState } from '@app/core/geometry/tools/toolState';
+import {
+  listValidPicks,
+  type ToolProgress,
+  type ToolState,
+} from '@app/core/geometry/tools/toolState';
 import type { Vector } from '@app/core/math/vector';
 import type { Viewport } from '@app/core/math/viewport';
 import { getXTickUnit } from '@app/core/plane/axesSettings';
@@ -54,7 +59,7 @@ export function getGridStep(viewport: Viewport, { axes, angleUnit }: PlaneSettin
 }
 
 export function createGeometrySession(plane: PlaneSession, createId: CreateId): GeometrySession {
-  const { store, evaluationStore } = plane;
+  const { store, overrideStore, evaluationStore } = plane;
   const displayStore = createStore<DisplayState>(() => ({
     toolsPage: 'Draw',
     traces: [],
@@ -63,17 +68,35 @@ export function createGeometrySession(plane: PlaneSession, createId: CreateId): 
   const evaluateContent = memoizeOne(
     (content: PlaneContent) => evaluatePlane(content, {}, evaluationStore.getState()).figure,
   );
+  const evaluateWithOverrides = memoizeOne(
+    (content: PlaneContent, overrides: ParameterValues) =>
+      evaluatePlane(content, overrides, evaluationStore.getState()).figure,
+  );
   const controller = createGeometryController({
     store,
-    evaluateContent,
+    // A finger finds an animated object where it is drawn.
+    evaluateContent: (content) => evaluateWithOverrides(content, overrideStore.getState()),
     createId,
     getCanvas: () => {
       const viewport = getViewport(plane);
-      const gridStep = getGridStep(viewport, store.getState().content.settings);
-      return { viewport, gridStep, formulaLayouts: displayStore.getState().formulaLayouts };
+      const { settings } = store.getState().content;
+      return {
+        viewport,
+        gridStep: getGridStep(viewport, settings),
+        hasAxes: settings.axes.hasAxes,
+        formulaLayouts: displayStore.getState().formulaLayouts,
+      };
     },
   });
-  return { controller, evaluateContent, displayStore, animator: createPointAnimator(plane) };
+
+  const animator = createPointAnimator(plane);
+  controller.toolStore.subscribe(({ toolId, cursor }) => {
+    const isDraggingAnimatedPoint = animator.animationStore
+      .getState()
+      .some(({ pointId }) => pointId === cursor?.draggedId);
+    if (toolId !== 'drag' || isDraggingAnimatedPoint) animator.pausePoints();
+  });
+  return { controller, evaluateContent, displayStore, animator };
 }
 
 /** The figure as drawn. The component renders on every frame of a drag. */
@@ -93,7 +116,7 @@ export function useToolState<Slice>(selectSlice: (state: ToolState) => Slice): S
 }
 
 /** The current tool, and those of its picks that exist in `figure`. */
-export function useToolProgress(figure: Figure): Pick<ToolState, 'toolId' | 'picks'> {
+export function useToolProgress(figure: Figure): ToolProgress {
   const toolId = useToolState((state) => state.toolId);
   const picks = useToolState((state) => state.picks);
   return { toolId, picks: listValidPicks(figure, picks) };

@@ -1,7 +1,7 @@
 import type { ReadonlyStore } from '@app/core/editor/editorStore';
 import type { Parameter } from '@app/core/expression/parameter';
 import { getAnimatedValue } from '@app/core/expression/parameterAnimation';
-import { applyOverrides } from '@app/core/geometry/evaluation/evaluateFigure';
+import { updateObject } from '@app/core/geometry/edits/updateObjects';
 import { findObject, findTypedValue } from '@app/core/geometry/evaluation/figure';
 import { PATH_TYPES } from '@app/core/geometry/values/geometryValue';
 import { createPathSlider } from '@app/core/geometry/values/pathAnimation';
@@ -49,9 +49,11 @@ export function createPointAnimator(plane: PlaneSession): PointAnimator {
     const otherEntries = Object.entries(overrides).filter(([key]) => !pointIds.includes(key));
     animationStore.setState([], true);
     store.commitEdit((content) =>
-      content.objects.some(({ id }) => pointIds.includes(id))
-        ? { ...content, objects: applyOverrides(content.objects, overrides) }
-        : content,
+      pointIds.reduce((editedContent, id) => {
+        const pathParameter = overrides[id];
+        if (pathParameter === undefined) return editedContent;
+        return updateObject(editedContent, id, (point) => ({ ...point, pathParameter }));
+      }, content),
     );
     overrideStore.setState(Object.fromEntries(otherEntries), true);
   }

@@ -9,7 +9,7 @@ import {
   PATH_TYPES,
   POINT_TYPES,
 } from '../../values/geometryValue';
-import { findPointAt, listPathsAt } from '../hitTest';
+import { findPointAt, listAxisCandidates, listPathsAt } from '../hitTest';
 import { addSnappedPoint, snapAlongPath, snapToIntersection } from '../snapping';
 import { createKindTool, type ConstructionTool } from './constructionTool';
 import { withSegmentShortcut } from './segmentShortcut';
@@ -24,10 +24,10 @@ const intersection: ConstructionTool = {
     { prompt: 'Tap another line or curve', types: INTERSECTABLE_TYPES },
   ],
   tryShortcut: (builder, query) => {
-    const snap = snapToIntersection(
-      query,
-      listPathsAt(query.candidates, query.point, query.canvas.viewport),
-    );
+    const { candidates, canvas, point } = query;
+    const paths = listPathsAt(candidates, point, canvas.viewport);
+    const axes = listPathsAt(listAxisCandidates(canvas), point, canvas.viewport);
+    const snap = snapToIntersection(query, paths) ?? snapToIntersection(query, [...paths, ...axes]);
     if (snap) addSnappedPoint(builder, snap);
     return snap !== undefined;
   },
@@ -48,9 +48,13 @@ const pointOnPath: ConstructionTool = {
   steps: [{ prompt: 'Tap a line, circle, polygon or graph', types: PATH_TYPES }],
   // The point needs the position of the tap, so the shortcut handles every tap on a path.
   tryShortcut: (builder, { figure, canvas, candidates, point }) => {
-    const [hit] = listPathsAt(candidates, point, canvas.viewport);
-    if (hit) addSnappedPoint(builder, snapAlongPath(figure, canvas, hit));
-    return hit !== undefined;
+    const path =
+      listPathsAt(candidates, point, canvas.viewport)[0] ??
+      listPathsAt(listAxisCandidates(canvas), point, canvas.viewport)[0];
+    // Unlike a snapped point, this one is on the whole outline of a polygon and not on one side.
+    const snap = path && snapAlongPath(figure, canvas, { id: path.id }, point);
+    if (snap) addSnappedPoint(builder, snap);
+    return snap !== undefined;
   },
   construct: () => {},
 };

@@ -12,8 +12,9 @@ export function withSegmentShortcut(tool: ConstructionTool): ConstructionTool {
       const { figure, canvas, point } = query;
       const part = findPartAt(figure, { point, viewport: canvas.viewport, types: ['segment'] });
       if (part === undefined || snapToPoint(query)) return false;
-      if (part.sideIndex === undefined && findObject(figure, part.id)?.kind !== 'segment')
-        return false;
+      const hasEndpoints =
+        part.sideIndex !== undefined || findObject(figure, part.id)?.kind === 'segment';
+      if (!hasEndpoints) return false;
 
       tool.construct(builder, { parentIds: ensureEndpoints(builder, part), canvas });
       return true;

@@ -4,29 +4,20 @@ import type { Point } from '@app/core/math/vector';
 import { toScreenPoint, type Viewport } from '@app/core/math/viewport';
 import { buildPlaneScene } from '@app/core/plane/buildPlaneScene';
 import type { GroupNode } from '@app/core/scene/sceneNode';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { SceneLayerView } from '../../../../canvas/SceneView';
 import { RADII } from '../../../../theme/theme';
 import { createThemedStyles, useTheme } from '../../../../theme/useTheme';
 import { AppText } from '../../../../ui/AppText';
 import { usePlaneSession, usePlotQuality } from '../../planeSession';
-import { useGeometrySession } from '../geometrySession';
+import { useGeometrySession, useToolState } from '../geometrySession';
 
 const LENS_SIZE = 92;
 const MAGNIFICATION = 1.6;
 const FRAME = { width: 150, height: 122 };
 const FINGER_CLEARANCE = 36;
-/** The delay keeps the magnifier from flashing during a quick tap. */
-const ENTERING_ANIMATION = FadeIn.delay(140).duration(100);
-
-interface MagnifierProps {
-  readonly viewport: Viewport;
-  readonly fingerPoint: Point;
-  readonly worldPoint: Point;
-}
 
 /** Above the finger or, near the top of the canvas, beside it. */
 function getFramePosition({ x, y }: Point, canvasWidth: number): { left: number; top: number } {
@@ -37,16 +28,20 @@ function getFramePosition({ x, y }: Point, canvasWidth: number): { left: number;
 }
 
 /** Shows the part of the canvas that the finger covers, with the coordinates of the point. */
-export function Magnifier({ viewport, fingerPoint, worldPoint }: MagnifierProps): ReactElement {
+export function Magnifier({ viewport }: { readonly viewport: Viewport }): ReactNode {
+  const cursor = useToolState((state) => state.cursor);
   const styles = useStyles();
   const evaluation = useStore(usePlaneSession().evaluationStore);
-  // The canvas's own options, so that the curves come from its cache.
+  // The canvas's own options, so that every path comes from its cache.
   const { layers } = buildPlaneScene(evaluation, {
     viewport,
     theme: useTheme().scene,
     formulaLayouts: useStore(useGeometrySession().displayStore, (state) => state.formulaLayouts),
     quality: usePlotQuality(),
   });
+  if (cursor === undefined) return null;
+
+  const worldPoint = cursor.snap.position;
   const focus = toScreenPoint(viewport, worldPoint);
   const magnifiedPaths: GroupNode = {
     kind: 'group',
@@ -67,33 +62,30 @@ export function Magnifier({ viewport, fingerPoint, worldPoint }: MagnifierProps)
     <View
       aria-hidden
       testID="magnifier"
-      style={[styles.frame, getFramePosition(fingerPoint, viewport.width)]}
+      style={[styles.frame, getFramePosition(cursor.fingerPoint, viewport.width)]}
     >
-      <Animated.View entering={ENTERING_ANIMATION} style={styles.content}>
-        <View style={styles.caption}>
-          <AppText
-            variant="caption"
-            color="inverseText"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.coordinates}
-          >
-            {formatCoordinates(worldPoint, evaluation.figure.settings)}
-          </AppText>
+      <View style={styles.caption}>
+        <AppText
+          variant="caption"
+          color="inverseText"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.coordinates}
+        >
+          {formatCoordinates(worldPoint, evaluation.figure.settings)}
+        </AppText>
+      </View>
+      <View style={styles.rim}>
+        <View style={styles.lens}>
+          <SceneLayerView nodes={[magnifiedPaths]} width={LENS_SIZE} height={LENS_SIZE} />
         </View>
-        <View style={styles.rim}>
-          <View style={styles.lens}>
-            <SceneLayerView nodes={[magnifiedPaths]} width={LENS_SIZE} height={LENS_SIZE} />
-          </View>
-        </View>
-      </Animated.View>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, scene, shadow }) => ({
-  frame: { position: 'absolute', ...FRAME, pointerEvents: 'none' },
-  content: { alignItems: 'center', gap: 4 },
+  frame: { position: 'absolute', ...FRAME, alignItems: 'center', gap: 4 },
   caption: {
     paddingHorizontal: 8,
     paddingVertical: 3,

@@ -11,8 +11,9 @@ function describeDeletion(
   name: string,
   dependentCount: number,
 ): { title: string; message: string } {
-  if (dependentCount === 0)
+  if (dependentCount === 0) {
     return { title: 'Delete 1 object?', message: `Nothing else depends on ${name}.` };
+  }
 
   const dependents =
     dependentCount === 1 ? 'the one that depends' : `the ${dependentCount} that depend`;

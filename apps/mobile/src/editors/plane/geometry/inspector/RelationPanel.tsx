@@ -18,15 +18,15 @@ const STATUS_DISPLAYS: Record<
   { text: string; icon: IconComponent; color: keyof ThemeColors }
 > = {
   always: { text: 'True wherever you drag', icon: CircleCheck, color: 'success' },
-  nearby: {
-    text: 'True for small drags, but not in every arrangement',
+  inThisArrangement: {
+    text: 'True as you drag, until points swap order or sides',
     icon: CircleCheck,
-    color: 'warning',
+    color: 'success',
   },
   onlyHere: { text: 'True only here: dragging breaks it', icon: CircleAlert, color: 'warning' },
   false: { text: 'Not true', icon: CircleX, color: 'secondaryText' },
   undefined: {
-    text: 'Can’t be checked while points coincide',
+    text: 'Can’t be checked while points coincide or are undefined',
     icon: CircleAlert,
     color: 'secondaryText',
   },
@@ -82,6 +82,7 @@ export function RelationPanel(): ReactElement {
         {results.length === 0 && <AppText color="secondaryText">{INSTRUCTIONS}</AppText>}
         <AppText variant="caption" color="secondaryText">
           This is a numerical check, not a proof: it moves the free points and measures again.
+          Sliders keep their values.
         </AppText>
       </ScrollView>
     </>

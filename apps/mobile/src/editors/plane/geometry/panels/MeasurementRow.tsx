@@ -12,6 +12,25 @@ interface MeasurementRowProps extends Measurement {
   readonly color: string;
 }
 
+const MeasurementTitle = memo(function MeasurementTitle({
+  color,
+  caption,
+  name,
+}: Pick<MeasurementRowProps, 'color' | 'caption' | 'name'>) {
+  const styles = useStyles();
+  const { scene } = useTheme();
+
+  return (
+    <>
+      <View style={[styles.swatch, { backgroundColor: resolveContentColor(color, scene) }]} />
+      <AppText color="secondaryText" numberOfLines={2} style={styles.title}>
+        {caption !== undefined && `${caption} `}
+        <AppText variant="math">{name}</AppText>
+      </AppText>
+    </>
+  );
+});
+
 /** Every prop is a string, so a drag renders only the rows whose text changes. */
 export const MeasurementRow = memo(function MeasurementRow({
   objectId,
@@ -22,7 +41,7 @@ export const MeasurementRow = memo(function MeasurementRow({
   detailText,
 }: MeasurementRowProps) {
   const styles = useStyles();
-  const { scene } = useTheme();
+
   const { controller } = useGeometrySession();
   const title = caption === undefined ? name : `${caption} ${name}`;
   return (
@@ -32,11 +51,7 @@ export const MeasurementRow = memo(function MeasurementRow({
       onPress={() => controller.selectObject(objectId)}
       style={styles.row}
     >
-      <View style={[styles.swatch, { backgroundColor: resolveContentColor(color, scene) }]} />
-      <AppText color="secondaryText" numberOfLines={2} style={styles.title}>
-        {caption !== undefined && `${caption} `}
-        <AppText variant="math">{name}</AppText>
-      </AppText>
+      <MeasurementTitle color={color} caption={caption} name={name} />
       <View style={styles.values}>
         <AppText variant="number">{valueText}</AppText>
         {detailText !== undefined && (

@@ -1,13 +1,8 @@
 import { updateGeometrySettings } from '@app/core/geometry/edits/updateObjects';
 import { isInEquilibrium } from '@app/core/geometry/measurements/equilibrium';
-import {
-  listMeasuredObjects,
-  listMeasurements,
-} from '@app/core/geometry/measurements/listMeasurements';
-import { findValue } from '@app/core/geometry/evaluation/figure';
+import { listMeasuredObjects } from '@app/core/geometry/measurements/listMeasurements';
 import { MAX_DECIMAL_COUNT } from '@app/core/geometry/model/geometryContent';
-import type { GeometryObject } from '@app/core/geometry/model/geometryObject';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SliderList } from '../../../../expression/sliders/SliderList';
@@ -16,21 +11,12 @@ import { Notice } from '../../../../ui/Notice';
 import { usePlaneSession } from '../../planeSession';
 import { useCommittedFigure } from '../geometrySession';
 import { OptionRow } from '../inspector/OptionRow';
-import { MeasurementRow } from './MeasurementRow';
+import { ObjectMeasurements } from './ObjectMeasurements';
 
 const DECIMAL_COUNT_OPTIONS = Array.from({ length: MAX_DECIMAL_COUNT + 1 }, (_, value) => ({
   value,
   label: String(value),
 }));
-
-function ObjectMeasurements({ object }: { readonly object: GeometryObject }): ReactNode {
-  const { evaluationStore } = usePlaneSession();
-  // Subscribes to this object's value only, which keeps its identity while other objects move.
-  useStore(evaluationStore, ({ figure }) => findValue(figure, object.id));
-  return listMeasurements(evaluationStore.getState().figure, object).map((measurement, index) => (
-    <MeasurementRow key={index} {...measurement} objectId={object.id} color={object.style.color} />
-  ));
-}
 
 function ListHeader(): ReactElement {
   const { store, evaluationStore } = usePlaneSession();
@@ -70,6 +56,8 @@ export function MeasurementsTab(): ReactElement {
       data={objects}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ObjectMeasurements object={item} />}
+      // Every mounted row renders on each frame of a drag.
+      initialNumToRender={6}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={ListHeader}

@@ -1,4 +1,5 @@
 import { getToolName, type ToolId } from '@app/core/geometry/tools/catalog/toolCatalog';
+import { clampNumber } from '@app/core/math/scalar';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -10,14 +11,22 @@ import { useGeometrySession, useToolState } from '../geometrySession';
 import { TOOL_GLYPHS } from './toolGlyphs';
 
 const ICON_SIZE = 28;
-/** At the default text size. A narrower window has four columns, so that the names fit. */
-const MIN_WIDTH_FOR_FIVE_COLUMNS = 360;
+const MAX_COLUMN_COUNT = 5;
+/** At the default text size. Larger text gets fewer columns, so that the names fit. */
+const MIN_COLUMN_WIDTH = 72;
+
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  // In a wide window, the tools are in a side panel.
+  const gridWidth = Math.min(width, MAX_COLUMN_COUNT * MIN_COLUMN_WIDTH);
+  const textScale = clampNumber(fontScale, 1, MAX_CONTROL_FONT_SCALE);
+  return Math.floor(gridWidth / (MIN_COLUMN_WIDTH * textScale));
+}
 
 export const ToolButton = memo(function ToolButton({ toolId }: { readonly toolId: ToolId }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale < MIN_WIDTH_FOR_FIVE_COLUMNS;
+  const width = `${Math.floor(100 / useColumnCount())}%` as const;
   const { controller } = useGeometrySession();
   const isSelected = useToolState((state) => state.toolId === toolId);
   const { lines, dashedLines, dots } = TOOL_GLYPHS[toolId];
@@ -30,7 +39,7 @@ export const ToolButton = memo(function ToolButton({ toolId }: { readonly toolId
       aria-label={name}
       aria-checked={isSelected}
       onPress={() => controller.selectTool(toolId)}
-      style={[styles.button, isWide && styles.wideButton, isSelected && styles.selectedButton]}
+      style={[styles.button, { width }, isSelected && styles.selectedButton]}
     >
       <View aria-hidden>
         <Svg
@@ -58,14 +67,12 @@ export const ToolButton = memo(function ToolButton({ toolId }: { readonly toolId
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    width: '20%',
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 2,
     paddingVertical: 8,
     borderRadius: RADII.control,
   },
-  wideButton: { width: '25%' },
   selectedButton: { backgroundColor: colors.accentBackground },
   // Wider than the button, so that "Perpendicular" is not broken on a small phone.
   label: { width: '124%', fontSize: 11.5, textAlign: 'center' },

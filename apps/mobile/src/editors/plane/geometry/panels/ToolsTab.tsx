@@ -27,7 +27,9 @@ function ToolGroupPage({ group }: { readonly group: ToolGroup }): ReactElement {
       {group === 'Forces' && <ForceSettings />}
     </>
   );
-  if (useLayoutMode() !== 'tablet') return <ScrollView>{tools}</ScrollView>;
+  if (useLayoutMode() !== 'tablet') {
+    return <ScrollView keyboardShouldPersistTaps="handled">{tools}</ScrollView>;
+  }
 
   return (
     <>
