@@ -1,6 +1,7 @@
 import type { Result } from '../common/result';
 import type { AngleUnit } from './angleUnit';
 import { differentiateExpression } from './derivative';
+import { excludeCorners } from './derivativeDomain';
 import { createVariable, type ExpressionNode, type UserCallNode } from './syntaxTree';
 import { mapChildren, substituteVariables } from './traverse';
 import { isTreeTooLarge, TREE_TOO_LARGE_MESSAGE } from './treeSize';
@@ -33,6 +34,25 @@ export function substituteArguments(
   return substituteVariables(body, Object.fromEntries(replacements));
 }
 
+function differentiateBody(
+  body: ExpressionNode,
+  derivativeOrder: number,
+  angleUnit: AngleUnit,
+): Result<ExpressionNode> {
+  const variableName = getArgumentName(0);
+  const derivatives: ExpressionNode[] = [];
+  for (let order = 0; order < derivativeOrder; order += 1) {
+    const derivative = differentiateExpression(
+      derivatives[order - 1] ?? body,
+      variableName,
+      angleUnit,
+    );
+    if (isTreeTooLarge(derivative)) return { ok: false, error: TREE_TOO_LARGE_MESSAGE };
+    derivatives.push(derivative);
+  }
+  return checkTreeSize(excludeCorners(body, derivatives, variableName));
+}
+
 function expandCall(
   { name, derivativeOrder, operands }: UserCallNode,
   functions: FunctionTable,
@@ -54,12 +74,8 @@ function expandCall(
     return { ok: false, error: 'A prime needs a function of one variable.' };
   }
 
-  let { body } = definition;
-  for (let order = 0; order < derivativeOrder; order += 1) {
-    body = differentiateExpression(body, getArgumentName(0), angleUnit);
-    if (isTreeTooLarge(body)) return { ok: false, error: TREE_TOO_LARGE_MESSAGE };
-  }
-  return checkTreeSize(substituteArguments(body, operands));
+  const body = differentiateBody(definition.body, derivativeOrder, angleUnit);
+  return body.ok ? checkTreeSize(substituteArguments(body.value, operands)) : body;
 }
 
 /** Replaces each `userCall` with the function's body, or its derivative. The error is for the user. */

@@ -69,6 +69,8 @@ describe('definitions', () => {
     { sources: ['f(x)=x^2', 'f(f(3))'], expected: 81 },
     { sources: ['g(x)=f(x)+1', 'f(t)=2t', 'g(4)'], expected: 9 },
     { sources: ['f(x)=x^3', "f'(2)+f''(1)"], expected: 18 },
+    { sources: ['f(x)={x<0.1: x^2, 0.2x-0.01}', "f'(0.1)"], expected: 0.2 },
+    { sources: ['f(x)=max(x,0)^2', "f'(0)"], expected: 0 },
     { sources: ['area(w,h)=wh', 'area(2,5)'], expected: 10 },
     { sources: ['cost(n)=5n', 'cost(3)'], expected: 15 },
     { sources: ['sqr(x)=x^2', 'sqr(3)'], expected: 9 },
@@ -101,6 +103,15 @@ describe('definitions', () => {
     ['high derivatives', ['f(x)=tan(x)/x', `f${"'".repeat(60)}(x)`]],
   ])('refuses an oversized expansion of %s', (_name, sources) => {
     expect(evaluateLastRow(sources).result.error.message).toMatch(/too complex/);
+  });
+
+  test.each([
+    ['a corner between pieces', 'f(x)={x<1: x^2, x}', "f'(1)"],
+    ['a jump between pieces', 'f(x)={x<0: x, x+1}', "f'(0)"],
+    ['the corner of a maximum', 'f(x)=max(x,0)', "f'(0)"],
+    ['a jump in curvature', 'f(x)=max(x,0)^2', "f''(0)"],
+  ])('a derivative is undefined at %s', (_name, definition, call) => {
+    expect(evaluateLastRow([definition, call]).result.value).toBeNaN();
   });
 
   test('puts constants in the scope for other formulas', () => {
