@@ -47,7 +47,7 @@ async function encodePicture(
   const request = { body, canvasSize, purpose: 'export', theme: LIGHT_SCENE_THEME } as const;
   if (format === 'png') return pictureRenderer.renderPng(request);
 
-  const scene = await pictureRenderer.buildScene(request);
+  const scene = await pictureRenderer.buildScene({ ...request, isVector: true });
   if (format === 'svg') return serializeSvg(scene);
 
   const { html, pageSize } = createPrintPage(scene, title);

@@ -11,7 +11,10 @@ import { buildPlaneScene, listPlaneLatex } from '@app/core/plane/buildPlaneScene
 import { evaluatePlane } from '@app/core/plane/evaluatePlane';
 import type { Scene } from '@app/core/scene/sceneNode';
 import type { SceneTheme } from '@app/core/scene/sceneTheme';
-import { buildWhiteboardScene } from '@app/core/whiteboard/scene/whiteboardScene';
+import {
+  buildWhiteboardScene,
+  type BoardPictureKind,
+} from '@app/core/whiteboard/scene/whiteboardScene';
 import { listAssetHashes, listWhiteboardLatex } from '@app/core/whiteboard/whiteboardContent';
 import { Dimensions } from 'react-native';
 import { useRenderSnapshot } from '../editors/plot3d/SnapshotRenderer';
@@ -27,6 +30,8 @@ interface PictureRequest {
   readonly theme: SceneTheme;
   /** Known only while the document is open. */
   readonly canvasSize?: Size;
+  /** Set for SVG and PDF, which keep the detail that a reader can zoom in to. */
+  readonly isVector?: boolean;
 }
 
 export interface PictureRenderer {
@@ -38,6 +43,11 @@ export interface PictureRenderer {
 
 function getPictureFrame({ purpose, canvasSize }: PictureRequest): PictureFrame {
   return { purpose, canvasSize: canvasSize ?? estimateCanvasSize(Dimensions.get('window')) };
+}
+
+function getBoardPictureKind({ purpose, isVector }: PictureRequest): BoardPictureKind {
+  if (purpose === 'thumbnail') return 'thumbnail';
+  return isVector ? 'vector' : 'bitmap';
 }
 
 function getPixelScale({ width, height }: Size, { purpose }: PictureRequest): number {
@@ -71,12 +81,19 @@ export function usePictureRenderer(): PictureRenderer {
         const formulaLayouts = await typesetFormulas(listPlaneLatex(body.content));
         const evaluation = evaluatePlane(body.content);
         const viewport = getPlanePictureViewport(body, evaluation, frame);
-        return buildPlaneScene(evaluation, { viewport, theme, formulaLayouts, quality: 'rest' });
+        return buildPlaneScene(evaluation, {
+          viewport,
+          theme,
+          formulaLayouts,
+          quality: 'rest',
+          isThumbnail: request.purpose === 'thumbnail',
+        });
       }
       case 'whiteboard': {
         const formulaLayouts = await typesetFormulas(listWhiteboardLatex(body.content));
         const assetUris = await assets.readAssets(listAssetHashes(body.content));
-        return buildWhiteboardScene(body.content, size, { theme, formulaLayouts, assetUris });
+        const resources = { theme, formulaLayouts, assetUris };
+        return buildWhiteboardScene(body.content, size, resources, getBoardPictureKind(request));
       }
       case '3d': {
         const uri = await renderSnapshot(body, request);
