@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { MIN_TARGET_SIZE, RADII } from '../theme/theme';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 import { AppText } from '../ui/AppText';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { showEmptyArguments } from './latexEditing';
 import { getFittingFontSize, TypesetFormula } from './TypesetFormula';
 import { useLatestLayout } from './useLatestLayout';
@@ -23,6 +24,7 @@ function PreviewContent({ latex, availableSize }: PreviewContentProps): ReactEle
   const styles = useStyles();
   const { colors } = useTheme();
   const layout = useLatestLayout(showEmptyArguments(latex), true);
+  useAnnouncement(layout?.kind === 'failure' ? layout.cause : undefined);
 
   if (layout === undefined)
     return (
@@ -36,13 +38,7 @@ function PreviewContent({ latex, availableSize }: PreviewContentProps): ReactEle
         <AppText color="error" numberOfLines={1} ellipsizeMode="head" style={styles.message}>
           {latex}
         </AppText>
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="error"
-          style={styles.message}
-        >
+        <AppText role="alert" variant="caption" color="error" style={styles.message}>
           {layout.cause}
         </AppText>
       </>

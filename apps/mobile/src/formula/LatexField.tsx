@@ -5,22 +5,23 @@ import { MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, RADII } from '../theme/theme';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 import { IconButton } from '../ui/IconButton';
 import { MATH_INPUT_PROPS } from '../ui/TextField';
+import { useAutoFocus } from '../ui/useAutoFocus';
 import type { LatexInput } from './useLatexInput';
 
 export function LatexField({ input }: { readonly input: LatexInput }): ReactElement {
   const styles = useStyles();
-  const { colors, scene } = useTheme();
+  const { colors } = useTheme();
+  const autoFocus = useAutoFocus(input.inputProps.ref, true);
   return (
     <View style={styles.field}>
       <TextInput
         {...MATH_INPUT_PROPS}
         {...input.inputProps}
         aria-label="LaTeX"
-        autoFocus
+        autoFocus={autoFocus}
         multiline
         placeholder="Type LaTeX or tap a symbol"
         placeholderTextColor={colors.secondaryText}
-        keyboardAppearance={scene.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.input}
       />

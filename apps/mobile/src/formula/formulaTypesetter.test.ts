@@ -14,7 +14,7 @@ function createTestTypesetter(storedEntries = new Map<string, string>(), convert
   const writeEntry = async (key: string, value: string) => void storedEntries.set(key, value);
   const repository = createFormulaLayoutRepository({ readEntries, writeEntry }, converterVersion);
   const typesetter = createFormulaTypesetter(
-    { enqueueFormula, prioritizeFormula: jest.fn() },
+    { enqueueFormula, moveFormulaToFront: jest.fn() },
     repository,
   );
   return { typesetter, enqueueFormula, readEntries, storedEntries };

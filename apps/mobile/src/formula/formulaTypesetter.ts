@@ -39,7 +39,7 @@ interface MemoryEntry {
 
 /** Looks for a layout in memory, then in `repository`, and only then asks `queue` for it. */
 export function createFormulaTypesetter(
-  queue: Pick<TypesetQueue, 'enqueueFormula' | 'prioritizeFormula'>,
+  queue: Pick<TypesetQueue, 'enqueueFormula' | 'moveFormulaToFront'>,
   repository: FormulaLayoutRepository,
 ): FormulaTypesetter {
   /** Ordered from the least to the most recently requested. */
@@ -64,7 +64,7 @@ export function createFormulaTypesetter(
   }
 
   async function loadEntryOnce(latex: string): Promise<MemoryEntry | undefined> {
-    if (pendingEntries.has(latex)) queue.prioritizeFormula(latex);
+    if (pendingEntries.has(latex)) queue.moveFormulaToFront(latex);
     const pendingEntry = pendingEntries.get(latex) ?? loadEntry(latex);
     pendingEntries.set(latex, pendingEntry);
     const entry = await pendingEntry;

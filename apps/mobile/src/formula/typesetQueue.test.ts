@@ -48,12 +48,12 @@ test('sends the latest formulas first, in the order of their requests', () => {
   expect(sentSources).toEqual(['old 1', 'new 1', 'new 2', 'old 2']);
 });
 
-test('sends a prioritized formula before those that are waiting', () => {
-  const { enqueueFormula, prioritizeFormula, connectPage, sendResponse, sentSources } =
+test('sends a formula that is moved to the front before those that are waiting', () => {
+  const { enqueueFormula, moveFormulaToFront, connectPage, sendResponse, sentSources } =
     createTestQueue();
   ['a', 'b', 'c'].forEach(enqueueFormula);
   connectPage();
-  prioritizeFormula('c');
+  moveFormulaToFront('c');
 
   sendResponse('a');
 

@@ -24,7 +24,7 @@ export interface TypesetQueue {
   /** Resolves to undefined if the page does not load. */
   readonly enqueueFormula: (latex: string) => Promise<FormulaLayout | undefined>;
   /** Orders a formula that is waiting as if it had just been enqueued. */
-  readonly prioritizeFormula: (latex: string) => void;
+  readonly moveFormulaToFront: (latex: string) => void;
   /** Call whenever the page connects or disconnects. */
   readonly setPage: (page: PageControls<TypesetRequest>) => void;
   readonly handleResponse: (response: TypesetResponse) => void;
@@ -47,7 +47,7 @@ export function createTypesetQueue(clock: Clock): TypesetQueue {
     insertionIndex += 1;
   }
 
-  function prioritizeFormula(latex: string): void {
+  function moveFormulaToFront(latex: string): void {
     const index = waitingFormulas.findIndex((formula) => formula.latex === latex);
     if (index >= insertionIndex) waitingFormulas.splice(index, 1).forEach(insertFormula);
   }
@@ -86,7 +86,7 @@ export function createTypesetQueue(clock: Clock): TypesetQueue {
 
   return {
     setPage,
-    prioritizeFormula,
+    moveFormulaToFront,
     enqueueFormula: (latex) =>
       new Promise((resolve) => {
         insertFormula({ latex, resolve, attemptCount: 0 });
