@@ -30,7 +30,9 @@ test.each([
 test.each([
   [2, 0.1, '2.0'],
   [-3, 1, '−3'],
-  [Math.PI / 4, 0.1, '0.7854'],
+  [Math.PI / 4, 0.1, 'π/4'],
+  [0, Math.PI / 12, '0'],
+  [1 / 3, 0.1, '0.3333'],
   [3e-8, 1e-8, '3×10⁻⁸'],
 ])('shows %d with step %d as %s', (value, step, expected) => {
   expect(formatParameterValue(value, step)).toBe(expected);

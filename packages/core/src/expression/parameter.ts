@@ -1,10 +1,12 @@
 import * as z from 'zod';
+import { formatExactNumber } from '../math/formatExact';
 import { formatFixed, formatNumber } from '../math/formatNumber';
 import { clampNumber } from '../math/scalar';
 import type { ParameterValues } from './scope';
 
 export const MAX_PARAMETER_COUNT = 100;
 const MAX_DISPLAYED_DECIMAL_COUNT = 4;
+const MAX_DISPLAYED_DIGIT_COUNT = 4;
 
 export interface ParameterRange {
   readonly min: number;
@@ -72,14 +74,16 @@ export function snapToStep({ min, max, step }: ParameterRange, value: number): n
   return clampNumber(removeRoundingError(steppedValue, step), min, max);
 }
 
+/** A multiple of π, such as the bound or the value of an angle, reads as π/4 and not as 0.7854. */
+export function formatSliderNumber(value: number): string {
+  const exactText = formatExactNumber(value);
+  return exactText.includes('π') ? exactText : formatNumber(value, MAX_DISPLAYED_DIGIT_COUNT);
+}
+
 /** Shows as many decimals as `step` has, so that the text keeps its width while the value moves. */
 export function formatParameterValue(value: number, step: number): string {
-  const decimalCount = Math.min(
-    String(step).split('.')[1]?.length ?? 0,
-    MAX_DISPLAYED_DECIMAL_COUNT,
-  );
-  const isExact = Number(value.toFixed(decimalCount)) === value;
-  return isExact
-    ? formatFixed(value, decimalCount)
-    : formatNumber(value, MAX_DISPLAYED_DECIMAL_COUNT);
+  const decimalCount = String(step).split('.')[1]?.length ?? 0;
+  const isShortDecimal =
+    decimalCount <= MAX_DISPLAYED_DECIMAL_COUNT && Number(value.toFixed(decimalCount)) === value;
+  return isShortDecimal ? formatFixed(value, decimalCount) : formatSliderNumber(value);
 }

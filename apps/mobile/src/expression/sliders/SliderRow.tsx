@@ -1,5 +1,8 @@
-import { formatParameterValue, type Parameter } from '@app/core/expression/parameter';
-import { formatNumber } from '@app/core/math/formatNumber';
+import {
+  formatParameterValue,
+  formatSliderNumber,
+  type Parameter,
+} from '@app/core/expression/parameter';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { memo, useCallback, useState, type ReactElement } from 'react';
@@ -15,7 +18,6 @@ import { SliderDialog } from './SliderDialog';
 import type { SliderFieldName } from './sliderForm';
 import { useSliderController } from './SliderProvider';
 
-const BOUND_DIGIT_COUNT = 4;
 const MIN_VALUE_WIDTH = 56;
 
 interface ParameterProps {
@@ -109,7 +111,7 @@ export const SliderRow = memo(function SliderRow({
   }
 
   function renderBound(bound: 'min' | 'max'): ReactElement {
-    const text = formatNumber(parameter[bound], BOUND_DIGIT_COUNT);
+    const text = formatSliderNumber(parameter[bound]);
     return (
       <Touchable
         aria-label={`Edit ${bound} of ${name}`}
