@@ -14,6 +14,7 @@ const LINE_HEIGHT_PX = 19;
 const EDGE_MARGIN_PX = 12;
 /** Clears the buttons that float at the top right of the canvas. */
 const CONTROLS_MARGIN_PX = 68;
+const CONTROLS_BOTTOM_PX = 180;
 const MAX_WIDTH_FRACTION = 0.7;
 /** The first baseline, as a fraction of the canvas height. */
 const UPPER_POSITION = 0.2;
@@ -35,9 +36,8 @@ function wrapTerms(terms: readonly string[], maxWidthPx: number): string[] {
 function getLabelPosition(fit: Fit, viewport: Viewport): Point {
   const { width, height, centerY } = viewport;
   const { x } = toWorldPoint(viewport, { x: (1 - MAX_WIDTH_FRACTION / 2) * width, y: 0 });
-  return fit.evaluate(x) > centerY
-    ? { x: width - EDGE_MARGIN_PX, y: LOWER_POSITION * height }
-    : { x: width - CONTROLS_MARGIN_PX, y: UPPER_POSITION * height };
+  const y = (fit.evaluate(x) > centerY ? LOWER_POSITION : UPPER_POSITION) * height;
+  return { x: width - (y < CONTROLS_BOTTOM_PX ? CONTROLS_MARGIN_PX : EDGE_MARGIN_PX), y };
 }
 
 /** Writes the equation and R² on the canvas, so that they appear in exports and presentations. */
