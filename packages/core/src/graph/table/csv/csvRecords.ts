@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type { Result } from '../../../common/result';
 import { parseCsvCell, quoteText, type CsvCell } from './csvCell';
-import { transposeHorizontalTable } from './horizontalTable';
+import { convertHorizontalTable } from './horizontalTable';
 
 /** In the order in which they are tried. The last two also occur inside numbers. */
 const DELIMITERS = ['\t', ';', '|', ' ', ','] as const;
@@ -110,7 +110,7 @@ export function parseCsvDocument(sourceText: string): Result<CsvDocument> {
   for (const delimiter of DELIMITERS) {
     const delimitedText = delimiter === ' ' ? collapseSpaces(text) : text;
     const { data, errors } = Papa.parse<string[]>(delimitedText, { delimiter, newline: '\n' });
-    const rows = transposeHorizontalTable(data);
+    const rows = convertHorizontalTable(data);
     const firstNumericIndex = rows.findIndex((fields) => isNumericRow(fields, delimiter));
     if (firstNumericIndex === -1) continue;
 

@@ -15,7 +15,7 @@ function isLabeledSeries([label = '', ...readings]: readonly string[]): boolean 
  * Textbooks print x along one row and y along the next, each after its name. Returns such a table
  * as two columns, and any other `rows` unchanged.
  */
-export function transposeHorizontalTable(rows: readonly string[][]): readonly string[][] {
+export function convertHorizontalTable(rows: readonly string[][]): readonly string[][] {
   const filledRows = rows.filter((fields) => fields.join('').trim() !== '');
   const [xFields = [], yFields = []] = filledRows;
   if (filledRows.length !== 2 || xFields.length !== yFields.length) return rows;
