@@ -7,8 +7,10 @@ const MIN_RELATIVE_ERROR = 1e-9;
 /** Cancellation leaves few digits at a hole of a high-degree quotient. */
 const NOISY_TOLERANCE_FACTOR = 100;
 const RECENT_VALUE_COUNT = 6;
+const MIN_FINITE_VALUE_COUNT = 3;
 /** An infinite limit needs this many steps in one direction that do not shrink. */
 const MIN_DIVERGENT_STEP_COUNT = 7;
+const MIN_DIVERGENT_VALUE_COUNT = MIN_DIVERGENT_STEP_COUNT + 2;
 const SHRINKING_STEP_PENALTY = 3;
 /** Steps toward a logarithmic pole are equal, up to the slope of the remaining terms. */
 const MIN_DIVERGENT_RATIO = 0.995;
@@ -115,16 +117,25 @@ function detectDivergence(
  * Estimates the limit of `evaluate(offset)` as `offset` halves from `initialOffset` toward 0.
  * Returns a number, ±Infinity, or NaN when there is no limit or the evidence is weak.
  * A finite limit needs successive estimates that agree to `relativeTolerance`.
+ * Growth that lasts until the offset is `poleOffset` counts as infinite without closer samples.
  */
 export function estimateLimit(
   evaluate: RealFunction,
   initialOffset: number,
   relativeTolerance: number,
+  poleOffset = 0,
 ): number {
+  const poleValueCount = Math.ceil(Math.log2(Math.abs(initialOffset) / poleOffset));
   const values: number[] = [];
   for (let offset = initialOffset; values.length < HALVING_COUNT; offset /= 2) {
     values.push(evaluate(offset));
+    if (values.length !== poleValueCount) continue;
+
+    const recentDivergence = detectDivergence(values.slice(-MIN_DIVERGENT_VALUE_COUNT));
+    if (recentDivergence) return recentDivergence.limit;
   }
+  if (values.filter(Number.isFinite).length < MIN_FINITE_VALUE_COUNT) return NaN;
+
   // Beyond a divergent run the values are noise, which can be constant and so seem to converge.
   const divergence = detectDivergence(values);
   const reliableValues = values.slice(0, divergence?.endIndex);

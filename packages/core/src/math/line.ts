@@ -1,12 +1,4 @@
-import {
-  addVectors,
-  getCrossProduct,
-  getDotProduct,
-  scaleVector,
-  subtractVectors,
-  type Point,
-  type Vector,
-} from './vector';
+import type { Point, Vector } from './vector';
 
 /** `direction` has any length but 0. */
 export interface Line {
@@ -20,7 +12,8 @@ export function reflectInPoint(point: Point, center: Point): Point {
 
 /** Moves along the normal only, so a vertical line leaves y exactly as it is. */
 export function reflectInLine(point: Point, { origin, direction }: Line): Point {
-  const offset = getCrossProduct(direction, subtractVectors(point, origin));
-  const normal = { x: direction.y, y: -direction.x };
-  return addVectors(point, scaleVector(normal, (2 * offset) / getDotProduct(normal, normal)));
+  const { x, y } = direction;
+  const offset = x * (point.y - origin.y) - y * (point.x - origin.x);
+  const factor = (2 * offset) / (x * x + y * y);
+  return { x: point.x + factor * y, y: point.y - factor * x };
 }

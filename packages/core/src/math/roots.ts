@@ -61,7 +61,7 @@ function isIsolated({ evaluate, range, intervalCount }: RootSearch, x: number): 
 }
 
 /** Prefers a nearby short decimal that is as good a root: a triple root is found only to 1e-5. */
-function snapRoot({ evaluate, range, intervalCount }: RootSearch, root: number): number {
+function snapToDecimal({ evaluate, range, intervalCount }: RootSearch, root: number): number {
   const scale = getPositionScale(root, range);
   const multiplier = 10 ** (SNAPPED_DIGIT_COUNT - Math.floor(Math.log10(scale)));
   const decimal = Math.round(root * multiplier) / multiplier;
@@ -72,6 +72,19 @@ function snapRoot({ evaluate, range, intervalCount }: RootSearch, root: number):
       isNearZero(evaluate, decimal, ROUNDING_RESOLUTION * scale));
   // Adding 0 turns −0 into 0.
   return isAsGood ? decimal + 0 : root;
+}
+
+/** A curve and its Taylor polynomial agree, to rounding, on a wide interval around their centre. */
+function snapToInteger(search: RootSearch, root: number): number {
+  const { evaluate, range, intervalCount } = search;
+  // Adding 0 turns −0 into 0.
+  const integer = Math.round(root) + 0;
+  const offset = Math.abs(integer - root);
+  const isSameRoot =
+    offset < (range.max - range.min) / intervalCount &&
+    evaluate(integer) === 0 &&
+    isNearZero(evaluate, (integer + root) / 2, ISOLATION_RADIUS_RATIO * offset);
+  return isSameRoot ? integer : root;
 }
 
 /** Returns the root that touches, or the two that cross, where |f| has a minimum near `x`. */
@@ -144,7 +157,7 @@ export function findRoots(search: RootSearch): number[] {
   const { range } = search;
   const margin = ROUNDING_RESOLUTION * Math.max(Math.abs(range.min), Math.abs(range.max));
   const roots = findCandidates(search)
-    .map((candidate) => snapRoot(search, candidate))
+    .map((candidate) => snapToInteger(search, snapToDecimal(search, candidate)))
     .filter((x) => x >= range.min - margin && x <= range.max + margin)
     .filter((x) => isRoot(search, x) && isIsolated(search, x));
   return deduplicatePositions(roots, range);

@@ -81,3 +81,9 @@ export function scaleDownViewport(viewport: Viewport, factor: number): Viewport 
     height: viewport.height / factor,
   };
 }
+
+/** Callers create viewports freely, so caches compare these values and not the identity. */
+export function listViewportValues(viewport: Viewport): number[] {
+  const { centerX, centerY, scaleX, scaleY, width, height } = viewport;
+  return [centerX, centerY, scaleX, scaleY, width, height];
+}

@@ -2,23 +2,20 @@ import { createMemoizer } from '../common/memoize';
 import { buildFigureNodes, listFigureLatex } from '../geometry/scene/buildFigureNodes';
 import { buildCurveToolNodes } from '../graph/curveTools/curveToolNodes';
 import { buildGraphNodes } from '../graph/scene/graphNodes';
+import type { GraphSceneOptions } from '../graph/scene/markerNodes';
 import { buildTableNodes } from '../graph/table/tableNodes';
 import type { Viewport } from '../math/viewport';
-import type { PlotQuality } from '../plot/plotQuality';
 import { buildAxesNodes } from '../scene/axes';
 import type { FormulaLayouts } from '../scene/formulaLayout';
 import type { Scene, SceneNode } from '../scene/sceneNode';
-import type { SceneTheme } from '../scene/sceneTheme';
 import { getXTickUnit } from './axesSettings';
 import type { PlaneEvaluation } from './evaluatePlane';
 import type { PlaneContent } from './planeContent';
 
-export interface PlaneSceneOptions {
+export interface PlaneSceneOptions extends GraphSceneOptions {
   /** Pass the same object while the view is unchanged, so that the axes are reused. */
   readonly viewport: Viewport;
-  readonly theme: SceneTheme;
   readonly formulaLayouts: FormulaLayouts;
-  readonly quality: PlotQuality;
 }
 
 const memoizeAxesNodes = createMemoizer<Viewport, readonly SceneNode[]>();

@@ -1,3 +1,4 @@
+import { createMemoizer } from '../common/memoize';
 import { addNodes, ONE, subtractNodes } from '../expression/arithmetic';
 import {
   createBinary,
@@ -10,9 +11,13 @@ import {
 } from '../expression/syntaxTree';
 import { hasVariable, visitNodes } from '../expression/traverse';
 import { findExpressionRoots, type ScanDomain } from './expressionRoots';
+import { getWholeNumber } from './polynomialForm';
 
 /** Each guard costs a scan. Subdivision still finds the plain jumps and poles of the others. */
 const MAX_GUARD_COUNT = 24;
+
+/** The sampler, the markers and the key points all ask for the same breakpoints in one frame. */
+const memoizeBreakpoints = createMemoizer<ExpressionNode, readonly number[]>();
 
 function createHalfTurns(node: ExpressionNode): ExpressionNode {
   return createBinary('*', createNumber(Math.PI), node);
@@ -69,9 +74,7 @@ function listBinaryCallGuards({ name, left, right }: BinaryCallNode): Expression
 function listOperatorGuards({ operator, left, right }: BinaryNode): ExpressionNode[] {
   if (operator === '/') return [right];
 
-  const isWholeNumber =
-    right.kind === 'number' && Number.isInteger(right.value) && right.value >= 0;
-  return operator === '^' && !isWholeNumber ? [left, right] : [];
+  return operator === '^' && Number.isNaN(getWholeNumber(right)) ? [left, right] : [];
 }
 
 /**
@@ -95,22 +98,26 @@ function listGuards(node: ExpressionNode): ExpressionNode[] {
   }
 }
 
+function findGuardRoots(tree: ExpressionNode, domain: ScanDomain): number[] {
+  const guards = new Set<ExpressionNode>();
+  visitNodes(tree, (node) => {
+    for (const guard of listGuards(node)) {
+      if (guards.size < MAX_GUARD_COUNT && hasVariable(guard, domain.variableName)) {
+        guards.add(guard);
+      }
+    }
+  });
+  return findExpressionRoots(Array.from(guards), domain);
+}
+
 /**
- * Returns, in ascending order, where one of the closed `trees` may have a pole, a hole, a jump,
- * a corner or a domain end. Sampling alone misses those that are narrower than its step.
+ * Returns, in ascending order, where the closed `tree` may have a pole, a hole, a jump, a corner
+ * or a domain end. Sampling alone misses those that are narrower than its step.
  * Returns none when they are closer together than the samples, and so cannot be told apart.
  */
-export function findBreakpoints(trees: readonly ExpressionNode[], domain: ScanDomain): number[] {
-  const guards = new Set<ExpressionNode>();
-  for (const tree of trees) {
-    visitNodes(tree, (node) => {
-      for (const guard of listGuards(node)) {
-        if (guards.size < MAX_GUARD_COUNT && hasVariable(guard, domain.variableName)) {
-          guards.add(guard);
-        }
-      }
-    });
-  }
-  const breakpoints = findExpressionRoots(Array.from(guards), domain);
-  return breakpoints.length <= domain.intervalCount ? breakpoints : [];
+export function findBreakpoints(tree: ExpressionNode, domain: ScanDomain): readonly number[] {
+  const { variableName, range, intervalCount } = domain;
+  const dependencies = [variableName, range.min, range.max, intervalCount];
+  const breakpoints = memoizeBreakpoints(tree, dependencies, () => findGuardRoots(tree, domain));
+  return breakpoints.length <= intervalCount ? breakpoints : [];
 }

@@ -1,3 +1,4 @@
+import { addNodes } from '../expression/arithmetic';
 import { compileExpression } from '../expression/compile';
 import type { Polyline } from '../math/clipping';
 import type { Viewport } from '../math/viewport';
@@ -22,6 +23,9 @@ export interface PlottedCurve {
   readonly isExcluded?: boolean;
 }
 
+/** The sampler probes each step once, so a moving curve has a sample about every 2 px. */
+const MIN_STEP_PX: Readonly<Record<PlotQuality, number>> = { rest: 0, interactive: 4 };
+
 /** Covers an axis of the canvas in steps fixed to the world, so that a pan does not shimmer. */
 export function getAxisDomain(
   variableName: CoordinateName,
@@ -33,7 +37,8 @@ export function getAxisDomain(
   const scale = isHorizontal ? viewport.scaleX : viewport.scaleY;
   const sizePx = Math.max(isHorizontal ? viewport.width : viewport.height, PLOT_MARGIN_PX);
 
-  const step = sizePx / scale / SAMPLER_SETTINGS[quality].intervalCount;
+  const stepPx = Math.max(sizePx / SAMPLER_SETTINGS[quality].intervalCount, MIN_STEP_PX[quality]);
+  const step = stepPx / scale;
   const radius = (sizePx / 2 + PLOT_MARGIN_PX) / scale;
   const min = Math.floor((center - radius) / step) * step;
   const intervalCount = Math.ceil((2 * radius) / step) + 1;
@@ -52,7 +57,7 @@ export function createExplicitPath(
       variableName === 'x' ? (x) => ({ x, y: evaluate(x) }) : (y) => ({ x: evaluate(y), y }),
     range: domain.range,
     intervalCount: domain.intervalCount,
-    breakpoints: findBreakpoints([expression], domain),
+    breakpoints: findBreakpoints(expression, domain),
   };
 }
 
@@ -66,15 +71,20 @@ function createParametricPath(
   return {
     getPoint: (t) => ({ x: getX(t), y: getY(t) }),
     range,
-    breakpoints: findBreakpoints([x, y], { variableName, range, intervalCount }),
+    // The sum has the guards of both coordinates.
+    breakpoints: findBreakpoints(addNodes(x, y), { variableName, range, intervalCount }),
   };
 }
 
-/** Returns the visible parts of `curve` as finite screen polylines. */
+/**
+ * Returns the visible parts of `curve` as finite screen polylines.
+ * `plotCount` is the number of implicit plots that share one row's budget.
+ */
 export function plotCurve(
   curve: CurveDefinition,
   viewport: Viewport,
   quality: PlotQuality,
+  plotCount = 1,
 ): Polyline[] {
   switch (curve.kind) {
     case 'explicit':
@@ -82,6 +92,6 @@ export function plotCurve(
     case 'parametric':
       return samplePath(createParametricPath(curve, quality), viewport, quality);
     case 'implicit':
-      return plotImplicitCurve(curve, viewport, quality);
+      return plotImplicitCurve(curve, viewport, quality, plotCount);
   }
 }

@@ -13,9 +13,10 @@ import {
   type ExplicitCurve,
   type RegionDefinition,
 } from './curveDefinition';
+import { chooseLattice } from './implicit/chooseLattice';
 import { scanCoarseGrid } from './implicit/coarseScan';
 import { findOutlineCrossing } from './implicit/crossing';
-import { createField, createLattice, toScreenPolyline, type Field } from './implicit/lattice';
+import { createField, toScreenPolyline, type Field } from './implicit/lattice';
 import { traceContours } from './implicit/traceContours';
 import { getLinearCoefficient } from './linearForm';
 import { createExplicitPath, plotCurve, type PlottedCurve } from './plotCurve';
@@ -83,7 +84,7 @@ function traceOutlines(
     .map(createMargin)
     .reduce((left, right) => ({ kind: 'binaryCall', name: 'min', left, right }));
   const tree = applyRestriction(smallestMargin, restriction);
-  const lattice = createLattice(tree, viewport, quality);
+  const lattice = chooseLattice({ tree, tracedTrees: [tree], plotCount: 1 }, viewport, quality);
   const { columnCount, rowCount } = lattice;
   const getMargin = createField(compileExpression(tree, COORDINATE_NAMES), lattice);
   const field: Field = (x, y) =>
@@ -116,7 +117,7 @@ export function plotRegion(
     polygons: traceOutlines(region, viewport, quality),
     curves: edges.map(({ comparison, curve }) => ({
       curve,
-      polylines: plotCurve(curve, viewport, quality),
+      polylines: plotCurve(curve, viewport, quality, edges.length),
       isExcluded: isStrict(comparison),
     })),
   };

@@ -2,13 +2,13 @@ import { least } from 'd3-array';
 import { createMemoizer } from '../../common/memoize';
 import { getDistanceToPolylines } from '../../math/nearestPoint';
 import type { Point } from '../../math/vector';
-import { toScreenPoint, type Viewport } from '../../math/viewport';
+import { listViewportValues, toScreenPoint, type Viewport } from '../../math/viewport';
 import { findKeyPoints, type KeyPoint } from '../../plot/keyPoints/keyPoints';
 import { findTracePoint } from '../../plot/keyPoints/tracePoint';
 import type { PlottedCurve } from '../../plot/plotCurve';
 import type { PlotQuality } from '../../plot/plotQuality';
 import type { EvaluatedRow, GraphEvaluation } from '../evaluateGraph';
-import { getRowPlot, listViewportValues } from '../scene/rowPlot';
+import { getRowPlot } from '../scene/rowPlot';
 
 /** The graph as it is drawn. */
 export interface AnalysisContext {

@@ -17,6 +17,8 @@ export interface Focus {
 }
 
 export interface SelectionAnalysis {
+  /** The selected row's text. */
+  readonly source: string;
   readonly color: string;
   readonly keyPoints: readonly KeyPoint[];
   readonly focus?: Focus;
@@ -25,6 +27,7 @@ export interface SelectionAnalysis {
 const KIND_TITLES: Readonly<Record<KeyPointKind, string>> = {
   maximum: 'Maximum',
   minimum: 'Minimum',
+  turningPoint: 'Turning point',
   root: 'Root',
   xIntercept: 'x-intercept',
   yIntercept: 'y-intercept',
@@ -67,6 +70,10 @@ function describePoint(
   };
 }
 
+export function formatFocus({ title, coordinateText }: Focus): string {
+  return `${title} ${coordinateText}`.trim();
+}
+
 /** Returns undefined when nothing is selected, or the selected row is now hidden or deleted. */
 export function analyzeSelection(
   selection: CurveSelection | undefined,
@@ -80,6 +87,7 @@ export function analyzeSelection(
   const isInView = containsPoint(getWorldBounds(context.viewport), anchor);
   const focusedPoint = isInView ? findFocusedPoint(row, selection, context) : undefined;
   return {
+    source: row.row.source,
     color: row.row.style.color,
     keyPoints: getKeyPoints(row, context),
     focus: focusedPoint && describePoint(focusedPoint, row, context),

@@ -7,7 +7,7 @@ import {
 import { findNearestPoint } from '../../math/nearestPoint';
 import type { Point } from '../../math/vector';
 import { toScreenPoint, toWorldPoint } from '../../math/viewport';
-import type { KeyPointKind } from '../../plot/keyPoints/keyPoints';
+import type { KeyPoint, KeyPointKind } from '../../plot/keyPoints/keyPoints';
 import { getScreenDistance } from '../../plot/screenPolyline';
 import type { EvaluatedRow } from '../evaluateGraph';
 import {
@@ -74,6 +74,13 @@ function findHit(
   );
 }
 
+export function createKeyPointSelection(
+  { row }: EvaluatedRow,
+  { point, kinds }: KeyPoint,
+): CurveSelection {
+  return { rowId: row.id, target: point, keyPointKind: kinds[0] };
+}
+
 function selectKeyPoint(
   row: EvaluatedRow,
   target: Point,
@@ -81,7 +88,7 @@ function selectKeyPoint(
   context: AnalysisContext,
 ): CurveSelection | undefined {
   const keyPoint = findNearestItem(getKeyPoints(row, context), target, radiusPx, context);
-  return keyPoint && { rowId: row.row.id, target: keyPoint.point, keyPointKind: keyPoint.kinds[0] };
+  return keyPoint && createKeyPointSelection(row, keyPoint);
 }
 
 function selectByTap(

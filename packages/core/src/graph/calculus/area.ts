@@ -69,7 +69,7 @@ export function createArea(
   const domain = { variableName, range, intervalCount: SCAN_INTERVAL_COUNT };
   const height = start <= end ? subtractNodes(expression, base) : subtractNodes(base, expression);
   const margin = ROUNDING_TOLERANCE * (range.max - range.min);
-  const breakpoints = findBreakpoints([height], domain);
+  const breakpoints = findBreakpoints(height, domain);
   const innerPositions = breakpoints
     .concat(findExpressionRoots([height], domain))
     .filter((position) => position > range.min + margin && position < range.max - margin);

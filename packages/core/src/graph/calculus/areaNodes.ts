@@ -26,7 +26,7 @@ const AREA_OPACITY = 0.24;
 const OPACITY_WITH_STRIPS = 0.12;
 const STRIP_OUTLINE_WIDTH = 1;
 /** Strips narrower than this many plot steps merge into a solid block, and are not drawn. */
-const MIN_STRIP_STEP_COUNT = 0.5;
+const MIN_STRIP_STEP_COUNT = 0.25;
 /** Keeps the ends of an outline off a pole or a jump. */
 const END_INSET_FRACTION = 1e-9;
 const SIGN_FONT_SIZE = 16;
@@ -119,7 +119,7 @@ function formatStrips(area: Area, { strips }: RiemannSum, viewport: Viewport): s
     .join('');
 }
 
-/** The step is about 2 px, so the curve's stroke covers the error of an outline. */
+/** The step is about 4 px, so the curve's stroke covers the error of an outline. */
 function getVisibleRange(area: Area, viewport: Viewport): { range: Interval; step: number } {
   const { range, intervalCount } = getAxisDomain(area.variableName, viewport, 'interactive');
   return { range, step: (range.max - range.min) / intervalCount };

@@ -3,7 +3,7 @@ import type { PathNode } from '../../scene/sceneNode';
 import { resolveContentColor } from '../../scene/sceneTheme';
 import type { EvaluatedRow, GraphEvaluation } from '../evaluateGraph';
 import { buildDotNodes } from '../scene/dotNodes';
-import { formatLinePath } from '../scene/lineEquation';
+import { formatLinePath } from '../scene/screenLine';
 import type { GraphSceneOptions } from '../scene/markerNodes';
 import { listHandles } from './handles';
 import { getRowTangent } from './tangent';

@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 import { createMemoizer } from '../../common/memoize';
 import type { Scope } from '../../expression/scope';
 import { formatExactNumber } from '../../math/formatExact';
+import type { RealFunction } from '../../math/interval';
 import { findRoots } from '../../math/roots';
 import {
   getCrossProduct,
@@ -26,9 +27,9 @@ import {
   getExactPoint,
   type Parametrization,
 } from '../../plot/keyPoints/parametrization';
+import { toLineEquation } from '../../plot/lineEquation';
 import type { EvaluatedRow } from '../evaluateGraph';
-import { formatAsymptote } from '../scene/coordinateText';
-import { toSlopeInterceptForm } from '../scene/lineEquation';
+import { formatLineEquation } from '../scene/coordinateText';
 
 export interface Tangent {
   /** Not finite where the curve is undefined. */
@@ -38,8 +39,12 @@ export interface Tangent {
 }
 
 const NEIGHBOR_OFFSET = 1e-11;
-/** How much the point and the direction may change across `NEIGHBOR_OFFSET`, as they do for ∛x. */
-const SMOOTHNESS_TOLERANCE = 1e-3;
+const FAR_OFFSET_RATIO = 1e6;
+const MAX_NEAR_TO_FAR_RATIO = 0.5;
+/** A smaller change across `NEIGHBOR_OFFSET` is rounding error. */
+const MIN_DISCONTINUITY = 1e-9;
+/** How far from an axis a direction that tends to it may be at `NEIGHBOR_OFFSET`, as for ∛x. */
+const AXIS_TOLERANCE = 1e-3;
 const ROUNDING_TOLERANCE = 1e-13;
 const ROOT_SEARCH_RADIUS = 16;
 const ROOT_SEARCH_INTERVAL_COUNT = 256;
@@ -74,6 +79,13 @@ function getNeighborhood(
   return { variableName, x, y, range, intervalCount: 1 };
 }
 
+/** Whether `getChange` fades toward `position`, which a jump or a corner of any size does not. */
+function isVanishing(getChange: RealFunction, position: number, neighbor: number): boolean {
+  const farChange = getChange(position + FAR_OFFSET_RATIO * (neighbor - position));
+  const nearChange = getChange(neighbor);
+  return nearChange < MIN_DISCONTINUITY || nearChange < MAX_NEAR_TO_FAR_RATIO * farChange;
+}
+
 /** Compares with both neighbours, because a piecewise derivative is defined even at a corner. */
 function findPathTangent(curve: ExplicitCurve | ParametricCurve, position: number): Tangent {
   const path = getNeighborhood(curve, position);
@@ -90,12 +102,12 @@ function findPathTangent(curve: ExplicitCurve | ParametricCurve, position: numbe
 
   // The derivative is undefined at a vertical tangent, but the direction has a limit there.
   const direction =
-    getDirection(position) ?? removeSmallComponents(nearbyDirection, SMOOTHNESS_TOLERANCE);
-  const maxDistance = SMOOTHNESS_TOLERANCE * Math.max(1, getVectorLength(point));
+    getDirection(position) ?? removeSmallComponents(nearbyDirection, AXIS_TOLERANCE);
+  const getDisplacement = (t: number): number => getDistance(getPoint(t), point);
+  const getTurn = (t: number): number =>
+    Math.abs(getCrossProduct(direction, getDirection(t) ?? direction));
   const isSmooth = neighbors.every(
-    (t) =>
-      getDistance(getPoint(t), point) < maxDistance &&
-      Math.abs(getCrossProduct(direction, getDirection(t) ?? direction)) < SMOOTHNESS_TOLERANCE,
+    (t) => isVanishing(getDisplacement, position, t) && isVanishing(getTurn, position, t),
   );
   return isSmooth ? { point, direction } : { point };
 }
@@ -142,9 +154,9 @@ export function describeTangent({ point, direction }: Tangent): string[] {
   if (!isFinitePoint(point)) return ['No tangent', 'The curve is undefined here'];
   if (direction === undefined) return ['No tangent', 'The curve is not smooth here'];
 
-  const equation = toSlopeInterceptForm({ origin: point, direction });
+  const equation = toLineEquation({ origin: point, direction });
   return [
     direction.x === 0 ? 'Slope undefined' : `Slope = ${formatExactNumber(equation.slope)}`,
-    `Tangent: ${formatAsymptote(equation, '')}`,
+    `Tangent: ${formatLineEquation(equation, '')}`,
   ];
 }

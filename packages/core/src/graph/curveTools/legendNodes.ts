@@ -13,8 +13,6 @@ const PADDING_PX = 5;
 const RIGHT_MARGIN_PX = 60;
 const MEAN_CHARACTER_WIDTH_PX = 0.52 * FONT_SIZE;
 const BACKDROP_OPACITY = 0.85;
-/** On a smaller canvas, such as a thumbnail, the legend would cover the graph. */
-const MIN_CANVAS_SIZE_PX = 300;
 
 /** Breaks after a comma if possible, so that a step or an equation stays on one line. */
 function wrapLine(line: string, maxLength: number): string[] {
@@ -40,9 +38,9 @@ function formatBackdrop({ text, x, y }: TextNode): string {
 /** Lists the tools' results in their rows' colours, within the top half of the canvas. */
 export function buildLegendNodes(
   graph: GraphEvaluation,
-  { viewport, theme }: GraphSceneOptions,
+  { viewport, theme, isThumbnail }: GraphSceneOptions,
 ): SceneNode[] {
-  if (Math.max(viewport.width, viewport.height) < MIN_CANVAS_SIZE_PX) return [];
+  if (isThumbnail) return [];
 
   const availableWidth = viewport.width - MARGIN_PX - RIGHT_MARGIN_PX;
   const maxLength = Math.max(1, Math.floor(availableWidth / MEAN_CHARACTER_WIDTH_PX));

@@ -9,7 +9,7 @@ import {
   type CoordinateName,
   type CurveDefinition,
 } from '../../plot/curveDefinition';
-import type { Asymptote } from '../../plot/markers/curveMarkers';
+import type { LineEquation } from '../../plot/lineEquation';
 
 export type UnitSymbol = '' | '°';
 
@@ -45,8 +45,8 @@ function formatOperand(magnitude: number, ambiguousPattern: RegExp): string {
 }
 
 /** Returns "x = π/2", "y = 1" or "y = 2x − 3". `unitSymbol` is that of the subject. */
-export function formatAsymptote(
-  { subject, slope, intercept }: Asymptote,
+export function formatLineEquation(
+  { subject, slope, intercept }: LineEquation,
   unitSymbol: UnitSymbol,
 ): string {
   if (slope === 0) return `${subject} = ${formatCoordinate(intercept, unitSymbol)}`;

@@ -48,6 +48,12 @@ test.each([
   expect(listTexts(buildNodes(createGraphContent([source], {}, angleUnit)))).toEqual(expected);
 });
 
+test('an equation that would overprint that of another row is left out', () => {
+  const content = createGraphContent(['y=ln(x-2)', 'y=ln(x-2.5)']);
+
+  expect(listTexts(buildNodes(content))).toEqual(['x = 2']);
+});
+
 test('a document can turn the markers off', () => {
   const content = createGraphContent(['y=1/x']);
   const settings = { ...content.settings, isShowingMarkers: false };

@@ -2,7 +2,7 @@ import { createMemoizer } from '../../common/memoize';
 import { containsPoint } from '../../math/bounds';
 import type { Polyline } from '../../math/clipping';
 import type { Point } from '../../math/vector';
-import { toScreenPoint } from '../../math/viewport';
+import { listViewportValues, toScreenPoint } from '../../math/viewport';
 import type { Plot } from '../../plot/plotRegion';
 import { getPlotBounds } from '../../plot/screenPolyline';
 import { createStroke } from '../../scene/lineStyle';
@@ -13,8 +13,13 @@ import type { EvaluatedRow } from '../evaluateGraph';
 import type { ExpressionRow } from '../expressionRow';
 import type { GraphContent } from '../graphContent';
 import { buildDotNodes } from './dotNodes';
-import { buildMarkerNodes, type GraphSceneOptions } from './markerNodes';
-import { getRowPlot, listViewportValues } from './rowPlot';
+import {
+  buildMarkerNodes,
+  removeOverlappingEquations,
+  type GraphSceneOptions,
+  type RowNodes,
+} from './markerNodes';
+import { getRowPlot } from './rowPlot';
 
 const REGION_OPACITY = 0.16;
 const SINGLE_POINT_RADIUS_PX = 1.25;
@@ -24,7 +29,7 @@ const POINT_OUTLINE_WIDTH = 1.5;
 const POINT_LABEL_OFFSET_PX = 8;
 const POINT_LABEL_FONT_SIZE = 17;
 
-const memoizeNodes = createMemoizer<EvaluatedRow, readonly SceneNode[]>();
+const memoizeNodes = createMemoizer<EvaluatedRow, RowNodes>();
 
 function hasPathData({ pathData }: PathNode): boolean {
   return pathData !== '';
@@ -94,22 +99,25 @@ function buildRowNodes(
   evaluatedRow: EvaluatedRow,
   { angleUnit, isShowingMarkers }: GraphContent['settings'],
   options: GraphSceneOptions,
-): readonly SceneNode[] {
+): RowNodes {
   const { row, result } = evaluatedRow;
   const { viewport, quality, theme } = options;
   const plot = getRowPlot(result, viewport, quality);
   const dependencies = [plot, theme, isShowingMarkers, ...listViewportValues(viewport)];
   return memoizeNodes(evaluatedRow, dependencies, () => {
-    if (result.kind === 'point') return buildPointNodes(row, result, options);
+    const nodes =
+      result.kind === 'point'
+        ? buildPointNodes(row, result, options)
+        : buildPlotNodes(row, plot, theme);
+    if (!isShowingMarkers || result.kind !== 'curve') return { nodes, equationNodes: [] };
 
-    const plotNodes = buildPlotNodes(row, plot, theme);
-    if (!isShowingMarkers || result.kind !== 'curve' || result.curve.kind !== 'explicit') {
-      return plotNodes;
-    }
     const color = resolveContentColor(row.style.color, theme);
-    return plotNodes.concat(
-      buildMarkerNodes({ id: row.id, curve: result.curve, color }, angleUnit, options),
+    const markers = buildMarkerNodes(
+      { id: row.id, curve: result.curve, color },
+      angleUnit,
+      options,
     );
+    return { nodes: nodes.concat(markers.nodes), equationNodes: markers.equationNodes };
   });
 }
 
@@ -119,7 +127,10 @@ export function buildGraphNodes(
   rows: readonly EvaluatedRow[],
   options: GraphSceneOptions,
 ): SceneNode[] {
-  return rows
+  const rowNodes = rows
     .filter(({ row }) => !row.isHidden)
-    .flatMap((row) => buildRowNodes(row, settings, options));
+    .map((row) => buildRowNodes(row, settings, options));
+  return rowNodes
+    .flatMap(({ nodes }) => nodes)
+    .concat(removeOverlappingEquations(rowNodes.flatMap(({ equationNodes }) => equationNodes)));
 }

@@ -1,5 +1,5 @@
 import { createMemoizer } from '../../common/memoize';
-import type { Viewport } from '../../math/viewport';
+import { listViewportValues, type Viewport } from '../../math/viewport';
 import { plotCurve } from '../../plot/plotCurve';
 import type { PlotQuality } from '../../plot/plotQuality';
 import { plotRegion, type Plot } from '../../plot/plotRegion';
@@ -8,12 +8,6 @@ import type { RowResult } from '../evaluateGraph';
 const EMPTY_PLOT: Plot = { polygons: [], curves: [] };
 
 const memoizePlots = createMemoizer<RowResult, Partial<Record<PlotQuality, Plot>>>();
-
-/** Callers create viewports freely, so caches compare these values and not the identity. */
-export function listViewportValues(viewport: Viewport): number[] {
-  const { centerX, centerY, scaleX, scaleY, width, height } = viewport;
-  return [centerX, centerY, scaleX, scaleY, width, height];
-}
 
 function plotResult(result: RowResult, viewport: Viewport, quality: PlotQuality): Plot {
   if (result.kind === 'region') return plotRegion(result.region, viewport, quality);

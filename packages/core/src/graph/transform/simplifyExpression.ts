@@ -10,6 +10,7 @@ import {
   type UnaryFunctionName,
 } from '../../expression/syntaxTree';
 import { containsNode, mapChildren } from '../../expression/traverse';
+import { isSum } from '../../plot/polynomialForm';
 
 /** `numerator` × `factor` / `denominator`. The numbers stay apart so that x/3 is not 0.333x. */
 interface Term {
@@ -21,10 +22,6 @@ interface Term {
 
 const ROUNDING_TOLERANCE = 1e-13;
 const TOTAL_FUNCTION_NAMES: readonly UnaryFunctionName[] = ['sin', 'cos', 'exp', 'abs'];
-
-function isSum(node: ExpressionNode): node is BinaryNode & { operator: '+' | '-' } {
-  return node.kind === 'binary' && (node.operator === '+' || node.operator === '-');
-}
 
 function isConstant({ factor }: Term): boolean {
   return isNumber(factor, 1);

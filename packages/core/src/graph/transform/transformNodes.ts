@@ -6,7 +6,7 @@ import type { PathNode } from '../../scene/sceneNode';
 import { resolveContentColor } from '../../scene/sceneTheme';
 import type { EvaluatedRow } from '../evaluateGraph';
 import { buildDotNodes } from '../scene/dotNodes';
-import { formatLinePath } from '../scene/lineEquation';
+import { formatLinePath } from '../scene/screenLine';
 import type { GraphSceneOptions } from '../scene/markerNodes';
 import { getRowPlot } from '../scene/rowPlot';
 import { getRowSymmetry } from './symmetry/rowSymmetry';

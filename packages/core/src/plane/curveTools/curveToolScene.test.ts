@@ -17,12 +17,13 @@ import {
   PHONE_VIEWPORT,
 } from './test/toolContent';
 
-function buildNodes(content: PlaneContent) {
+function buildNodes(content: PlaneContent, options = {}) {
   const { layers } = buildPlaneScene(evaluatePlane(content), {
     viewport: PHONE_VIEWPORT,
     theme: LIGHT_SCENE_THEME,
     formulaLayouts: new Map(),
     quality: 'rest',
+    ...options,
   });
   return layers.find(({ id }) => id === 'graph').nodes;
 }
@@ -31,8 +32,8 @@ function findPath(content: PlaneContent, name: string) {
   return buildNodes(content).find(({ id }) => id === `row0:${name}`) as PathNode;
 }
 
-function listTexts(content: PlaneContent) {
-  return buildNodes(content)
+function listTexts(content: PlaneContent, options = {}) {
+  return buildNodes(content, options)
     .filter((node) => node.kind === 'text')
     .map(({ text }) => text);
 }
@@ -101,6 +102,16 @@ test('wraps a long description between its steps', () => {
     'Reflected in the x-axis, 2 to the right,',
     'stretched vertically by 3',
   ]);
+});
+
+test('a canvas as small as a presented whiteboard figure shows the results', () => {
+  const viewport = { ...PHONE_VIEWPORT, width: 226, height: 181 };
+
+  expect(listTexts(createAreaContent(['y=x'], '0', '2'), { viewport })).toEqual(['Area = 2']);
+});
+
+test('a thumbnail leaves out the results', () => {
+  expect(listTexts(createAreaContent(['y=x'], '0', '2'), { isThumbnail: true })).toEqual([]);
 });
 
 test('hiding a row hides its tools', () => {

@@ -1,6 +1,4 @@
 import type { CompiledFunction } from '../../expression/compile';
-import type { ExpressionNode } from '../../expression/syntaxTree';
-import { visitNodes } from '../../expression/traverse';
 import { getModulo } from '../../math/scalar';
 import { ORIGIN, type Point } from '../../math/vector';
 import { toScreenPoint, toWorldPoint, type Viewport } from '../../math/viewport';
@@ -41,26 +39,19 @@ const LATTICE_SETTINGS: Readonly<Record<LatticeQuality, LatticeSettings>> = {
   interactive: { cellSizePx: 16, maxDivisionCount: 4, maxFineCellCount: 2000, maxSearchCount: 100 },
 };
 
-/** A larger tree gets larger cells, so that the cost of the coarse grid stays bounded. */
-const MAX_FULL_RESOLUTION_NODE_COUNT = 80;
-
 /** Keeps nodes off the axes and diagonals, where many functions are exactly 0 or undefined. */
 const NODE_OFFSET_PX: Point = { x: 0.0137, y: 0.0291 };
 
-function countNodes(tree: ExpressionNode): number {
-  let nodeCount = 0;
-  visitNodes(tree, () => nodeCount++);
-  return nodeCount;
-}
-
-/** The lattice is fixed to the world, so that a pan does not shimmer. */
+/**
+ * The lattice is fixed to the world, so that a pan does not shimmer.
+ * Its cell count and its budgets are divided by `costRatio`.
+ */
 export function createLattice(
-  tree: ExpressionNode,
   viewport: Viewport,
   quality: LatticeQuality,
+  costRatio: number,
 ): Lattice {
   const settings = LATTICE_SETTINGS[quality];
-  const costRatio = Math.max(1, countNodes(tree) / MAX_FULL_RESOLUTION_NODE_COUNT);
   const cellSizePx = settings.cellSizePx * Math.sqrt(costRatio);
   const anchor = toScreenPoint(viewport, ORIGIN);
   const screenOrigin = {

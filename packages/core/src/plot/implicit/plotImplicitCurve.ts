@@ -7,10 +7,11 @@ import { COORDINATE_NAMES, type ImplicitCurve } from '../curveDefinition';
 import { listFactors } from '../factors';
 import type { PlotQuality } from '../plotQuality';
 import { trimPolylines } from '../screenPolyline';
+import { chooseLattice } from './chooseLattice';
 import { scanCoarseGrid } from './coarseScan';
 import { findOutlineCrossing, findZeroCrossing } from './crossing';
 import { traceCuspTips } from './cuspTips';
-import { createField, createLattice, toScreenPolyline, type Field, type Lattice } from './lattice';
+import { createField, toScreenPolyline, type Field, type Lattice } from './lattice';
 import { getZeroRatio, sampleNeighbors, searchMinima } from './touchingZeros';
 import { getFineCellSize, traceContours } from './traceContours';
 
@@ -22,8 +23,6 @@ const MAX_VALLEY_ZERO_RATIO = 0.02;
 const DOMAIN_TOLERANCE_PX = 0.25;
 /** Each factor costs a pass over the coarse grid. */
 const MAX_FACTOR_COUNT = 16;
-const MIN_INTRICATE_EDGE_DENSITY = 1;
-const MAX_RESOLVED_EDGE_DENSITY = 1.75;
 
 /** Returns the runs of consecutive points of `polylines` that satisfy `isKept`. */
 function filterPolylines(
@@ -66,30 +65,16 @@ function traceZeros(field: Field, lattice: Lattice): Polyline[] {
   );
 }
 
-/** Returns the number of edges that need a finer search, for each coarse cell. */
-function measureEdgeDensity(tree: ExpressionNode, lattice: Lattice): number {
-  const field = createField(compileExpression(tree, COORDINATE_NAMES), lattice);
-  return scanCoarseGrid(field, lattice).edges.length / (lattice.columnCount * lattice.rowCount);
-}
-
-/** At rest, a dense curve gets the finest lattice, unless even that cannot resolve it. */
-function chooseLattice(tree: ExpressionNode, viewport: Viewport, quality: PlotQuality): Lattice {
-  const coarsest = createLattice(tree, viewport, 'interactive');
-  if (quality === 'interactive') return coarsest;
-
-  const finest = createLattice(tree, viewport, 'intricate');
-  const isIntricate =
-    measureEdgeDensity(tree, coarsest) > MIN_INTRICATE_EDGE_DENSITY &&
-    measureEdgeDensity(tree, finest) < MAX_RESOLVED_EDGE_DENSITY;
-  return isIntricate ? finest : createLattice(tree, viewport, 'rest');
-}
-
+/** `plotCount` is the number of plots that share one row's budget. */
 export function plotImplicitCurve(
   { expression }: ImplicitCurve,
   viewport: Viewport,
   quality: PlotQuality,
+  plotCount: number,
 ): Polyline[] {
-  const lattice = chooseLattice(expression, viewport, quality);
+  const factors = listFactors(expression);
+  const tracedTrees = factors.length > MAX_FACTOR_COUNT ? [expression] : factors;
+  const lattice = chooseLattice({ tree: expression, tracedTrees, plotCount }, viewport, quality);
   const compileField = (node: ExpressionNode): Field =>
     createField(compileExpression(node, COORDINATE_NAMES), lattice);
   const wholeField = compileField(expression);
@@ -97,8 +82,7 @@ export function plotImplicitCurve(
     Number.isFinite(wholeField(point.x, point.y)) ||
     sampleNeighbors(wholeField, point, DOMAIN_TOLERANCE_PX, lattice).some(Number.isFinite);
 
-  const factors = listFactors(expression);
-  const contours = (factors.length > MAX_FACTOR_COUNT ? [expression] : factors).flatMap((factor) =>
+  const contours = tracedTrees.flatMap((factor) =>
     factor === expression
       ? traceZeros(wholeField, lattice)
       : filterPolylines(traceZeros(compileField(factor), lattice), isInDomain),

@@ -12,7 +12,8 @@ import { compileImplicitForm, findZerosAlongPlot, projectOntoCurve } from './imp
 import { createParametrization, getExactPoint, type Parametrization } from './parametrization';
 
 export interface Extremum {
-  readonly kind: 'maximum' | 'minimum';
+  /** A turning point is an extremum of x, such as the vertex of y² = 4x. */
+  readonly kind: 'maximum' | 'minimum' | 'turningPoint';
   readonly point: Point;
 }
 
@@ -34,7 +35,7 @@ function findPathExtrema(path: Parametrization, valueName: 'x' | 'y', scale: num
   const getSlope = compileExpression(derivative, [variableName]);
   const step = (range.max - range.min) / intervalCount;
   const candidates = deduplicatePositions(
-    findBreakpoints([tree], path).concat(findExpressionRoots([derivative], path)),
+    findBreakpoints(tree, path).concat(findExpressionRoots([derivative], path)),
     range,
   );
   return candidates.flatMap((t, index) => {
@@ -81,6 +82,9 @@ export function findExtrema(
 
   const path = createParametrization(curve, viewport, quality);
   return curve.variableName === 'y'
-    ? findPathExtrema(path, 'x', viewport.scaleX)
+    ? findPathExtrema(path, 'x', viewport.scaleX).map(({ point }) => ({
+        kind: 'turningPoint',
+        point,
+      }))
     : findPathExtrema(path, 'y', viewport.scaleY);
 }

@@ -12,11 +12,14 @@ import {
 } from '../../math/vector';
 import { toWorldPoint, type Viewport } from '../../math/viewport';
 import { COORDINATE_NAMES } from '../curveDefinition';
+import { getEvaluationCost } from '../evaluationCost';
 import { compileDerivative } from '../expressionRoots';
 
 export interface ImplicitForm {
   readonly evaluate: CompiledFunction;
   readonly getGradient: (point: Point) => Vector;
+  /** The result of `getEvaluationCost`. */
+  readonly evaluationCost: number;
 }
 
 const MAX_PROJECTION_STEP_COUNT = 40;
@@ -24,6 +27,8 @@ const CONVERGED_STEP_PX = 1e-7;
 const AXIS_TOLERANCE_PX = 1e-4;
 const SAMPLE_SPACING_PX = 4;
 const MIN_INTERVAL_COUNT = 32;
+/** The budget for one search: the two forms' `evaluationCost` times the number of Newton steps. */
+const MAX_SEARCH_COST = 1_500_000;
 const UNDEFINED_POINT: Point = { x: NaN, y: NaN };
 
 export function compileImplicitForm(tree: ExpressionNode): ImplicitForm {
@@ -32,6 +37,7 @@ export function compileImplicitForm(tree: ExpressionNode): ImplicitForm {
   return {
     evaluate: compileExpression(tree, COORDINATE_NAMES),
     getGradient: ({ x, y }) => ({ x: getSlopeX(x, y), y: getSlopeY(x, y) }),
+    evaluationCost: getEvaluationCost(tree),
   };
 }
 
@@ -77,14 +83,22 @@ function snapToAxes({ x, y }: Point, { scaleX, scaleY }: Viewport): Point {
   };
 }
 
-/** Returns the world points at which `other` is 0 along the plot of the implicit curve `form`. */
+/**
+ * Returns the world points at which `other` is 0 along the plot of the implicit curve `form`.
+ * Returns none when the search exceeds `MAX_SEARCH_COST`.
+ */
 export function findZerosAlongPlot(
   form: ImplicitForm,
   screenPolylines: readonly Polyline[],
   other: ImplicitForm,
   viewport: Viewport,
 ): Point[] {
-  return screenPolylines.map(subdividePolyline).flatMap((vertices) => {
+  let remainingStepCount = MAX_SEARCH_COST / (form.evaluationCost + other.evaluationCost);
+  const limitedForm: ImplicitForm = {
+    ...form,
+    evaluate: (x, y) => (remainingStepCount-- > 0 ? form.evaluate(x, y) : NaN),
+  };
+  const zeros = screenPolylines.map(subdividePolyline).flatMap((vertices) => {
     const segmentCount = vertices.length - 1;
     function getPoint(t: number): Point {
       const index = clampNumber(Math.floor(t), 0, segmentCount - 1);
@@ -92,7 +106,7 @@ export function findZerosAlongPlot(
       const end = vertices[index + 1];
       if (!start || !end) return UNDEFINED_POINT;
       const screenPoint = interpolatePoints(start, end, t - index);
-      return projectOntoCurve(form, toWorldPoint(viewport, screenPoint), viewport);
+      return projectOntoCurve(limitedForm, toWorldPoint(viewport, screenPoint), viewport);
     }
 
     return findRoots({
@@ -108,4 +122,5 @@ export function findZerosAlongPlot(
       intervalCount: Math.max(segmentCount, MIN_INTERVAL_COUNT),
     }).map((t) => snapToAxes(getPoint(t), viewport));
   });
+  return remainingStepCount > 0 ? zeros : [];
 }

@@ -1,5 +1,6 @@
 import { subtractNodes } from '../../expression/arithmetic';
 import { bindExpression } from '../../expression/bind';
+import { compileExpression } from '../../expression/compile';
 import { EMPTY_SCOPE } from '../../expression/scope';
 import { createVariable, type ExpressionNode } from '../../expression/syntaxTree';
 import { substituteVariables } from '../../expression/traverse';
@@ -7,7 +8,7 @@ import { isTreeTooLarge } from '../../expression/treeSize';
 import type { Point } from '../../math/vector';
 import type { Viewport } from '../../math/viewport';
 import { getOtherCoordinateName, type ExplicitCurve, type ImplicitCurve } from '../curveDefinition';
-import { findExpressionRoots } from '../expressionRoots';
+import { findExpressionRoots, type ScanDomain } from '../expressionRoots';
 import { evaluateExactly } from '../markers/exactValue';
 import type { PlotQuality } from '../plotQuality';
 import type { PlottedCurve } from '../plotCurve';
@@ -15,12 +16,32 @@ import { compileImplicitForm, findZerosAlongPlot } from './implicitPoints';
 import { intersectParametricCurves } from './parametricIntersections';
 import { createParametrization, getExactPoint, type Parametrization } from './parametrization';
 
+/** As a fraction of the searched range. */
+const NEIGHBOR_OFFSET_RATIO = 1e-5;
+const MAX_RESIDUAL_RATIO = 0.1;
+
 /** Returns a tree in x and y that is 0 on `curve`. */
 function getEquationTree(curve: ExplicitCurve | ImplicitCurve): ExpressionNode {
   if (curve.kind === 'implicit') return curve.expression;
   return subtractNodes(
     createVariable(getOtherCoordinateName(curve.variableName)),
     curve.expression,
+  );
+}
+
+/**
+ * The root finder also accepts where a factor is 0 but `equation` is undefined, and where values
+ * vary wildly, as those of sin(ln x) do beside 0.
+ */
+function isSolution(equation: ExpressionNode, t: number, domain: ScanDomain): boolean {
+  const { variableName, range } = domain;
+  const residual = Math.abs(evaluateExactly(equation, variableName, t));
+  if (residual === 0) return true;
+
+  const evaluate = compileExpression(equation, [variableName]);
+  const offset = NEIGHBOR_OFFSET_RATIO * (range.max - range.min);
+  return [t - offset, t + offset].every(
+    (neighbor) => residual < MAX_RESIDUAL_RATIO * Math.abs(evaluate(neighbor)),
   );
 }
 
@@ -35,7 +56,7 @@ function intersectBySubstitution(
   // Binding folds the constants that the substitution made, so that a linear tree looks linear.
   const equation = bindExpression(tree, [path.variableName], EMPTY_SCOPE);
   return findExpressionRoots([equation], path)
-    .filter((t) => Number.isFinite(evaluateExactly(equation, path.variableName, t)))
+    .filter((t) => isSolution(equation, t, path))
     .map((t) => getExactPoint(path, t));
 }
 

@@ -32,8 +32,11 @@ test.each([
   ['y=abs(x-1)-2', 'minimum', 1, -2],
   ['y=x^4-4x^3+6x^2-4x', 'minimum', 1, -1],
   ['y=sin(x)-1', 'root', Math.PI / 2, 0],
+  ['y=e^(10x)-10^11', 'root', 1.1 * Math.LN10, 0],
   ['y=sqrt(x+2)', 'root', -2, 0],
   ['y=2^x+1', 'yIntercept', 0, 2],
+  ['y=27x^3-27x^2+9x-1', 'root', 1 / 3, 0],
+  ['(y-1)^2=4x', 'turningPoint', 0, 1],
   ['x=y^2-3', 'xIntercept', -3, 0],
   ['(x-1)^2+y^2/4=1', 'maximum', 1, 2],
 ])('%s has one %s, at (%d, %d)', (source, kind, x, y) => {
@@ -46,12 +49,18 @@ test.each([
   ['y={x<1: x, 5-x}', 'minimum', 'a jump'],
   ['y=x{x>0}', 'root', 'an excluded end'],
   ['y=1/(x-1)', 'root', 'a pole'],
+  ['y={x<0: x^2, x+1}', 'root', 'the open side of a jump'],
+  ['y=1/x-1/sin(x)', 'root', 'a hole on the axis'],
+  ['y={x=0: 2, x}', 'root', 'a displaced point'],
+  ['y=log_x(2)', 'root', 'a slow limit'],
+  ['y=x*e^(1/x)', 'root', 'a value that underflows'],
 ])('%s has no %s at %s', (source, kind) => {
   expect(findPoints(kind, parseCurve(source))).toEqual([]);
 });
 
 test.each([
   ['y=ln(x)', 'y=x-1', 1, 0],
+  ['y=cos(2x)', 'y=1-2x^2+2x^4/3', 0, 1],
   ['y=x^2', 'x=1.5', 1.5, 2.25],
   ['x^2+y^2=2', 'x+y=2', 1, 1],
   ['x^2+y^2=2', '(x-2)^2+(y-2)^2=2', 1, 1],
@@ -60,6 +69,12 @@ test.each([
   const points = findPoints('intersection', parseCurve(selected), parseCurve(other));
 
   expect(points).toEqual([matchPoint(x, y)]);
+});
+
+test('a line through the open side of a jump does not meet the curve', () => {
+  const curves = ['y=1', 'y={x<0: 1-x^2, x+2}'].map(parseCurve);
+
+  expect(findPoints('intersection', ...curves)).toEqual([]);
 });
 
 test('two parametric curves meet where they cross', () => {

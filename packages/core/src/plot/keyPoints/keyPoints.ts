@@ -13,6 +13,7 @@ import { intersectCurves } from './intersections';
 export type KeyPointKind =
   | 'maximum'
   | 'minimum'
+  | 'turningPoint'
   | 'root'
   | 'xIntercept'
   | 'yIntercept'
@@ -37,6 +38,8 @@ const MAX_POINT_COUNT_PER_KIND = 60;
 /** An implicit curve with more vertices than this has too many key points to search for. */
 const MAX_IMPLICIT_VERTEX_COUNT = 1200;
 const COINCIDENCE_TOLERANCE_PX = 1e-3;
+/** Rounding error can give a curve a root or an extremum this near to a point that it omits. */
+const OPEN_POINT_RADIUS_PX = 0.05;
 
 function createAxis(variableName: CoordinateName): PlottedCurve {
   return { curve: { kind: 'explicit', variableName, expression: ZERO }, polylines: [] };
@@ -51,13 +54,24 @@ function listMarkerCandidates(
   viewport: Viewport,
   quality: PlotQuality,
 ): Candidate[] {
-  if (curve.kind !== 'explicit') return [];
-
   const { holes, openEnds, closedPoints } = findCurveMarkers(curve, viewport, quality);
   return createCandidates(holes, 'hole').concat(
     createCandidates(openEnds, 'openEnd'),
     createCandidates(closedPoints, isExcluded ? 'openEnd' : 'closedEnd'),
   );
+}
+
+/** Whether `point` is a hole or an excluded end of the curve, which only tends to it. */
+function isOpenPoint(
+  point: Point,
+  { curve }: PlottedCurve,
+  viewport: Viewport,
+  quality: PlotQuality,
+): boolean {
+  const { holes, openEnds } = findCurveMarkers(curve, viewport, quality);
+  return holes
+    .concat(openEnds)
+    .some((openPoint) => getScreenDistance(viewport, openPoint, point) < OPEN_POINT_RADIUS_PX);
 }
 
 function mergeCandidates(candidates: readonly Candidate[], viewport: Viewport): KeyPoint[] {
@@ -86,18 +100,21 @@ export function findKeyPoints(
 
     const intersectWith = (other: PlottedCurve): Point[] =>
       intersectCurves(plot, other, viewport, quality);
+    const intersections = others
+      .concat(selected.slice(0, index))
+      .flatMap((other) =>
+        intersectWith(other).filter((point) => !isOpenPoint(point, other, viewport, quality)),
+      );
     const isFunctionOfX = curve.kind === 'explicit' && curve.variableName === 'x';
     const candidateGroups: Candidate[][] = [
       findExtrema(plot, viewport, quality),
-      createCandidates(
-        others.concat(selected.slice(0, index)).flatMap(intersectWith),
-        'intersection',
-      ),
+      createCandidates(intersections, 'intersection'),
       createCandidates(intersectWith(createAxis('x')), isFunctionOfX ? 'root' : 'xIntercept'),
       createCandidates(intersectWith(createAxis('y')), 'yIntercept'),
-      listMarkerCandidates(plot, viewport, quality),
     ];
     return candidateGroups
+      .map((group) => group.filter(({ point }) => !isOpenPoint(point, plot, viewport, quality)))
+      .concat([listMarkerCandidates(plot, viewport, quality)])
       .map((group) => group.filter(({ point }) => containsPoint(worldBounds, point)))
       .filter((group) => group.length <= MAX_POINT_COUNT_PER_KIND)
       .flat();

@@ -1,4 +1,5 @@
 import { pairs } from 'd3-array';
+import { areBoundsOverlapping, getPointBounds, type Bounds } from '../../math/bounds';
 import type { Polyline } from '../../math/clipping';
 import {
   getCrossProduct,
@@ -12,7 +13,11 @@ import { compileDerivative } from '../expressionRoots';
 import { getScreenDistance } from '../screenPolyline';
 import { compilePoint, findNearestParameter, type Parametrization } from './parametrization';
 
-type Segment = readonly [start: Point, end: Point];
+interface Segment {
+  readonly start: Point;
+  readonly end: Point;
+  readonly bounds: Bounds;
+}
 
 export interface PlottedParametrization extends Parametrization {
   readonly polylines: readonly Polyline[];
@@ -23,24 +28,35 @@ const MAX_CROSSING_COUNT = 40;
 const NEWTON_STEP_COUNT = 8;
 const MAX_RESIDUAL_PX = 1e-6;
 
-function intersectSegments([startA, endA]: Segment, [startB, endB]: Segment): Point[] {
-  const directionA = subtractVectors(endA, startA);
-  const directionB = subtractVectors(endB, startB);
-  const offset = subtractVectors(startB, startA);
+function listSegments(polylines: readonly Polyline[]): Segment[] {
+  return polylines
+    .flatMap((polyline) => pairs(polyline))
+    .flatMap(([start, end]) => {
+      const bounds = getPointBounds([start, end]);
+      return bounds ? { start, end, bounds } : [];
+    });
+}
+
+function intersectSegments(a: Segment, b: Segment): Point[] {
+  const directionA = subtractVectors(a.end, a.start);
+  const directionB = subtractVectors(b.end, b.start);
+  const offset = subtractVectors(b.start, a.start);
   const determinant = getCrossProduct(directionA, directionB);
   const fractionA = getCrossProduct(offset, directionB) / determinant;
   const fractionB = getCrossProduct(offset, directionA) / determinant;
   const isCrossing = fractionA >= 0 && fractionA <= 1 && fractionB >= 0 && fractionB <= 1;
-  return isCrossing ? [interpolatePoints(startA, endA, fractionA)] : [];
+  return isCrossing ? [interpolatePoints(a.start, a.end, fractionA)] : [];
 }
 
 function findScreenCrossings(a: readonly Polyline[], b: readonly Polyline[]): Point[] {
-  const segmentsA = a.flatMap((polyline) => pairs(polyline));
-  const segmentsB = b.flatMap((polyline) => pairs(polyline));
+  const segmentsA = listSegments(a);
+  const segmentsB = listSegments(b);
   if (segmentsA.length * segmentsB.length > MAX_SEGMENT_PAIR_COUNT) return [];
 
   return segmentsA.flatMap((segmentA) =>
-    segmentsB.flatMap((segmentB) => intersectSegments(segmentA, segmentB)),
+    segmentsB
+      .filter(({ bounds }) => areBoundsOverlapping(bounds, segmentA.bounds))
+      .flatMap((segmentB) => intersectSegments(segmentA, segmentB)),
   );
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createViewport, matchPoint, parseCurve } from '../test/plotFixtures';
-import { arbitraryRationalFunction, matchNumbers } from '../test/polynomials';
+import { arbitraryRationalFunction, formatPolynomial, matchNumbers } from '../test/polynomials';
 import { findCurveMarkers } from './curveMarkers';
 
 const VIEWPORT = createViewport({ xMin: -4.5, xMax: 4.5 });
@@ -43,6 +43,7 @@ test.each([
   ['y=tan(x/2)', [-Math.PI, Math.PI]],
   ['y=ln(x-1)', [1]],
   ['y=1/(x^2-2x+1)', [1]],
+  ['y=1/(27x^3-27x^2+9x-1)', [1 / 3]],
   ['y=e^(1/x)', [0]],
 ])('%s has vertical asymptotes at %j', (source, expected) => {
   expect(listPoles(findMarkers(source))).toEqual(matchNumbers(expected));
@@ -81,6 +82,9 @@ test.each([
   'y=ln(x^2+1)',
   'y=abs(sin(x))',
   'y={x<0: -x, x^2}',
+  'x^2+xy+y^2=3',
+  '(x-0.1)^2=3(y-0.7)^2',
+  '(x/3+y/7)^2=x',
   'y=x^2+5e^(-1000000(x-2)^2)',
 ])('%s has no markers', (source) => {
   expect(Object.values(findMarkers(source)).flat()).toEqual([]);
@@ -88,6 +92,41 @@ test.each([
 
 test('the flat foot of a narrow peak is not taken for a hole', () => {
   expect(findMarkers('y=5e^(-1000000(x-2)^2)').holes).toEqual([]);
+});
+
+test.each([
+  ['xy=1', { subject: 'y', slope: 0, intercept: 0 }],
+  ['(x-1)(y-2)=3', { subject: 'x', slope: 0, intercept: 1 }],
+  ['x^2/9-y^2/4=1', { subject: 'y', slope: -2 / 3, intercept: 0 }],
+  ['(y-1)^2-4(x+2)^2=4', { subject: 'y', slope: 2, intercept: 5 }],
+])('the hyperbola %s has the asymptote %j', (source, { subject, slope, intercept }) => {
+  expect(findMarkers(source).asymptotes).toContainEqual({
+    subject,
+    slope: expect.closeTo(slope, 12),
+    intercept: expect.closeTo(intercept, 12),
+  });
+});
+
+test('a double pole at which the expanded denominator rounds to a non-zero value is found', () => {
+  const source = `y=${formatPolynomial([11 / 3, -11 / 3])}/${formatPolynomial([10 / 3, 10 / 3, -11 / 3])}`;
+
+  expect(listPoles(findMarkers(source))).toEqual(matchNumbers([10 / 3]));
+});
+
+test('a double pole of an expanded denominator has no closed circle', () => {
+  const source = `y=${formatPolynomial([19 / 6, 4])}/${formatPolynomial([-7 / 3, -2, -7 / 3, 19 / 6, 4])}`;
+
+  expect(findMarkers(source).closedPoints).toEqual([]);
+});
+
+test('a jump of half a pixel is not taken for a hole', () => {
+  expect(findMarkers('y=abs(x)/(80x)').holes).toEqual([]);
+});
+
+test('a moving curve keeps its vertical asymptotes', () => {
+  const markers = findCurveMarkers(parseCurve('y=tan(x/2)+ln(x+4)'), VIEWPORT, 'interactive');
+
+  expect(listPoles(markers)).toEqual(matchNumbers([-4, -Math.PI, Math.PI]));
 });
 
 describe('a random rational function', () => {

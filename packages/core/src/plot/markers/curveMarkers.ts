@@ -1,20 +1,18 @@
 import { createMemoizer } from '../../common/memoize';
 import type { Point } from '../../math/vector';
-import type { Viewport } from '../../math/viewport';
+import { listViewportValues, type Viewport } from '../../math/viewport';
 import {
   getOtherCoordinateName,
-  type CoordinateName,
+  type CurveDefinition,
   type ExplicitCurve,
+  type ImplicitCurve,
 } from '../curveDefinition';
+import { toLineEquation, type LineEquation } from '../lineEquation';
 import { getAxisDomain } from '../plotCurve';
 import type { PlotQuality } from '../plotQuality';
+import { findHyperbolaAsymptotes } from './conic';
 import { findDiscontinuities, type Discontinuity } from './discontinuities';
-import { findEndAsymptotes, type EndAsymptote } from './endAsymptotes';
-
-/** The line on which the coordinate `subject` is `slope` times the other, plus `intercept`. */
-export interface Asymptote extends EndAsymptote {
-  readonly subject: CoordinateName;
-}
+import { findEndAsymptotes } from './endAsymptotes';
 
 /** In world coordinates. */
 export interface CurveMarkers {
@@ -23,32 +21,44 @@ export interface CurveMarkers {
   readonly openEnds: readonly Point[];
   /** The values at jumps, and the included ends of pieces. */
   readonly closedPoints: readonly Point[];
-  readonly asymptotes: readonly Asymptote[];
+  readonly asymptotes: readonly LineEquation[];
 }
 
-const memoizeEndAsymptotes = createMemoizer<ExplicitCurve, Asymptote[]>();
+const NO_MARKERS: CurveMarkers = { holes: [], openEnds: [], closedPoints: [], asymptotes: [] };
+/** A moving curve that still grows this near to a breakpoint has a pole there. */
+const POLE_OFFSET_PX: Readonly<Record<PlotQuality, number>> = { rest: 0, interactive: 1e-4 };
 
-export function findCurveMarkers(
+const memoizeEndAsymptotes = createMemoizer<CurveDefinition, LineEquation[]>();
+const memoizeMarkers = createMemoizer<ExplicitCurve, CurveMarkers>();
+
+/** These do not depend on the view, so a pan reuses them. */
+function getEndAsymptotes(curve: ExplicitCurve | ImplicitCurve): LineEquation[] {
+  return memoizeEndAsymptotes(curve, [], () => {
+    if (curve.kind === 'implicit') return findHyperbolaAsymptotes(curve).map(toLineEquation);
+
+    const subject = getOtherCoordinateName(curve.variableName);
+    return findEndAsymptotes(curve).map((line) => ({ ...line, subject }));
+  });
+}
+
+function findFunctionMarkers(
   curve: ExplicitCurve,
   viewport: Viewport,
   quality: PlotQuality,
 ): CurveMarkers {
   const { variableName, expression } = curve;
+  const isFunctionOfX = variableName === 'x';
   const createPoint = (position: number, value: number): Point =>
-    variableName === 'x' ? { x: position, y: value } : { x: value, y: position };
+    isFunctionOfX ? { x: position, y: value } : { x: value, y: position };
 
   const listOpenPoints = ({ position, openValues }: Discontinuity): Point[] =>
     openValues.map((value) => createPoint(position, value));
 
   const domain = getAxisDomain(variableName, viewport, quality);
-  const valuePerPixel = 1 / (variableName === 'x' ? viewport.scaleY : viewport.scaleX);
-  const discontinuities = findDiscontinuities(expression, domain, valuePerPixel);
-  const endAsymptotes = memoizeEndAsymptotes(curve, [], () =>
-    findEndAsymptotes(curve).map((line) => ({
-      ...line,
-      subject: getOtherCoordinateName(variableName),
-    })),
-  );
+  const discontinuities = findDiscontinuities(expression, domain, {
+    valuePerPixel: 1 / (isFunctionOfX ? viewport.scaleY : viewport.scaleX),
+    poleOffset: POLE_OFFSET_PX[quality] / (isFunctionOfX ? viewport.scaleX : viewport.scaleY),
+  });
   return {
     holes: discontinuities.filter(({ isRemovable }) => isRemovable).flatMap(listOpenPoints),
     openEnds: discontinuities.filter(({ isRemovable }) => !isRemovable).flatMap(listOpenPoints),
@@ -57,7 +67,25 @@ export function findCurveMarkers(
       .map(({ position, closedValue }) => createPoint(position, closedValue)),
     asymptotes: discontinuities
       .filter(({ isPole }) => isPole)
-      .map(({ position }): Asymptote => ({ subject: variableName, slope: 0, intercept: position }))
-      .concat(endAsymptotes),
+      .map(({ position }) => ({ subject: variableName, slope: 0, intercept: position }))
+      .concat(getEndAsymptotes(curve)),
   };
+}
+
+/** Cached, because the scene and the key points both ask for them in one frame. */
+export function findCurveMarkers(
+  curve: CurveDefinition,
+  viewport: Viewport,
+  quality: PlotQuality,
+): CurveMarkers {
+  switch (curve.kind) {
+    case 'explicit':
+      return memoizeMarkers(curve, [quality, ...listViewportValues(viewport)], () =>
+        findFunctionMarkers(curve, viewport, quality),
+      );
+    case 'implicit':
+      return { ...NO_MARKERS, asymptotes: getEndAsymptotes(curve) };
+    case 'parametric':
+      return NO_MARKERS;
+  }
 }

@@ -21,6 +21,12 @@ export interface Discontinuity {
   readonly closedValue: number;
 }
 
+interface Resolution {
+  readonly valuePerPixel: number;
+  /** See `estimateLimit`. */
+  readonly poleOffset: number;
+}
+
 /** More markers than this would hide the curve. */
 const MAX_BREAKPOINT_COUNT = 40;
 /** As a fraction of the position's scale. Irrational, so that no sample is on a round number. */
@@ -29,6 +35,8 @@ const MIN_RANGE_TO_MARGIN_RATIO = 3;
 const CONTINUITY_OFFSET_RATIO = 1e-9;
 const LIMIT_TOLERANCE = 1e-7;
 const VALUE_TOLERANCE = 1e-5;
+/** Well below a pixel, so that a jump does not become a hole when the view zooms out. */
+const MIN_JUMP_PX = 0.02;
 
 export function hasPieces(tree: ExpressionNode): boolean {
   return containsNode(tree, ({ kind }) => kind === 'piecewise');
@@ -44,11 +52,15 @@ function estimateSideLimit(
   position: number,
   initialOffset: number,
   value: number,
+  poleOffset: number,
 ): number {
-  const nearbyValue = evaluate(position + CONTINUITY_OFFSET_RATIO * initialOffset);
-  if (areEqualValues(nearbyValue, value)) return value;
-
-  return estimateLimit((offset) => evaluate(position + offset), initialOffset, LIMIT_TOLERANCE);
+  const evaluateAtOffset = (offset: number): number => evaluate(position + offset);
+  const isContinuous =
+    Number.isFinite(value) &&
+    areEqualValues(evaluateAtOffset(CONTINUITY_OFFSET_RATIO * initialOffset), value);
+  return isContinuous
+    ? value
+    : estimateLimit(evaluateAtOffset, initialOffset, LIMIT_TOLERANCE, poleOffset);
 }
 
 /**
@@ -61,29 +73,28 @@ function extendRange(tree: ExpressionNode, domain: ScanDomain): Interval {
   if (max - min > MIN_RANGE_TO_MARGIN_RATIO * margin) return domain.range;
 
   const range = { min: min - margin, max: max + margin };
-  const breakpoints = findBreakpoints([tree], { ...domain, range });
+  const breakpoints = findBreakpoints(tree, { ...domain, range });
   return {
     min: Math.max(range.min, ...breakpoints.filter((position) => position < min)),
     max: Math.min(range.max, ...breakpoints.filter((position) => position > max)),
   };
 }
 
-/**
- * Classifies each breakpoint of the closed `tree` by its value and its one-sided limits.
- * A limit that is within `minJump` of the value counts as equal to it.
- */
+/** Classifies each breakpoint of the closed `tree` by its value and its one-sided limits. */
 export function findDiscontinuities(
   tree: ExpressionNode,
   domain: ScanDomain,
-  minJump: number,
+  { valuePerPixel, poleOffset }: Resolution,
 ): Discontinuity[] {
   const { variableName } = domain;
-  const breakpoints = findBreakpoints([tree], domain);
+  const breakpoints = findBreakpoints(tree, domain);
   if (breakpoints.length === 0 || breakpoints.length > MAX_BREAKPOINT_COUNT) return [];
 
   const evaluate = compileExpression(tree, [variableName]);
   const smoothRange = extendRange(tree, domain);
   const isPiecewise = hasPieces(tree);
+  const areJoined = (a: number, b: number): boolean =>
+    Math.abs(a - b) < MIN_JUMP_PX * valuePerPixel || areEqualValues(a, b);
   return breakpoints.flatMap((position, index) => {
     const closedValue = evaluateExactly(tree, variableName, position);
     const maxOffset = INITIAL_OFFSET_RATIO * Math.max(1, Math.abs(position));
@@ -93,15 +104,16 @@ export function findDiscontinuities(
     ];
     const limits = neighbors
       .map((neighbor) => clampNumber((neighbor - position) / 2, -maxOffset, maxOffset))
-      .map((initialOffset) => estimateSideLimit(evaluate, position, initialOffset, closedValue))
+      .map((initialOffset) =>
+        estimateSideLimit(evaluate, position, initialOffset, closedValue, poleOffset),
+      )
       .filter((limit) => !Number.isNaN(limit));
 
     const isPole = !limits.every(Number.isFinite);
     const [firstLimit = NaN, secondLimit = NaN] = limits;
-    const isRemovable =
-      Math.abs(firstLimit - secondLimit) < minJump || areEqualValues(firstLimit, secondLimit);
+    const isRemovable = areJoined(firstLimit, secondLimit);
     const openValues = (isRemovable ? [firstLimit] : limits).filter(
-      (limit) => Number.isFinite(limit) && !(Math.abs(limit - closedValue) < minJump),
+      (limit) => Number.isFinite(limit) && !areJoined(limit, closedValue),
     );
     // A closed end is marked where a restriction puts it, but not on a curve such as √x.
     const isClosedEnd = isPiecewise && limits.length === 1 && Number.isFinite(closedValue);

@@ -94,7 +94,7 @@ function hasRepeatingBreakpoints(
   const center = direction * NEAR_DISTANCE;
   const range = { min: center - REPETITION_SEARCH_RADIUS, max: center + REPETITION_SEARCH_RADIUS };
   const domain = { variableName, range, intervalCount: REPETITION_INTERVAL_COUNT };
-  return findBreakpoints([expression], domain).length > 0;
+  return findBreakpoints(expression, domain).length > 0;
 }
 
 /** Returns the horizontal and oblique asymptotes of `curve`, each once. */

@@ -8,17 +8,23 @@ import {
 } from '../../expression/syntaxTree';
 import { mapChildren } from '../../expression/traverse';
 import { isNearZero } from '../../math/roots';
+import { isSum } from '../polynomialForm';
 
 /** Values that are farther than this from a multiple of ½ are not examined. */
 const MAX_ROUNDING_ERROR = 1e-8;
 /** The relative error of a breakpoint's position. */
 const POSITION_RESOLUTION = 1e-10;
+/** The rounding error of a sum, relative to the magnitudes of its terms. */
+const CANCELLATION_TOLERANCE = 8 * Number.EPSILON;
 
 /** Rewrites `node` so that each of its discontinuities is where an operand is a multiple of ½. */
 function normalizeOperation(node: ExpressionNode): ExpressionNode {
   if (node.kind === 'binaryCall' && node.name === 'mod') {
     const quotient = createCall('floor', createBinary('/', node.left, node.right));
     return subtractNodes(node.left, createBinary('*', node.right, quotient));
+  }
+  if (node.kind === 'call' && node.name === 'tan') {
+    return createBinary('/', createCall('sin', node.operand), createCall('cos', node.operand));
   }
   if (node.kind !== 'piecewise') return node;
 
@@ -38,9 +44,29 @@ function normalizeOperation(node: ExpressionNode): ExpressionNode {
  * Plain evaluation finds sin(2x)/sin(x) defined at π, because sin(π) rounds to 1.2e-16.
  */
 export function evaluateExactly(tree: ExpressionNode, variableName: string, x: number): number {
+  function addTermMagnitudes(node: ExpressionNode): number {
+    return isSum(node)
+      ? addTermMagnitudes(node.left) + addTermMagnitudes(node.right)
+      : Math.abs(evaluateNode(node));
+  }
+
+  /** The last term is compared first, so that a long sum is not walked at each of its nodes. */
+  function hasCancelled(node: ExpressionNode, value: number): boolean {
+    return (
+      isSum(node) &&
+      Math.abs(value) <= MAX_ROUNDING_ERROR * Math.abs(evaluateNode(node.right)) &&
+      Math.abs(value) <= CANCELLATION_TOLERANCE * addTermMagnitudes(node)
+    );
+  }
+
   function snapValue(node: ExpressionNode, value: number): number {
+    if (hasCancelled(node, value)) return 0;
+
     const nearestHalf = Math.round(2 * value) / 2;
     if (value === nearestHalf || Math.abs(value - nearestHalf) > MAX_ROUNDING_ERROR) return value;
+
+    // A product, a quotient or a power is 0 only if an operand is, and those are already exact.
+    if (nearestHalf === 0 && node.kind === 'binary' && !isSum(node)) return value;
 
     const evaluate = compileExpression(node, [variableName]);
     const getError = (position: number): number => evaluate(position) - nearestHalf;

@@ -46,7 +46,7 @@ export const SAMPLER_SETTINGS: Readonly<Record<PlotQuality, SamplerSettings>> = 
   },
   interactive: {
     intervalCount: 200,
-    meanProbeCount: 10,
+    meanProbeCount: 16,
     maxDepth: 14,
     tolerancePx: 0.3,
     sensitivityPx: 0.2,

@@ -1,5 +1,5 @@
 import type { Interval } from '../../math/interval';
-import { getDistance, interpolatePoints } from '../../math/vector';
+import { getDistance, getVectorLength, interpolatePoints } from '../../math/vector';
 import {
   createClampedSample,
   createUndefinedSample,
@@ -19,6 +19,8 @@ const MAX_RATIO_CHANGE = 0.005;
 /** Steps toward a logarithmic pole are equal. Steps that shrink by this ratio have a finite sum. */
 const MAX_CONVERGENT_RATIO = 0.98;
 const MAX_JOINED_GAP_PX = 1;
+/** A path that moves this far in one step of an approach is at a pole, far outside the canvas. */
+const POLE_STEP_PX = 1e6;
 
 /**
  * Continues `samples` to their limit when their distances form a geometric series. Double
@@ -48,8 +50,10 @@ function sampleApproach(takeSample: TakeSample, breakpoint: number, offset: numb
     offset /= APPROACH_RATIO;
     const next = takeSample(breakpoint + offset);
     samples.push(next);
-    const isMoving = getDistance(current, next) > CONVERGED_DISTANCE_PX;
-    if (!isMoving && samples.length > MIN_APPROACH_STEP_COUNT) return samples;
+    const stepPx = getDistance(current, next);
+    const isReceding = stepPx > POLE_STEP_PX && getVectorLength(next) > getVectorLength(current);
+    const isFinished = isReceding || !(stepPx > CONVERGED_DISTANCE_PX);
+    if (isFinished && samples.length > MIN_APPROACH_STEP_COUNT) return samples;
     current = next;
   }
   return extendToLimit(samples);

@@ -3,8 +3,9 @@ import { toScreenPoint } from '../../../math/viewport';
 import { createViewport } from '../../../plot/test/plotFixtures';
 import { evaluateGraph } from '../../evaluateGraph';
 import type { GraphContent } from '../../graphContent';
+import { selectAdjacentKeyPoint, type StepDirection } from '../keyPointSteps';
 import type { AnalysisContext } from '../rowAnalysis';
-import { analyzeSelection } from '../selectionAnalysis';
+import { analyzeSelection, formatFocus } from '../selectionAnalysis';
 import { handleTraceEvent, type TraceState } from '../traceTool';
 
 /** Sends the trace tool the events that the canvas would. Points are in world coordinates. */
@@ -32,6 +33,9 @@ export function createTraceDriver(content: GraphContent, viewport = createViewpo
       sendEvent('down', { x, y });
       sendEvent('up', { x, y });
     },
+    selectAdjacentPoint: (direction: StepDirection) => {
+      state = { selection: selectAdjacentKeyPoint(state.selection, direction, context) };
+    },
     updateContext: (changes: Partial<AnalysisContext>) => {
       context = { ...context, ...changes };
     },
@@ -44,7 +48,7 @@ export function createTraceDriver(content: GraphContent, viewport = createViewpo
         .map(({ point }) => point),
     getCalloutText: () => {
       const focus = getFocus();
-      return focus && `${focus.title} ${focus.coordinateText}`.trim();
+      return focus && formatFocus(focus);
     },
   };
 }

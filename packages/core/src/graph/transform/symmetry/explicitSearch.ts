@@ -6,7 +6,11 @@ import { deduplicatePositions, isNearZero } from '../../../math/roots';
 import { isFinitePoint, type Point, type Vector } from '../../../math/vector';
 import { findBreakpoints } from '../../../plot/breakpoints';
 import type { ExplicitCurve } from '../../../plot/curveDefinition';
-import { createDerivative, findExpressionRoots } from '../../../plot/expressionRoots';
+import {
+  createDerivative,
+  findExpressionRoots,
+  type ScanDomain,
+} from '../../../plot/expressionRoots';
 import { evaluateExactly } from '../../../plot/markers/exactValue';
 import { swapCoordinates } from '../transformation';
 import {
@@ -53,25 +57,25 @@ export function findFeatures(expression: ExpressionNode, variableName: string): 
   const slope = createDerivative(expression, variableName);
   const derivatives = [slope, createDerivative(slope, variableName)];
 
-  function scanRanges(findPositions: typeof findBreakpoints, trees: ExpressionNode[]): number[] {
+  function scanRanges(findPositions: (domain: ScanDomain) => readonly number[]): number[] {
     let positions: number[] = [];
     for (const radius of SCAN_RADII) {
       const range = { min: -radius, max: radius };
       const domain = { variableName, range, intervalCount: SCAN_INTERVAL_COUNT };
-      positions = deduplicatePositions(positions.concat(findPositions(trees, domain)), range);
+      positions = deduplicatePositions(positions.concat(findPositions(domain)), range);
       if (positions.length > MAX_ISOLATED_FEATURE_COUNT) break;
     }
     return positions;
   }
 
-  const allBreakpoints = scanRanges(findBreakpoints, [expression]);
+  const allBreakpoints = scanRanges((domain) => findBreakpoints(expression, domain));
   const breakpoints = sort(listNearestToZero(allBreakpoints, MAX_BREAKPOINT_COUNT));
   const midpoints = pairs(breakpoints, (a, b) => (a + b) / 2);
   // Many breakpoints determine the candidates alone, and a scan among their poles is slow.
   const derivativeRoots =
     breakpoints.length > MAX_ISOLATED_FEATURE_COUNT
       ? []
-      : scanRanges(findExpressionRoots, derivatives);
+      : scanRanges((domain) => findExpressionRoots(derivatives, domain));
   const positions = [0].concat(breakpoints, midpoints, derivativeRoots);
   return { breakpoints, candidates: listNearestToZero(positions, MAX_CANDIDATE_COUNT) };
 }

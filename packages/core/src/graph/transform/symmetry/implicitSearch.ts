@@ -1,13 +1,14 @@
 import { cross } from 'd3-array';
 import { createNumber, type ExpressionNode } from '../../../expression/syntaxTree';
 import { substituteVariables } from '../../../expression/traverse';
-import { getCrossProduct, rotateVector, subtractVectors, type Point } from '../../../math/vector';
+import { rotateVector, type Point } from '../../../math/vector';
 import {
   getOtherCoordinateName,
   type CoordinateName,
   type ImplicitCurve,
 } from '../../../plot/curveDefinition';
-import { compileImplicitForm, type ImplicitForm } from '../../../plot/keyPoints/implicitPoints';
+import { compileImplicitForm } from '../../../plot/keyPoints/implicitPoints';
+import { findConicCenter } from '../../../plot/markers/conic';
 import { findFeatures } from './explicitSearch';
 import {
   AXIS_DIRECTIONS,
@@ -29,18 +30,6 @@ const TEST_POINTS = Array.from({ length: 96 }, (_, index) =>
 function listSliceCandidates(expression: ExpressionNode, name: CoordinateName): number[] {
   const slice = substituteVariables(expression, { [getOtherCoordinateName(name)]: SLICE_POSITION });
   return findFeatures(slice, name).candidates.slice(0, MAX_SLICE_CANDIDATE_COUNT);
-}
-
-/** Returns where the gradient is 0, assuming that it is linear, as it is for a conic. */
-function findConicCenter({ getGradient }: ImplicitForm): Point {
-  const gradient = getGradient({ x: 0, y: 0 });
-  const changeAlongX = subtractVectors(getGradient({ x: 1, y: 0 }), gradient);
-  const changeAlongY = subtractVectors(getGradient({ x: 0, y: 1 }), gradient);
-  const determinant = getCrossProduct(changeAlongX, changeAlongY);
-  return {
-    x: getCrossProduct(changeAlongY, gradient) / determinant,
-    y: getCrossProduct(gradient, changeAlongX) / determinant,
-  };
 }
 
 /** A map that keeps the magnitude of the expression everywhere also keeps its zeros. */

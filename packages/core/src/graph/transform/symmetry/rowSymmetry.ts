@@ -1,9 +1,9 @@
 import { createMemoizer } from '../../../common/memoize';
 import type { AngleUnit } from '../../../expression/angleUnit';
 import { COORDINATE_NAMES, type CurveDefinition } from '../../../plot/curveDefinition';
+import { toLineEquation } from '../../../plot/lineEquation';
 import type { EvaluatedRow } from '../../evaluateGraph';
-import { formatAsymptote, formatCoordinate, getUnitSymbol } from '../../scene/coordinateText';
-import { toSlopeInterceptForm } from '../../scene/lineEquation';
+import { formatLineEquation, formatCoordinate, getUnitSymbol } from '../../scene/coordinateText';
 import { findSymmetry, transformSymmetry, type Symmetry } from './findSymmetry';
 
 const MAX_LISTED_COUNT = 4;
@@ -39,8 +39,8 @@ export function describeSymmetry(evaluatedRow: EvaluatedRow, angleUnit: AngleUni
 
   const { curve } = evaluatedRow.result;
   const axisLines = formatList(['Axis of symmetry', 'Axes'], symmetry.axes, (axis) => {
-    const equation = toSlopeInterceptForm(axis);
-    return formatAsymptote(equation, getUnitSymbol(curve, equation.subject, angleUnit));
+    const equation = toLineEquation(axis);
+    return formatLineEquation(equation, getUnitSymbol(curve, equation.subject, angleUnit));
   });
   const centerLines = formatList(['Centre of symmetry', 'Centres'], symmetry.centers, (center) => {
     const coordinates = COORDINATE_NAMES.map((name) =>

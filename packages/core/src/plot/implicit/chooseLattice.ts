@@ -1,0 +1,59 @@
+import { sum } from 'd3-array';
+import { compileExpression } from '../../expression/compile';
+import type { ExpressionNode } from '../../expression/syntaxTree';
+import type { Viewport } from '../../math/viewport';
+import { COORDINATE_NAMES } from '../curveDefinition';
+import { getEvaluationCost } from '../evaluationCost';
+import type { PlotQuality } from '../plotQuality';
+import { scanCoarseGrid } from './coarseScan';
+import { createField, createLattice, type Lattice } from './lattice';
+
+interface LatticeRequest {
+  /** The curve whose density is measured. */
+  readonly tree: ExpressionNode;
+  /** The trees that are traced on the lattice, one after another. */
+  readonly tracedTrees: readonly ExpressionNode[];
+  /** The number of plots that share one row's budget, as the boundaries of a region do. */
+  readonly plotCount: number;
+}
+
+/** A higher `getEvaluationCost` gets larger cells, which bounds the cost of the coarse scan. */
+const MAX_FULL_RESOLUTION_COST = 100;
+/** The budget for tracing: `getEvaluationCost` times the number of coarse edges searched. */
+const MAX_TRACING_COST = 400_000;
+const MIN_INTRICATE_EDGE_DENSITY = 1;
+const MAX_RESOLVED_EDGE_DENSITY = 1.75;
+
+function countCells({ columnCount, rowCount }: Lattice): number {
+  return columnCount * rowCount;
+}
+
+/** Returns the number of edges that need a finer search, for each coarse cell. */
+function measureEdgeDensity(tree: ExpressionNode, lattice: Lattice): number {
+  const field = createField(compileExpression(tree, COORDINATE_NAMES), lattice);
+  return scanCoarseGrid(field, lattice).edges.length / countCells(lattice);
+}
+
+/**
+ * At rest, a dense curve gets the finest lattice, unless even that cannot resolve it.
+ * Cells then grow until the predicted cost is within budget, so that no input takes seconds.
+ */
+export function chooseLattice(
+  { tree, tracedTrees, plotCount }: LatticeRequest,
+  viewport: Viewport,
+  quality: PlotQuality,
+): Lattice {
+  const evaluationCost = plotCount * sum(tracedTrees, getEvaluationCost);
+  const scanCostRatio = Math.max(1, evaluationCost / MAX_FULL_RESOLUTION_COST);
+  const coarsest = createLattice(viewport, 'interactive', scanCostRatio);
+  if (quality === 'interactive') return coarsest;
+  if (measureEdgeDensity(tree, coarsest) <= MIN_INTRICATE_EDGE_DENSITY) {
+    return createLattice(viewport, 'rest', scanCostRatio);
+  }
+
+  const density = measureEdgeDensity(tree, createLattice(viewport, 'intricate', scanCostRatio));
+  const denseQuality = density < MAX_RESOLVED_EDGE_DENSITY ? 'intricate' : 'rest';
+  const edgeCount = density * countCells(createLattice(viewport, denseQuality, 1));
+  const tracingCostRatio = (edgeCount * evaluationCost) / MAX_TRACING_COST;
+  return createLattice(viewport, denseQuality, Math.max(scanCostRatio, tracingCostRatio));
+}
