@@ -7,6 +7,7 @@ import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Canvas } from '../../canvas/Canvas';
 import { CanvasControls } from '../../canvas/CanvasControls';
+import { KeyPointStepper } from './analysis/KeyPointStepper';
 import { TraceCallout } from './analysis/TraceCallout';
 import { TraceLayer } from './analysis/TraceLayer';
 import { useTraceSession } from './analysis/traceSession';
@@ -64,6 +65,7 @@ export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
         <TraceLayer traceSession={traceSession} viewport={viewport} />
         <TouchedPointLayer pointDrag={pointDrag} viewport={viewport} />
       </Canvas>
+      <KeyPointStepper traceSession={traceSession} viewport={viewport} />
       <GeometryOverlay viewport={viewport} />
       <CanvasControls>
         <GeometryControls />

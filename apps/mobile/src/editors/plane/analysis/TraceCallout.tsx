@@ -1,3 +1,4 @@
+import { formatFocus } from '@app/core/graph/analysis/selectionAnalysis';
 import type { Point } from '@app/core/math/vector';
 import { toScreenPoint, type Size } from '@app/core/math/viewport';
 import type { ReactNode } from 'react';
@@ -40,7 +41,7 @@ export function TraceCallout(props: TraceViewProps): ReactNode {
         accessible
         role="status"
         aria-live="polite"
-        aria-label={`${title} ${coordinateText}`.trim()}
+        aria-label={formatFocus(focus)}
         style={styles.callout}
       >
         {title !== '' && (

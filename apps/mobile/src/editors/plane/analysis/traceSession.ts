@@ -1,4 +1,6 @@
 import type { CanvasPointerHandler } from '@app/core/editor/pointerEvent';
+import { selectAdjacentKeyPoint, type StepDirection } from '@app/core/graph/analysis/keyPointSteps';
+import type { AnalysisContext } from '@app/core/graph/analysis/rowAnalysis';
 import {
   analyzeSelection,
   type SelectionAnalysis,
@@ -20,6 +22,7 @@ export interface TraceSession {
   /** Analysis uses the scene's magnification, so that it shares the scene's cached plots. */
   readonly magnification: number;
   readonly handlePointerEvent: CanvasPointerHandler;
+  readonly selectAdjacentPoint: (direction: StepDirection) => void;
 }
 
 export interface TraceViewProps {
@@ -34,20 +37,25 @@ export function useTraceSession(): TraceSession {
   const [traceStore] = useState(() => createStore<TraceState>(() => ({})));
 
   return useMemo(() => {
+    const getContext = (): AnalysisContext => ({
+      graph: session.evaluationStore.getState().graph,
+      viewport: scaleDownViewport(getViewport(session), magnification),
+      quality: getPlotQuality(session),
+    });
+    const selectAdjacentPoint = (direction: StepDirection): void =>
+      traceStore.setState(({ selection }) => ({
+        selection: selectAdjacentKeyPoint(selection, direction, getContext()),
+      }));
     const handlePointerEvent: CanvasPointerHandler = (event) => {
       const previousState = traceStore.getState();
-      const state = handleTraceEvent(previousState, event, {
-        graph: session.evaluationStore.getState().graph,
-        viewport: scaleDownViewport(getViewport(session), magnification),
-        quality: getPlotQuality(session),
-      });
+      const state = handleTraceEvent(previousState, event, getContext());
       traceStore.setState(state, true);
 
       const isNewTarget = state.selection?.target !== previousState.selection?.target;
       if (isNewTarget && state.selection?.keyPointKind !== undefined) playSelectionHaptic();
       return state.gesture && 'capture';
     };
-    return { traceStore, magnification, handlePointerEvent };
+    return { traceStore, magnification, handlePointerEvent, selectAdjacentPoint };
   }, [session, traceStore, magnification, playSelectionHaptic]);
 }
 
