@@ -36,6 +36,8 @@ interface ReadFormulas<Content> {
   readonly values: readonly number[];
 }
 
+/** A run of more new letters than this is a word, such as `length`, and not a product of sliders. */
+const MAX_NEW_SLIDER_COUNT = 3;
 const NEW_SLIDER_SETTINGS: Readonly<Record<Quantity, ParameterChanges>> = {
   number: {},
   length: { value: 3, min: 0, max: 10 },
@@ -62,6 +64,16 @@ function addFormulaParameters<Content extends GeometryContent>(
           ),
     content,
   );
+}
+
+function findNewSliderError(figure: Figure, formula: GeometryFormula): string | undefined {
+  const word = formula.source.match(/[a-z]+/g)?.find((letters) => {
+    const newNames = parseStoredFormula(formula).parameterNames.filter(
+      (name) => letters.includes(name) && !(name in figure.graph.scope.values),
+    );
+    return new Set(newNames).size > MAX_NEW_SLIDER_COUNT;
+  });
+  return word && `“${word}” isn’t known. Measure as in AB, angle(ABC) or area(ABC).`;
 }
 
 function findValueError(value: number, quantity: Quantity): string | undefined {
@@ -91,7 +103,7 @@ export function readFormulaInputs<Content extends GeometryContent>(
 
     content = addFormulaParameters(content, figure, formula.value, quantity);
     const value = evaluateFormula(evaluateContent(content), formula.value);
-    const message = findValueError(value, quantity);
+    const message = findNewSliderError(figure, formula.value) ?? findValueError(value, quantity);
     if (message !== undefined) return { ok: false, error: { fieldIndex, message } };
 
     formulas.push(formula.value);

@@ -7,7 +7,7 @@ import { getName } from '../naming/objectNames';
 import type { ValueType } from '../values/geometryValue';
 
 const SIZED_TYPES: readonly (ValueType | undefined)[] = ['segment', 'vector', 'angle', 'number'];
-const CALL_PATTERN = /^([a-z]+)\s*\(\s*([^()\s]+)\s*\)/i;
+const CALL_PATTERN = /^([a-z]+)\s*\(([^()]+)\)/i;
 
 /** Reads consecutive point labels from the start of `text`, taking the longest label each time. */
 function readPoints(figure: Figure, text: string): LabeledId[] {
@@ -33,10 +33,11 @@ function createReference(
 }
 
 function readCall(figure: Figure, text: string): FormulaReference | undefined {
-  const [name = '', callName, argument = ''] = CALL_PATTERN.exec(text) ?? [];
+  const [name = '', callName, argumentText = ''] = CALL_PATTERN.exec(text) ?? [];
   const measure = CALLED_MEASURES.find((candidate) => candidate === callName?.toLowerCase());
   if (measure === undefined) return undefined;
 
+  const argument = argumentText.replace(/[\s,]/g, '');
   const object = figure.objects.find(({ label }) => label === argument);
   const objects = object ? [object] : readPoints(figure, argument);
   return createReference(name, measure, joinLabels(objects) === argument ? objects : []);

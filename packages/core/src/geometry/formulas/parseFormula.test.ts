@@ -30,6 +30,10 @@ test.each([
   ['x(B)+y(C)', 7],
   ['∠BAC', 90],
   ['sin(angle(ABC))', 0.6],
+  ['angle(B, A, C)', 90],
+  ['max(AB, AC)', 4],
+  ['5 cm', 5],
+  ['30N', 30],
   ['30°', 30],
   ['2,5', 2.5],
 ])('%s is %d', (text, expected) => {
@@ -43,12 +47,20 @@ test.each([
   ['2*Q', 'Nothing in the figure is called Q'],
   ['A+1', 'A is a point'],
   ['2*c1', 'c1 isn’t a number'],
+  ['length(AB)', '“length” isn’t known'],
   ['2x', 'x can’t be a slider'],
   ['area(PQR)', 'Check the names in area(PQR)'],
   ['1/(AB-4)', 'undefined'],
   ['1+'.repeat(150), 'at most 200'],
 ])('%j is rejected', (text, expectedMessage) => {
   expect(addCalculation(text)?.message).toMatch(expectedMessage);
+});
+
+test('a unit that is also the name of a force is rejected as ambiguous', () => {
+  editor.applyTool('force', [8, 8]);
+  editor.submitForm(['30', '90'], { label: 'N' });
+
+  expect(addCalculation('2 N')?.message).toMatch('Type 2 or 2×N');
 });
 
 test('a new letter becomes a slider that drives the object', () => {

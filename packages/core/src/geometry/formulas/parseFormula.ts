@@ -9,6 +9,7 @@ import {
 } from '../model/geometryFormula';
 import { normalizeLabels } from '../naming/labels';
 import { findReferences } from './findReferences';
+import { removeUnit } from './removeUnit';
 
 /** Returns undefined when `name`, which is not a measurement, is a slider or can become one. */
 function findNameError(figure: Figure, name: string): string | undefined {
@@ -16,7 +17,7 @@ function findNameError(figure: Figure, name: string): string | undefined {
 
   const object = figure.objects.find(({ label }) => label === name);
   if (object && findValueType(figure, object.id) === 'point') {
-    return `${name} is a point. Use two points for a distance, or x(${name}) for a coordinate.`;
+    return `${name} is a point. Measure points as in AB, angle(ABC) or x(${name}).`;
   }
   if (object) {
     return `${name} isn’t a number. Try radius(${name}), area(${name}) or slope(${name}).`;
@@ -52,7 +53,10 @@ export function parseFormula(
   text: string,
   objectIndex = figure.objects.length,
 ): Result<GeometryFormula> {
-  const source = normalizeLabels(text).trim();
+  const unitlessText = removeUnit(figure, text);
+  if (!unitlessText.ok) return unitlessText;
+
+  const source = normalizeLabels(unitlessText.value).trim();
   if (source === '') return { ok: false, error: 'Type a number or a formula.' };
   if (source.length > MAX_FORMULA_LENGTH) {
     return { ok: false, error: `Use at most ${MAX_FORMULA_LENGTH} characters.` };

@@ -152,3 +152,16 @@ test('a tap that misses keeps the selection', () => {
 
   expect(editor.getToolState().picks).toHaveLength(2);
 });
+
+test.each([
+  ['equilateral', [2, 3.46], 'always'],
+  ['isosceles', [2, 3], 'false'],
+] as const)('compares all three angles of an %s triangle', (_, [x, y], expected) => {
+  editor.applyTool('circle', [0, 0], [4, 0], [4, 0], [0, 0]);
+  editor.applyTool('polygon', [0, 0], [4, 0], [x, y], [0, 0]);
+  editor.applyTool('angle', [2, 1]);
+
+  const statuses = checkSelection([0.3, 0.15], [3.7, 0.15], [x, y - 0.34]);
+
+  expect(Object.values(statuses)).toEqual([expected]);
+});

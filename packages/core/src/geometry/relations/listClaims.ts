@@ -24,7 +24,7 @@ const CLAIM_PATTERNS: readonly ClaimPattern[] = [
   { relation: 'perpendicular', types: LINEAR_TYPES, minCount: 2, maxCount: 2 },
   { relation: 'equalLength', types: SEGMENT_TYPES, minCount: 2, maxCount: Infinity },
   { relation: 'equalRatio', types: SEGMENT_TYPES, minCount: 4, maxCount: 4 },
-  { relation: 'equalAngle', types: ['angle'], minCount: 2, maxCount: 2 },
+  { relation: 'equalAngle', types: ['angle'], minCount: 2, maxCount: Infinity },
   { relation: 'similarTriangles', types: ['polygon'], minCount: 2, maxCount: 2 },
 ];
 

@@ -90,7 +90,10 @@ function getEqualAngleError(points: readonly Point[]): number {
     const { direction } = getSegment(points, index);
     return hasDirection(direction) ? getDirectionAngle(direction) : NaN;
   };
-  return Math.abs(Math.sin(getAngle(1) - getAngle(0) - (getAngle(3) - getAngle(2))));
+  const [first = NaN, ...others] = range(0, points.length / 2, 2).map(
+    (index) => getAngle(index + 1) - getAngle(index),
+  );
+  return getLargestMagnitude(others.map((other) => Math.sin(other - first)));
 }
 
 function getEqualRatioError(points: readonly Point[]): number {
@@ -123,7 +126,7 @@ export const RELATION_ERRORS = {
   parallel: (points) => compareDirections(points, getCrossProduct),
   perpendicular: (points) => compareDirections(points, getDotProduct),
   equalLength: (points) => getRelativeSpread(listSegments(points).map(getLength)),
-  /** The directed angles (AB, CD) and (EF, GH), modulo 180°. */
+  /** The directed angles (AB, CD), (EF, GH) and so on, modulo 180°. */
   equalAngle: getEqualAngleError,
   /** AB / CD and EF / GH. */
   equalRatio: getEqualRatioError,

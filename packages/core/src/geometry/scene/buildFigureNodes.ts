@@ -48,18 +48,24 @@ function buildLabelNodes(figure: Figure, { viewport, theme }: FigureSceneOptions
   );
 }
 
-function buildPathNodes(
-  figure: Figure,
-  { viewport, theme, quality }: FigureSceneOptions,
-): SceneNode[] {
-  const shapesByObject = figure.objects.map((object, index) => {
+function buildObjectNodes(figure: Figure, options: FigureSceneOptions): SceneNode[] {
+  const { viewport, theme, quality } = options;
+  const shapes = figure.objects.flatMap((object, index) => {
     const value = figure.values[index];
     if (value === undefined || object.style.isHidden) return [];
     return memoizeShapes(object, [value, viewport, quality], () =>
       drawObject(figure, object, value, viewport, quality),
     );
   });
-  return mergeShapes(shapesByObject.flat(), theme);
+  const pointShapes = shapes.filter(({ role }) => role === 'point');
+  const otherShapes = shapes.filter(({ role }) => role !== 'point');
+
+  // Points come last, so that the label of one never hides another.
+  return [
+    ...mergeShapes(otherShapes, theme),
+    ...buildLabelNodes(figure, options),
+    ...mergeShapes(pointShapes, theme),
+  ];
 }
 
 function buildVisibleTextNodes(object: TextObject, options: FigureSceneOptions): SceneNode[] {
@@ -77,7 +83,7 @@ export function buildFigureNodes(
 ): readonly SceneNode[] {
   const { viewport, theme, quality } = options;
   const objectNodes = memoizeObjectNodes(figure.values, [viewport, theme, quality], () =>
-    buildPathNodes(figure, options).concat(buildLabelNodes(figure, options)),
+    buildObjectNodes(figure, options),
   );
   const textNodes = figure.objects
     .filter((object) => object.kind === 'text')

@@ -27,11 +27,6 @@ export interface ToolHint {
   readonly finishLabel?: string;
 }
 
-const FIXED_PROMPTS: Partial<Record<ToolId, string>> = {
-  text: 'Tap to add text or a formula',
-  relation: 'Tap the objects',
-};
-
 /** Undo can remove a picked object. The picks before it remain valid. */
 export function listValidPicks(
   figure: Figure,
@@ -55,10 +50,9 @@ export function isPlacingPoint(figure: Figure, { toolId, picks }: ToolProgress):
   return tool !== undefined && listPendingSteps(figure, tool, picks).some(canCreatePoint);
 }
 
-/** Names the next step. The Drag tool has none. */
+/** Names the next step. Drag has none, and Check relation explains itself in its panel. */
 export function getToolHint(figure: Figure, { toolId, picks }: ToolProgress): ToolHint | undefined {
-  const fixedPrompt = FIXED_PROMPTS[toolId];
-  if (fixedPrompt !== undefined) return { prompt: fixedPrompt };
+  if (toolId === 'text') return { prompt: 'Tap to add text or a formula' };
 
   const tool = findConstructionTool(toolId);
   if (tool === undefined) return undefined;

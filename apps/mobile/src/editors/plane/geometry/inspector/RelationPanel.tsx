@@ -33,7 +33,7 @@ const STATUS_DISPLAYS: Record<
 };
 
 const INSTRUCTIONS =
-  'Tap three or more points, two or more lines or sides, two angles, or inside two triangles. ' +
+  'Tap three or more points, two or more lines, sides or angles, or inside two triangles. ' +
   'Four segments also compare two ratios.';
 
 /** Lists every relation that applies to the selection, and whether it holds. */
