@@ -2,6 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { openNativeDatabase } from './nativeDatabase';
 
 const mockDatabase = {
+  execAsync: jest.fn(async () => undefined),
   runAsync: jest.fn(async () => ({ changes: 2, lastInsertRowId: 7 })),
   getAllAsync: jest.fn(async () => []),
 };
@@ -30,4 +31,10 @@ test('queryRows binds its parameters', async () => {
   await connection.queryRows('SELECT ?, ?', ['title', 3]);
 
   expect(mockDatabase.getAllAsync).toHaveBeenCalledWith('SELECT ?, ?', ['title', 3]);
+});
+
+test('the cache uses a write-ahead log', async () => {
+  await openNativeDatabase('cache');
+
+  expect(mockDatabase.execAsync).toHaveBeenCalledWith(expect.stringContaining('WAL'));
 });
