@@ -12,6 +12,22 @@ const [SliderContext, useSliderController] =
 
 export { useSliderController };
 
+interface SliderControllerProviderProps {
+  readonly controller: SliderController;
+  readonly children: ReactNode;
+}
+
+/** Provides `controller` and runs its animations. */
+export function SliderControllerProvider({
+  controller,
+  children,
+}: SliderControllerProviderProps): ReactElement {
+  const isPlaying = useStore(controller.playingNamesStore, (names) => names.length > 0);
+  useAnimationClock(isPlaying, controller.advanceAnimations);
+
+  return <SliderContext value={controller}>{children}</SliderContext>;
+}
+
 interface SliderProviderProps<Content, View> {
   readonly store: EditorStore<Content, View>;
   /** Receives the values of the sliders that are playing or being dragged. */
@@ -29,8 +45,5 @@ export function SliderProvider<Content extends ParameterContent, View>({
     () => createSliderController(store, overrideStore),
     [store, overrideStore],
   );
-  const isPlaying = useStore(controller.playingNamesStore, (names) => names.length > 0);
-  useAnimationClock(isPlaying, controller.advanceAnimations);
-
-  return <SliderContext value={controller}>{children}</SliderContext>;
+  return <SliderControllerProvider controller={controller}>{children}</SliderControllerProvider>;
 }

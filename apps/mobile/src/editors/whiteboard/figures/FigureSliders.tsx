@@ -4,7 +4,7 @@ import { toScreenBounds } from '@app/core/whiteboard/whiteboardView';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SliderList } from '../../../expression/sliders/SliderList';
-import { SliderProvider } from '../../../expression/sliders/SliderProvider';
+import { SliderControllerProvider } from '../../../expression/sliders/SliderProvider';
 import { RADII } from '../../../theme/theme';
 import { FloatingSurface } from '../controls/FloatingSurface';
 import { useFloatingArea } from '../controls/useControlInsets';
@@ -24,14 +24,14 @@ export function FigureSliders({
   viewport,
   isNavigating,
 }: FigureSlidersProps): ReactElement {
-  const { item, session } = figure;
+  const { item, sliders } = figure;
   const { parameters } = item.content;
   const isMoving = useMovingItems() !== undefined || isNavigating;
   const figureBounds = toScreenBounds(viewport, getItemBounds(item));
   const frame = getSliderCardFrame(figureBounds, useFloatingArea(viewport), parameters.length);
 
   return (
-    <SliderProvider store={session.store} overrideStore={session.overrideStore}>
+    <SliderControllerProvider controller={sliders}>
       {frame && parameters.length > 0 && !isMoving && (
         <FloatingSurface style={[styles.card, frame]}>
           <ScrollView
@@ -43,7 +43,7 @@ export function FigureSliders({
           </ScrollView>
         </FloatingSurface>
       )}
-    </SliderProvider>
+    </SliderControllerProvider>
   );
 }
 

@@ -8,14 +8,18 @@ function createFigureBounds(xMin, yMin) {
 
 test.each([
   ['below the figure', createFigureBounds(100, 0), { left: 100, top: 292 }],
-  ['to the right when there is no room below', createFigureBounds(0, 130), { left: 362, top: 346 }],
+  [
+    'to the right when there is no space below',
+    createFigureBounds(0, 130),
+    { left: 362, top: 346 },
+  ],
   [
     'to the left when there is none to the right',
     createFigureBounds(460, 130),
     { left: 98, top: 346 },
   ],
   [
-    'over the figure when there is no other room',
+    'over the figure when there is no other space',
     createFigureBounds(230, 130),
     { left: 230, top: 346 },
   ],

@@ -1,15 +1,20 @@
+import type { CreateId } from '@app/core/common/id';
+import { combinePointerHandlers } from '@app/core/editor/combinePointerHandlers';
 import type { CanvasPointerHandler } from '@app/core/editor/pointerEvent';
+import { createSliderController, type SliderController } from '@app/core/editor/sliderController';
 import type { FormulaLayouts } from '@app/core/scene/formulaLayout';
 import { createFigurePointerHandler } from '@app/core/whiteboard/figures/figurePointer';
 import {
   commitSliderValues,
   createLiveFigureStore,
+  type FigureStore,
 } from '@app/core/whiteboard/figures/figureStores';
 import type { PlaneFigureItem } from '@app/core/whiteboard/item';
 import type { WhiteboardContent } from '@app/core/whiteboard/whiteboardContent';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../../services/appServices';
+import { createHandleDrag } from '../../plane/calculus/useHandleDrag';
 import { createGeometrySession } from '../../plane/geometry/geometrySession';
 import { createPlaneSession, type PlaneSession } from '../../plane/planeSession';
 import { useWhiteboard } from '../whiteboardContext';
@@ -18,8 +23,30 @@ import { useWhiteboard } from '../whiteboardContext';
 export interface ActiveFigure {
   readonly item: PlaneFigureItem;
   readonly session: PlaneSession;
+  readonly sliders: SliderController;
   /** Replaces the board's handler, and passes on to it what the figure does not use. */
   readonly handlePointerEvent: CanvasPointerHandler;
+}
+
+interface FigureSessions {
+  readonly plane: PlaneSession;
+  readonly geometry: ReturnType<typeof createGeometrySession>;
+  readonly sliders: SliderController;
+  readonly dragHandler: CanvasPointerHandler;
+}
+
+function createFigureSessions(
+  store: FigureStore<PlaneFigureItem>,
+  createId: CreateId,
+): FigureSessions {
+  const plane = createPlaneSession(store);
+  const geometry = createGeometrySession(plane, createId);
+  const sliders = createSliderController(store, plane.overrideStore);
+  const dragHandler = combinePointerHandlers([
+    geometry.controller.handlePointerEvent,
+    createHandleDrag(plane, sliders.pauseSlider),
+  ]);
+  return { plane, geometry, sliders, dragHandler };
 }
 
 function findPlaneFigure(
@@ -40,8 +67,7 @@ export function useActiveFigure(formulaLayouts: FormulaLayouts): ActiveFigure | 
   // Depends on the id and not on the item, so that a slider keeps playing when the figure changes.
   const sessions = useMemo(() => {
     const figure = findPlaneFigure(store.getState().content, figureId);
-    const plane = figure && createPlaneSession(createLiveFigureStore(store, figure, clock));
-    return plane && { plane, geometry: createGeometrySession(plane, createId) };
+    return figure && createFigureSessions(createLiveFigureStore(store, figure, clock), createId);
   }, [store, figureId, clock, createId]);
 
   useLayoutEffect(() => {
@@ -67,8 +93,8 @@ export function useActiveFigure(formulaLayouts: FormulaLayouts): ActiveFigure | 
 
   return useMemo(() => {
     if (!sessions || !item) return undefined;
-    const dragHandler = sessions.geometry.controller.handlePointerEvent;
+    const { plane, sliders, dragHandler } = sessions;
     const handlePointerEvent = createFigurePointerHandler(controller, item, dragHandler);
-    return { item, session: sessions.plane, handlePointerEvent };
+    return { item, session: plane, sliders, handlePointerEvent };
   }, [controller, item, sessions]);
 }
