@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { getPointBounds, type Bounds } from '../math/bounds';
 import { clampNumber, getModulo } from '../math/scalar';
 import type { Point } from '../math/vector';

@@ -1,7 +1,7 @@
-import type { Size } from '@app/core/math/viewport';
+import { getWorldBounds, type Size } from '@app/core/math/viewport';
 import { describeWhiteboard } from '@app/core/whiteboard/describeWhiteboard';
 import { WHITEBOARD_SCALE_LIMITS } from '@app/core/whiteboard/whiteboardView';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Canvas } from '../../canvas/Canvas';
@@ -26,6 +26,13 @@ export function WhiteboardCanvas({ size }: { readonly size: Size }): ReactElemen
   const view = useStore(store, (state) => state.view);
   const viewport = useMemo(() => ({ ...view, ...size }), [view, size]);
   const description = useMemo(() => describeWhiteboard(items), [items]);
+
+  const showSliders = useEffectEvent(() =>
+    controller.activateFigureInBounds(getWorldBounds(viewport)),
+  );
+  useEffect(() => {
+    if (isPresenting) showSliders();
+  }, [isPresenting]);
 
   return (
     <View style={{ flex: 1, backgroundColor: resources.theme.background }}>

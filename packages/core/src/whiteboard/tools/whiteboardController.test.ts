@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildWhiteboardScene } from '../scene/whiteboardScene';
 import { createTestBoard } from '../test/testBoard';
+import { createGraphFigure } from '../test/testFigures';
 import { createTestFormula, createTestPhoto, createTestText, RESOURCES } from '../test/testItems';
 import { whiteboardContentSchema } from '../whiteboardContent';
 
@@ -50,4 +51,34 @@ test('any gestures give a scene of finite numbers', () => {
       expect(JSON.stringify(scene)).not.toMatch(/NaN|Infinity|null/);
     }),
   );
+});
+
+describe('activateFigureInBounds', () => {
+  const worldBounds = { xMin: -200, xMax: 200, yMin: -400, yMax: 400 };
+
+  test('activates the visible figure that has sliders', () => {
+    const { controller } = createTestBoard({
+      items: [
+        createGraphFigure('y=ax', { id: 'visible' }),
+        createGraphFigure('y=x', { id: 'without-sliders' }),
+        createGraphFigure('y=ax', { id: 'off-screen', y: 5000 }),
+      ],
+    });
+
+    controller.activateFigureInBounds(worldBounds);
+
+    expect(controller.getState().activeItemId).toBe('visible');
+  });
+
+  test('keeps the figure that the user activated', () => {
+    const { controller, dragPointer } = createTestBoard({
+      tool: 'select',
+      items: [createGraphFigure('y=ax', { id: 'tapped' }), createGraphFigure('y=ax', { y: 150 })],
+    });
+    dragPointer('0,0');
+
+    controller.activateFigureInBounds(worldBounds);
+
+    expect(controller.getState().activeItemId).toBe('tapped');
+  });
 });

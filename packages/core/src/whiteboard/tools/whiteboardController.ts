@@ -6,9 +6,11 @@ import type {
   CanvasPointerHandler,
   PointerSample,
 } from '../../editor/pointerEvent';
+import type { Bounds } from '../../math/bounds';
 import { NO_ITEM_IDS, setItems, type ItemIds } from '../edits';
 import { findItemAtPoint } from '../hitTest';
 import { isFigureItem, type TypedItem, type WhiteboardItem } from '../item';
+import { findItemsInBounds } from '../itemBounds';
 import { MAX_ITEM_COUNT, type WhiteboardStore } from '../whiteboardContent';
 import { getTextDraft } from './drafts';
 import { advanceGesture, beginGesture, finishGesture, type Gesture } from './gesture';
@@ -39,6 +41,8 @@ export interface WhiteboardController extends ReadonlyStore<WhiteboardSession> {
   readonly duplicateSelection: () => void;
   readonly deleteSelection: () => void;
   readonly clearSelection: () => void;
+  /** Activates the newest figure with sliders in `worldBounds`, unless one there is active. */
+  readonly activateFigureInBounds: (worldBounds: Bounds) => void;
 }
 
 export interface WhiteboardControllerOptions {
@@ -82,6 +86,16 @@ export function createWhiteboardController({
 
   function updateSettings(changes: Partial<ToolSettings>): void {
     setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+  }
+
+  function activateFigureInBounds(worldBounds: Bounds): void {
+    const figures = findItemsInBounds(store.getState().content.items, worldBounds).filter(
+      (item) => item.kind === 'planeFigure',
+    );
+    const figure =
+      figures.find(({ id }) => id === session.getState().activeItemId) ??
+      figures.filter(({ content }) => content.parameters.length > 0).pop();
+    setState({ activeItemId: figure?.id });
   }
 
   function handleDown(pointer: PointerSample): 'capture' | undefined {
@@ -136,6 +150,7 @@ export function createWhiteboardController({
     selectTool: (tool) =>
       setState(({ settings }) => ({ settings: { ...settings, tool }, selectedIds: NO_ITEM_IDS })),
     updateSettings,
+    activateFigureInBounds,
     setDraft: (draft) => setState({ draft }),
     saveItem: (item) => applyResult(saveItem(item, getContext())),
     setSelectionColor: (color) => applyResult(setSelectionColor(color, getContext())),

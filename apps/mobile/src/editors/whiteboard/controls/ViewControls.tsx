@@ -2,7 +2,7 @@ import { setViewZoom } from '@app/core/whiteboard/whiteboardView';
 import Maximize from 'lucide-react-native/icons/maximize';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CanvasControls } from '../../../canvas/CanvasControls';
 import { MAX_CONTROL_FONT_SCALE } from '../../../theme/theme';
@@ -13,6 +13,11 @@ import { Touchable } from '../../../ui/Touchable';
 import { useWhiteboard } from '../whiteboardContext';
 import { BarDivider, FloatingBar } from './FloatingBar';
 
+const WINDOW_MARGIN_PX = 12;
+const PEN_ONLY_LABEL_WIDTH_PX = 72;
+/** The switch, with the padding and the gap of its row. */
+const PEN_ONLY_SWITCH_WIDTH_PX = 84;
+
 interface ViewControlsProps {
   readonly onFitPress: () => void;
   readonly onPagePress: () => void;
@@ -22,10 +27,12 @@ export function ViewControls({ onFitPress, onPagePress }: ViewControlsProps): Re
   const { store, controller } = useWhiteboard();
   const zoomPercent = useStore(store, ({ view }) => Math.round(view.scaleX * 100));
   const isPenOnly = useStore(controller, ({ settings }) => settings.isPenOnly);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const penOnlyWidth = PEN_ONLY_LABEL_WIDTH_PX * fontScale + PEN_ONLY_SWITCH_WIDTH_PX;
 
   return (
     <CanvasControls>
-      <View style={styles.row}>
+      <View style={[styles.row, { maxWidth: windowWidth - 2 * WINDOW_MARGIN_PX }]}>
         <FloatingBar label="View">
           <Touchable
             aria-label={`Zoom ${zoomPercent}%`}
@@ -46,7 +53,7 @@ export function ViewControls({ onFitPress, onPagePress }: ViewControlsProps): Re
         </FloatingBar>
         {isPenOnly !== undefined && (
           <FloatingBar label="Stylus">
-            <View style={styles.penOnly}>
+            <View style={[styles.penOnly, { width: penOnlyWidth }]}>
               <SwitchRow
                 label="Pen only"
                 value={isPenOnly}
@@ -61,7 +68,7 @@ export function ViewControls({ onFitPress, onPagePress }: ViewControlsProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row-reverse', gap: 4 },
+  row: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: 4 },
   zoom: { minWidth: 52, paddingLeft: 10, fontSize: 14, textAlign: 'center' },
-  penOnly: { width: 148, marginVertical: -4, paddingHorizontal: 8 },
+  penOnly: { marginVertical: -4, paddingHorizontal: 8 },
 });

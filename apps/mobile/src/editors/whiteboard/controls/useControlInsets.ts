@@ -2,7 +2,9 @@ import { expandBounds, type Bounds } from '@app/core/math/bounds';
 import type { Size } from '@app/core/math/viewport';
 import type { Insets } from '@app/core/whiteboard/whiteboardView';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { useLayoutMode } from '../../common/useLayoutMode';
+import { useWhiteboard } from '../whiteboardContext';
 
 const BAR_HEIGHT_PX = 56;
 const MARGIN_PX = 24;
@@ -12,8 +14,12 @@ const FLOATING_MARGIN_PX = 8;
 export function useControlInsets(): Insets {
   const { left, right, bottom } = useSafeAreaInsets();
   const isLandscapePhone = useLayoutMode() === 'landscapePhone';
+  const hasShapeBar = useStore(
+    useWhiteboard().controller,
+    ({ settings }) => settings.tool === 'shape',
+  );
   const topBarCount = isLandscapePhone ? 0 : 1;
-  const bottomBarCount = isLandscapePhone ? 1 : 2;
+  const bottomBarCount = (isLandscapePhone ? 1 : 2) + (hasShapeBar ? 1 : 0);
   return {
     left: MARGIN_PX + left,
     right: MARGIN_PX + right,
