@@ -24,14 +24,16 @@ const SIZES_ABOVE_KEYBOARD = {
   'a phone in landscape': { width: 844, height: 180 },
 };
 
-for (const [description, size] of Object.entries(SIZES_ABOVE_KEYBOARD)) {
-  test(`the editor fits above the keyboard of ${description}`, async ({ page }) => {
-    await page.getByLabel('LaTeX').fill('\\frac{a}{b}');
+test('the field, the preview and the palette fit above the keyboard', async ({ page }) => {
+  await page.getByLabel('LaTeX').fill('\\frac{a}{b}');
 
-    await page.setViewportSize(size);
+  for (const [description, size] of Object.entries(SIZES_ABOVE_KEYBOARD)) {
+    await test.step(description, async () => {
+      await page.setViewportSize(size);
 
-    await expect(page.getByLabel('LaTeX')).toBeInViewport({ ratio: 1 });
-    await expect(page.getByRole('img', { name: 'Preview of' })).toBeInViewport({ ratio: 0.95 });
-    await expect(page.getByRole('button', { name: 'Fraction' })).toBeInViewport({ ratio: 1 });
-  });
-}
+      await expect(page.getByLabel('LaTeX')).toBeInViewport({ ratio: 1 });
+      await expect(page.getByRole('img', { name: 'Preview of' })).toBeInViewport({ ratio: 0.95 });
+      await expect(page.getByRole('button', { name: 'Fraction' })).toBeInViewport({ ratio: 1 });
+    });
+  }
+});

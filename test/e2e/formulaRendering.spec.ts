@@ -2,6 +2,7 @@ import { ORIGIN } from '@app/core/math/vector';
 import { buildFormulaNode, getFormulaSize } from '@app/core/scene/formulaNode';
 import { LIGHT_SCENE_THEME } from '@app/core/scene/sceneTheme';
 import { serializeSvg } from '@app/core/scene/serializeSvg';
+import { convertLatex } from '@app/mobile/webview/formula/convertLatex';
 import { typesetResponseSchema } from '@app/mobile/webview/formula/messages';
 import formulaPage from '@app/mobile/webview/generated/formula.json';
 import { expect, test, type Page } from '@playwright/test';
@@ -12,21 +13,15 @@ const FONT_SIZE = 64;
 
 test.use({ viewport: { width: 1000, height: 700 }, isMobile: false });
 
-/** Loads the bundled page and returns its reply to `latex`, which is dispatched on `target`. */
-async function typesetInPage(page: Page, latex: string, target: 'window' | 'document' = 'window') {
+/** The page's latest message is in the global `lastMessage`. */
+async function loadFormulaPage(page: Page) {
   const bridgeScript =
     '<script>ReactNativeWebView = { postMessage: (text) => (lastMessage = text) }</script>';
   await page.setContent(formulaPage.html.replace('</head>', `${bridgeScript}</head>`));
-  await page.evaluate(
-    ([targetName, data]) =>
-      globalThis[targetName].dispatchEvent(new MessageEvent('message', { data })),
-    [target, JSON.stringify({ latex })] as const,
-  );
-  return typesetResponseSchema.parse(JSON.parse(await page.evaluate('lastMessage'))).layout;
 }
 
-async function renderFlattenedSvg(page: Page, latex: string) {
-  const layout = await typesetInPage(page, latex);
+function renderFlattenedSvg(latex: string) {
+  const layout = convertLatex(latex);
   const theme = LIGHT_SCENE_THEME;
   const node = buildFormulaNode({
     id: 'formula',
@@ -62,7 +57,7 @@ for (const [description, latex] of Object.entries(FORMULAS)) {
   test(`flattened output matches MathJax's own pixels for ${description}`, async ({ page }) => {
     const expected = await captureInk(page, renderMathJaxHtml(latex, FONT_SIZE));
 
-    const actual = await captureInk(page, await renderFlattenedSvg(page, latex));
+    const actual = await captureInk(page, renderFlattenedSvg(latex));
 
     expect(getUnmatchedInkFraction(expected, actual)).toBeLessThan(0.002);
     expect(getUnmatchedInkFraction(actual, expected)).toBeLessThan(0.002);
@@ -70,12 +65,19 @@ for (const [description, latex] of Object.entries(FORMULAS)) {
 }
 
 test('the page answers a message on document, where Android dispatches it', async ({ page }) => {
-  expect(await typesetInPage(page, 'x', 'document')).toMatchObject({ kind: 'typeset' });
+  await loadFormulaPage(page);
+
+  await page.evaluate(() =>
+    document.dispatchEvent(new MessageEvent('message', { data: '{"latex":"x"}' })),
+  );
+
+  const response = typesetResponseSchema.parse(JSON.parse(await page.evaluate('lastMessage')));
+  expect(response.layout.kind).toBe('typeset');
 });
 
 test('the page cannot make network requests', async ({ page, baseURL }) => {
   await page.route('**', (route) => route.fulfill({ body: 'reachable' }));
-  await typesetInPage(page, 'x');
+  await loadFormulaPage(page);
 
   const pendingResponse = page.evaluate((url) => fetch(url, { mode: 'no-cors' }), `${baseURL}/`);
 
