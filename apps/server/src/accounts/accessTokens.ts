@@ -4,10 +4,17 @@ import { jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../http/apiError';
 import { SECOND_MS, type ServerClock } from '../time';
 
+const MAX_CACHED_TOKEN_COUNT = 10_000;
+
 /** The authenticated device, and the account that it belonged to when its token was issued. */
 export interface Session {
   readonly accountId: string;
   readonly deviceId: string;
+}
+
+interface VerifiedToken {
+  readonly session: Session;
+  readonly expiryMs: number;
 }
 
 export interface AccessTokens {
@@ -30,6 +37,22 @@ export async function createAccessTokens(
     'sign',
     'verify',
   ]);
+  // A device sends one token for 15 minutes, and each signature check costs a thread pool job.
+  const verifiedTokens = new Map<string, VerifiedToken>();
+
+  async function verifyAndCacheToken(accessToken: string): Promise<VerifiedToken> {
+    const { payload } = await jwtVerify<Session>(accessToken, key, {
+      algorithms: ['HS256'],
+      currentDate: new Date(clock.getTimeMs()),
+    }).catch(() => {
+      throw createInvalidTokenError();
+    });
+    const { accountId, deviceId, exp: expirySeconds = 0 } = payload;
+    const verifiedToken = { session: { accountId, deviceId }, expiryMs: expirySeconds * SECOND_MS };
+    if (verifiedTokens.size >= MAX_CACHED_TOKEN_COUNT) verifiedTokens.clear();
+    verifiedTokens.set(accessToken, verifiedToken);
+    return verifiedToken;
+  }
 
   return {
     issueToken: ({ accountId, deviceId }) =>
@@ -39,15 +62,10 @@ export async function createAccessTokens(
         .sign(key),
 
     async verifyToken(accessToken) {
-      try {
-        const { payload } = await jwtVerify<Session>(accessToken, key, {
-          algorithms: ['HS256'],
-          currentDate: new Date(clock.getTimeMs()),
-        });
-        return { accountId: payload.accountId, deviceId: payload.deviceId };
-      } catch {
-        throw createInvalidTokenError();
-      }
+      const { session, expiryMs } =
+        verifiedTokens.get(accessToken) ?? (await verifyAndCacheToken(accessToken));
+      if (clock.getTimeMs() >= expiryMs) throw createInvalidTokenError();
+      return session;
     },
   };
 }

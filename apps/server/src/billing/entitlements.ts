@@ -16,12 +16,7 @@ export async function loadEntitlement(
   return deriveEntitlement(terms, nowMs);
 }
 
-export async function requireMembership(
-  database: Database,
-  accountId: string,
-  nowMs: number,
-): Promise<void> {
-  const entitlement = await loadEntitlement(database, accountId, nowMs);
+export function assertMembership(entitlement: Entitlement): void {
   if (!isMember(entitlement)) {
     const message = `Writes need a membership; the entitlement status is "${entitlement.status}"`;
     throw new ApiError({ code: 'membership-required', message });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Session } from '../accounts/accessTokens';
 import { lockAccounts, lockSessionAccount } from '../accounts/accountAccess';
-import { requireMembership } from '../billing/entitlements';
+import { assertMembership, loadEntitlement } from '../billing/entitlements';
 import type { Database, DatabaseTransaction } from '../database/tables';
 import type { ServerDependencies } from '../dependencies';
 import { hashText } from '../hash';
@@ -53,7 +53,7 @@ export async function putAsset(
   await database.transaction().execute(async (transaction) => {
     const account = await lockSessionAccount(transaction, session);
     assertEpoch(account, syncEpoch);
-    await requireMembership(transaction, accountId, clock.getTimeMs());
+    assertMembership(await loadEntitlement(transaction, accountId, clock.getTimeMs()));
     const missingHashes = await findMissingAssets(transaction, accountId, [hash]);
     if (missingHashes.length === 0) return;
 

@@ -1,4 +1,5 @@
 import type { DocumentState, DocumentUpload } from '@app/core/api/documents';
+import type { PurchaseTerm } from '@app/core/membership/entitlementRules';
 import { sql } from 'kysely';
 import type { Session } from '../accounts/accessTokens';
 import type { DatabaseTransaction, DocumentTable } from '../database/tables';
@@ -23,6 +24,12 @@ export interface CurrentDocument extends DocumentState {
   readonly appliedVersion: number | null;
 }
 
+interface WriteState {
+  readonly purchaseTerms: readonly PurchaseTerm[];
+  /** Undefined for a new document, and for an account without purchases, which cannot write. */
+  readonly current: CurrentDocument | undefined;
+}
+
 export const TOMBSTONE_ROW: DocumentRow = {
   isDeleted: true,
   type: '',
@@ -42,19 +49,25 @@ export function toDocumentRow({ thumbnailBase64, ...upload }: DocumentUpload): D
   return { ...upload, isDeleted: false, thumbnail, byteCount };
 }
 
-export async function findCurrentDocument(
+/** Reads the account's purchases and the document in one round trip. */
+export async function loadWriteState(
   transaction: DatabaseTransaction,
   { session, docId, mutationId }: Mutation,
-): Promise<CurrentDocument | undefined> {
-  const { rows } = await sql<CurrentDocument>`
-    select version, is_deleted, format_version, byte_count, asset_hashes,
-      (select version from mutations
-        where account_id = documents.account_id and doc_id = documents.doc_id
-          and device_id = ${session.deviceId} and mutation_id = ${mutationId}) as applied_version
-    from documents
-    where account_id = ${session.accountId} and doc_id = ${docId}
+): Promise<WriteState> {
+  const { rows } = await sql<PurchaseTerm & { document: CurrentDocument | null }>`
+    with document as (
+      select version, is_deleted, format_version, byte_count, asset_hashes,
+        (select version from mutations
+          where account_id = documents.account_id and doc_id = documents.doc_id
+            and device_id = ${session.deviceId} and mutation_id = ${mutationId}) as applied_version
+      from documents
+      where account_id = ${session.accountId} and doc_id = ${docId}
+    )
+    select product_id, is_trial, expires_at, (select to_json(document) from document) as document
+    from purchases
+    where account_id = ${session.accountId}
   `.execute(transaction);
-  return rows[0];
+  return { purchaseTerms: rows, current: rows[0]?.document ?? undefined };
 }
 
 /**

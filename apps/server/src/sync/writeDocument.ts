@@ -1,12 +1,13 @@
+import { deriveEntitlement } from '@app/core/membership/entitlementRules';
 import { lockSessionAccount } from '../accounts/accountAccess';
-import { requireMembership } from '../billing/entitlements';
+import { assertMembership } from '../billing/entitlements';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { deleteUnreferencedAssets, findMissingAssets } from './assets';
 import {
   type CurrentDocument,
   type DocumentRow,
-  findCurrentDocument,
+  loadWriteState,
   type Mutation,
   storeDocumentRow,
 } from './documentRows';
@@ -50,10 +51,10 @@ export function writeDocument(
     const account = await lockSessionAccount(transaction, mutation.session);
     assertEpoch(account, mutation.syncEpoch);
 
-    const current = await findCurrentDocument(transaction, mutation);
+    const { purchaseTerms, current } = await loadWriteState(transaction, mutation);
     if (current && current.appliedVersion !== null) return current.appliedVersion;
 
-    await requireMembership(transaction, accountId, clock.getTimeMs());
+    assertMembership(deriveEntitlement(purchaseTerms, clock.getTimeMs()));
     assertBaseVersion(current, mutation.baseVersion);
     assertFormatVersion(current, row);
     const addedBytes = row.byteCount - (current?.byteCount ?? 0);
