@@ -1,10 +1,11 @@
-import { accessSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { createRemoteJWKSet } from 'jose';
 import { APP_STORE_API_URLS } from './billing/apple/appStoreClient';
 import { createAppStoreVerifier } from './billing/apple/appStoreVerifier';
 import { createGooglePlayVerifier } from './billing/google/googlePlayVerifier';
 import { GOOGLE_KEY_SET_URL } from './billing/google/playNotifications';
+import { parseAppleKey, parseGoogleKey } from './billing/storeKeys';
 import type { StoreVerifier } from './billing/storeVerifier';
 import { buildServer } from './buildServer';
 import { parseConfig, type ServerConfig, serverConfigSchema } from './config';
@@ -21,7 +22,7 @@ function configureAppStore(config: ServerConfig): StoreVerifier {
     appAppleId: config.APPLE_APP_ID,
     issuerId: config.APPLE_ISSUER_ID,
     keyId: config.APPLE_KEY_ID,
-    privateKey: readFileSync(config.APPLE_PRIVATE_KEY_PATH, 'utf8'),
+    privateKey: parseAppleKey(readFileSync(config.APPLE_PRIVATE_KEY_PATH, 'utf8')),
     rootCertificates: config.APPLE_ROOT_CERTIFICATE_PATHS.map((path) => readFileSync(path)),
     hasOnlineChecks: true,
     apiUrls: APP_STORE_API_URLS,
@@ -30,12 +31,10 @@ function configureAppStore(config: ServerConfig): StoreVerifier {
 }
 
 function configureGooglePlay(config: ServerConfig): StoreVerifier {
-  const keyFile = config.GOOGLE_SERVICE_ACCOUNT_KEY_PATH;
-  // GoogleAuth reads the key on first use, so a wrong path would go unnoticed until a purchase.
-  accessSync(keyFile);
+  const account = parseGoogleKey(readFileSync(config.GOOGLE_SERVICE_ACCOUNT_KEY_PATH, 'utf8'));
   const scopes = ['https://www.googleapis.com/auth/androidpublisher'];
   const settings = {
-    publisher: androidpublisher({ version: 'v3', auth: new auth.GoogleAuth({ keyFile, scopes }) }),
+    publisher: androidpublisher({ version: 'v3', auth: new auth.JWT({ ...account, scopes }) }),
     packageName: config.GOOGLE_PACKAGE_NAME,
     push: {
       keySet: createRemoteJWKSet(new URL(GOOGLE_KEY_SET_URL)),
