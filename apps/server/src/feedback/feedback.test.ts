@@ -77,6 +77,19 @@ test('delivers a message after an SMTP outage', async () => {
   expect(inbox.messages).toHaveLength(1);
 });
 
+test('delivers a message after an outage of both SMTP and the database', async () => {
+  await postFeedback();
+  jest.spyOn(server.dependencies.mailer, 'sendSupportMail').mockImplementationOnce(async () => {
+    jest.spyOn(server.pool, 'connect').mockRejectedValueOnce(new Error('Database is down'));
+    throw new Error('SMTP is down');
+  });
+  await server.runDueJobs();
+
+  await server.runDueJobs();
+
+  expect(inbox.messages).toHaveLength(1);
+});
+
 test("keeps the user's text out of the envelope and headers", async () => {
   await postFeedback({
     contact: 'a\r\nBcc: other@example.com',

@@ -1,6 +1,9 @@
 import { createTransport } from 'nodemailer';
+import { SECOND_MS } from '../time';
 
 const FEEDBACK_SUBJECT = 'App feedback';
+/** With the defaults of up to 10 minutes, a silent mail server would delay the billing jobs. */
+const SMTP_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface Mailer {
   /** Sends plain `text` to the support inbox. No user input reaches a header. */
@@ -14,7 +17,11 @@ interface SmtpSettings {
 }
 
 export function createSmtpMailer({ smtpUrl, fromAddress, supportAddress }: SmtpSettings): Mailer {
-  const transport = createTransport(smtpUrl);
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
   return {
     async sendSupportMail(text) {
       await transport.sendMail({

@@ -16,7 +16,7 @@ type JobHandlers = {
 export function createWorkerOptions(
   dependencies: ServerDependencies,
   log: FastifyBaseLogger,
-): Pick<RunnerOptions, 'taskList' | 'crontab' | 'logger' | 'noHandleSignals'> {
+): Pick<RunnerOptions, 'taskList' | 'crontab' | 'logger' | 'noHandleSignals' | 'preset'> {
   const { database, clock } = dependencies;
   const jobHandlers: JobHandlers = {
     sendFeedback: ({ feedbackId }) => sendFeedback(dependencies, feedbackId),
@@ -38,5 +38,8 @@ export function createWorkerOptions(
       log[levelName === 'warning' ? 'warn' : levelName](message);
     }),
     noHandleSignals: true,
+    // Without batching, the worker does not await the query that records a job's outcome, so a
+    // dropped connection is an unhandled rejection and a stop can leave the job locked.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
