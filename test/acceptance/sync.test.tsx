@@ -6,6 +6,7 @@ import { pressControl } from '../support/renderApp';
 import { getBadge, renderSyncedApp } from '../support/syncedApp';
 
 const POLL_INTERVAL_MS = 30_000;
+const CHOICE_DELAY_MS = 1000;
 
 async function openLesson() {
   await pressControl(getCardName('Lesson'));
@@ -70,22 +71,40 @@ test('a postponed conflict can be resolved from its notice', async () => {
   await pressControl('Close');
 
   await pressControl('Review');
+  await app.advanceTime(CHOICE_DELAY_MS);
   await pressControl('Keep both');
   await app.advanceTime(2000);
 
   expect(listCardTitles().sort()).toEqual(['Lesson', 'Lesson (my copy)']);
 });
 
-test('keeping the cloud version reloads the open editor', async () => {
-  const app = await renderSyncedApp();
-  await openLesson();
-  await typeExpression('y=2');
-  await editOnTablet(app, 'y=3');
-  await app.advanceTime(POLL_INTERVAL_MS);
+describe('a conflict that arrives while the user is typing', () => {
+  async function renderConflictInEditor() {
+    const app = await renderSyncedApp();
+    await app.setConnected(false);
+    await openLesson();
+    await typeExpression('y=2');
+    await editOnTablet(app, 'y=3');
+    await app.setConnected(true);
+    await app.advanceTime(250);
+    await screen.findByRole('button', { name: 'Keep cloud' });
+    return app;
+  }
 
-  await pressControl('Keep cloud');
+  test('accepts no choice at first', async () => {
+    await renderConflictInEditor();
 
-  expect(await screen.findByDisplayValue('y=3')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: /^Keep /, disabled: true })).toHaveLength(3);
+  });
+
+  test('reloads the editor when the cloud version is kept', async () => {
+    const app = await renderConflictInEditor();
+    await app.advanceTime(CHOICE_DELAY_MS);
+
+    await pressControl('Keep cloud');
+
+    expect(await screen.findByDisplayValue('y=3')).toBeOnTheScreen();
+  });
 });
 
 test('a remote edit does not reload a document while one of its dialogs is open', async () => {

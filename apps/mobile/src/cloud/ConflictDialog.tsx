@@ -2,14 +2,18 @@ import type { Conflict, ConflictChoice, ResolutionOutcome } from '@app/core/sync
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DOCUMENTS_QUERY_KEY } from '../documents/documentQueries';
+import { useServices } from '../services/appServices';
 import { AppText } from '../ui/AppText';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { useCloud } from './CloudProvider';
 import { VersionPreview } from './VersionPreview';
+
+/** The dialog opens by itself, so a tap that was aimed at the keyboard below must not choose. */
+const CHOICE_DELAY_MS = 1000;
 
 const CHOICES = [
   { choice: 'mine', label: 'Keep mine', variant: 'secondary' },
@@ -24,6 +28,14 @@ const FAILURE_MESSAGES: Readonly<Record<ResolutionOutcome | 'failed', string | u
   failed: 'Your choice wasn’t saved. Check that this device has free space.',
 };
 
+/** Returns true from `delayMs` after the mount. */
+function useHasDelayElapsed(delayMs: number): boolean {
+  const { clock } = useServices();
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => clock.startTimer(() => setHasElapsed(true), delayMs), [clock, delayMs]);
+  return hasElapsed;
+}
+
 interface ConflictDialogProps {
   readonly documentId: string;
   /** Called when the user leaves the choice for later. */
@@ -33,6 +45,7 @@ interface ConflictDialogProps {
 /** Renders nothing while the document has no conflict. */
 export function ConflictDialog({ documentId, onClose }: ConflictDialogProps): ReactElement | null {
   const { sync } = useCloud();
+  const canChoose = useHasDelayElapsed(CHOICE_DELAY_MS);
   const { data: conflict, refetch } = useQuery({
     queryKey: [DOCUMENTS_QUERY_KEY, 'conflict', documentId],
     queryFn: async () => (await sync.findConflict(documentId)) ?? null,
@@ -55,7 +68,7 @@ export function ConflictDialog({ documentId, onClose }: ConflictDialogProps): Re
       actions={CHOICES.map(({ choice, label, variant }) => ({
         label,
         variant,
-        isDisabled: resolution.isPending,
+        isDisabled: !canChoose || resolution.isPending,
         onPress: () => resolution.mutate({ conflict, choice }),
       }))}
     >
