@@ -225,4 +225,14 @@ describe('images', () => {
 
     expect(await readThumbnail(tablet.storage.cache, version)).toBe('YWJj');
   });
+
+  test('a malformed thumbnail does not block its document', async () => {
+    const { phone } = await createSyncedDevices();
+    const version = { documentId: await phone.createGraph('y=2'), bodyRevision: 1, isDark: false };
+    await writeThumbnail(phone.storage.cache, version, 'YW\nJj');
+
+    await syncInOrder(phone);
+
+    expect(await phone.readBadge(version.documentId)).toBe('synced');
+  });
 });

@@ -1,5 +1,4 @@
-import type { DocumentUpload } from '../api/documents';
-import { MAX_THUMBNAIL_BASE64_LENGTH } from '../api/limits';
+import { documentUploadSchema, type DocumentUpload } from '../api/documents';
 import type { CreateId } from '../common/id';
 import { findAssetHashes } from '../document/assetReferences';
 import { replaceLocalVersion, type DocumentScope } from './applyChange';
@@ -28,8 +27,8 @@ async function createUpload(
     content: bodyText,
     // An imported file may refer to an image that it did not contain.
     assetHashes: await transaction.listStoredAssetHashes(findAssetHashes(bodyText)),
-    thumbnailBase64:
-      thumbnail && thumbnail.length <= MAX_THUMBNAIL_BASE64_LENGTH ? thumbnail : null,
+    // The server would refuse the whole document for an oversized or malformed thumbnail.
+    thumbnailBase64: documentUploadSchema.shape.thumbnailBase64.safeParse(thumbnail).data ?? null,
   };
 }
 
