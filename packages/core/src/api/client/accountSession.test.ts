@@ -35,6 +35,15 @@ test('an identity that cannot be stored is not registered', async () => {
   expect(backend.accounts.size).toBe(0);
 });
 
+test('a new identity registers before it requests a token', async () => {
+  const sendHttpRequest = jest.fn(createFakeBackend().sendHttpRequest);
+
+  await createAccountSession(createFakeDevice({ sendHttpRequest })).refreshAccount();
+
+  const paths = sendHttpRequest.mock.calls.map(([{ path }]) => path);
+  expect(paths).toEqual(['/v1/accounts', '/v1/tokens', '/v1/account']);
+});
+
 test('concurrent first requests register once', async () => {
   const sendHttpRequest = jest.fn(createFakeBackend().sendHttpRequest);
   const api = createApiClient(
@@ -48,7 +57,7 @@ test('concurrent first requests register once', async () => {
   );
 });
 
-test('a token request that failed offline is repeated', async () => {
+test('a registration that failed offline is repeated', async () => {
   const device = createFakeDevice(createFakeBackend());
   const session = createAccountSession(device);
   device.network.setConnected(false);

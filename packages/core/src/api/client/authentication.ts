@@ -54,9 +54,11 @@ export function createAuthenticatedSender(
     const identity = await identityStore.loadIdentity();
     if (!identity.ok) return identity;
 
-    const token = await postTokenRequest(identity.value.deviceSecret);
-    if (hasFailureCode(token, 'account-deleted')) await identityStore.replaceIdentity();
-    if (!hasFailureCode(token, 'unknown-device')) return token;
+    if (!identityStore.consumeNewIdentityFlag()) {
+      const token = await postTokenRequest(identity.value.deviceSecret);
+      if (hasFailureCode(token, 'account-deleted')) await identityStore.replaceIdentity();
+      if (!hasFailureCode(token, 'unknown-device')) return token;
+    }
 
     const registration = await registerDevice(identity.value);
     return registration.ok ? postTokenRequest(identity.value.deviceSecret) : registration;

@@ -31,6 +31,8 @@ export interface IdentityStore extends ReadonlyStore<Registration | undefined> {
   /** Keeps the device secret. */
   readonly setAccountId: (accountId: string) => IdentityResult;
   readonly replaceIdentity: () => IdentityResult;
+  /** Returns true once for each generated identity, which the server cannot know yet. */
+  readonly consumeNewIdentityFlag: () => boolean;
 }
 
 export function createIdentityStore({
@@ -40,6 +42,7 @@ export function createIdentityStore({
 }: IdentityDependencies): IdentityStore {
   const { setState, ...store } = createStore<Registration | undefined>(() => undefined);
   const enqueueTask = createTaskQueue();
+  let isIdentityNew = false;
 
   async function writeIdentity(identity: Registration): Promise<Registration> {
     await secureStorage.writeValue(IDENTITY_KEY, JSON.stringify(identity));
@@ -49,6 +52,7 @@ export function createIdentityStore({
   function writeNewIdentity(): Promise<Registration> {
     const bytes = createRandomBytes(DEVICE_SECRET_BYTE_COUNT);
     const deviceSecret = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+    isIdentityNew = true;
     return writeIdentity({ accountId: createId(), deviceSecret });
   }
 
@@ -76,6 +80,11 @@ export function createIdentityStore({
     ...store,
     loadIdentity: () => publishIdentity(readIdentity),
     replaceIdentity: () => publishIdentity(writeNewIdentity),
+    consumeNewIdentityFlag: () => {
+      const wasIdentityNew = isIdentityNew;
+      isIdentityNew = false;
+      return wasIdentityNew;
+    },
     setAccountId: (accountId) =>
       publishIdentity(async () => {
         const identity = await readIdentity();
