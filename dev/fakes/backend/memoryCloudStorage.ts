@@ -58,8 +58,9 @@ export function createMemoryCloudStorage(
   }
 
   function validateUpload(upload: DocumentUpload, current: DocumentUpload | null): ApiResult<void> {
-    if (current && upload.formatVersion < current.formatVersion)
+    if (current && upload.formatVersion < current.formatVersion) {
       return createFailure('format-outdated');
+    }
     if (isOverQuota(getDocumentByteCount(upload) - getDocumentByteCount(current))) {
       return createFailure('quota-exceeded');
     }
@@ -72,8 +73,9 @@ export function createMemoryCloudStorage(
     const { documentId, mutationId, baseVersion, upload } = write;
     const writeKey = `${deviceSecret}/${documentId}`;
     const appliedWrite = account.appliedWrites.get(writeKey);
-    if (appliedWrite?.mutationId === mutationId)
+    if (appliedWrite?.mutationId === mutationId) {
       return createSuccess({ version: appliedWrite.version });
+    }
     if (!canWrite()) return createFailure('membership-required');
 
     const entry = account.entries.get(documentId);

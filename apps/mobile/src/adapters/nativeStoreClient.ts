@@ -97,8 +97,9 @@ function buildPurchaseRequest(plan: Plan, billingToken: string): RequestPurchase
   const sku = plan.productId;
   const apple = { sku, appAccountToken: billingToken };
   const google = { skus: [sku], obfuscatedAccountId: billingToken };
-  if (plan.productId !== SUBSCRIPTION_PRODUCT_ID)
+  if (plan.productId !== SUBSCRIPTION_PRODUCT_ID) {
     return { type: 'in-app', request: { apple, google } };
+  }
 
   const subscriptionOffers = plan.offerToken ? [{ sku, offerToken: plan.offerToken }] : [];
   return { type: 'subs', request: { apple, google: { ...google, subscriptionOffers } } };
@@ -129,8 +130,9 @@ async function purchasePlan(
 ): Promise<StoreResult<StoreTransaction>> {
   const purchase = await callStore(() => waitForPurchase(plan, billingToken));
   if (!purchase.ok) return purchase;
-  if (purchase.value.purchaseState === 'pending')
+  if (purchase.value.purchaseState === 'pending') {
     return { ok: false, error: { code: 'purchase-pending' } };
+  }
 
   const transaction = convertPurchases([purchase.value]);
   return transaction

@@ -104,7 +104,8 @@ export async function fetchPlans(): Promise<Plan[]> {
   const products: ProductOrSubscription[] = (await fetchProducts({ skus, type: 'all' })) ?? [];
   const plans = await Promise.all(products.map(convertProduct));
   const orderedPlans = skus.flatMap((sku) => plans.find((plan) => plan?.productId === sku) ?? []);
-  if (orderedPlans.length === 0)
+  if (orderedPlans.length === 0) {
     throw new Error(`The store offers none of skus (${skus.join(', ')})`);
+  }
   return orderedPlans;
 }

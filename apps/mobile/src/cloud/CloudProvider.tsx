@@ -4,6 +4,7 @@ import { useServices } from '../services/appServices';
 import { useStorage } from '../storage/StorageProvider';
 import { createRequiredContext } from '../ui/createRequiredContext';
 import { createCloud, type Cloud } from './createCloud';
+import { useRetryTriggers } from './useRetryTriggers';
 
 const [CloudContext, useCloud] = createRequiredContext<Cloud>('CloudContext');
 
@@ -17,11 +18,11 @@ export function CloudProvider({ children }: { readonly children: ReactNode }): R
   const { sync } = cloud;
 
   useEffect(() => sync.startEngine(), [sync]);
-  useEffect(() => services.subscribeToReconnect(() => void sync.resumeSync()), [services, sync]);
+  useRetryTriggers(sync.resumeSync);
   useEffect(() => {
-    // Also on entering the background, where the OS allows a few seconds to upload the last edit.
+    // The OS allows a few seconds in the background, in which the last edit is uploaded.
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'inactive') void sync.resumeSync();
+      if (state === 'background') void sync.resumeSync();
     });
     return () => subscription.remove();
   }, [sync]);

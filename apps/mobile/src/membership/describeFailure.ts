@@ -59,8 +59,9 @@ const FAILURE_REPORTS: Partial<Record<MembershipFailure['code'], Report>> = {
 };
 
 export function describeFailure(failure: MembershipFailure): Report {
-  if (failure.code !== 'rate-limited')
+  if (failure.code !== 'rate-limited') {
     return FAILURE_REPORTS[failure.code] ?? SERVER_FAILURE_REPORT;
+  }
 
   const minuteCount = Math.max(1, Math.ceil(failure.retryAfterSeconds / SECONDS_PER_MINUTE));
   return {

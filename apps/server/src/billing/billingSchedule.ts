@@ -25,12 +25,14 @@ export async function schedulePurchaseJobs(
 ): Promise<void> {
   const { store, purchaseId, productId } = purchase;
   const reference = { store, purchaseId, productId };
-  if (purchase.needsAcknowledgement)
+  if (purchase.needsAcknowledgement) {
     await enqueueJob(transaction, 'acknowledgePurchase', reference);
+  }
 
   const refreshMs = getNextRefreshMs(purchase, nowMs);
-  if (refreshMs !== undefined)
+  if (refreshMs !== undefined) {
     await scheduleJob(transaction, 'refreshPurchase', reference, refreshMs);
+  }
 }
 
 /** Moves the account's purge to the end of the retention period after its current expiry. */

@@ -99,8 +99,9 @@ export function createFeedbackQueue({
     if (!parsedDraft.ok) return parsedDraft;
 
     const unsentCount = store.getState().filter(({ state }) => state !== 'sent').length;
-    if (unsentCount >= MAX_UNSENT_MESSAGE_COUNT)
+    if (unsentCount >= MAX_UNSENT_MESSAGE_COUNT) {
       return { ok: false, error: { body: QUEUE_FULL_MESSAGE } };
+    }
 
     const message: FeedbackMessage = {
       ...parsedDraft.value,

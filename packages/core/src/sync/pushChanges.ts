@@ -53,8 +53,9 @@ async function handleRefusal(
     if (isUnknownToServer) await records.deleteRow(documentId);
   });
   if (failure.code === 'version-mismatch') return 'outdated';
-  if (upload === null || !isDocumentFailureReason(failure.code))
+  if (upload === null || !isDocumentFailureReason(failure.code)) {
     throw new SyncInterruption(failure);
+  }
 
   failureLog.recordFailure({
     documentId,

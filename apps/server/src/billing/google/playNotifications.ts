@@ -70,8 +70,9 @@ export function parsePush(body: unknown, packageName: string): StoreNotification
     oneTimeProductNotification: product,
     voidedPurchaseNotification: refund,
   } = notification;
-  if (subscription)
+  if (subscription) {
     return createPurchaseChange(subscription.purchaseToken, SUBSCRIPTION_PRODUCT_ID);
+  }
   if (product) return createPurchaseChange(product.purchaseToken, LIFETIME_PRODUCT_ID);
   if (!refund) return { kind: 'ignored' };
 
