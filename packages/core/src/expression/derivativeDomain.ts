@@ -9,9 +9,9 @@ import {
 } from './syntaxTree';
 import { getChildren, substituteVariables } from './traverse';
 
-/** The two sides of a join are compared at this distance from it. */
-const SIDE_OFFSET = createNumber(1e-10);
-const MIN_JUMP_SIZE = createNumber(1e-5);
+/** The two sides of a join are compared at this distance from it: more than rounding error. */
+const SIDE_OFFSET = createNumber(2e-8);
+const MIN_JUMP_SIZE = createNumber(1e-4);
 /** Not a NaN literal, which the formatters cannot print. */
 const UNDEFINED_VALUE = createBinary('/', ZERO, ZERO);
 

@@ -137,15 +137,17 @@ function findCandidates(search: RootSearch): number[] {
     .concat(turns.flatMap((x) => findRootsAtTurn(search, x, step)));
 }
 
-/** Sorts `positions` and merges those that differ only by rounding error. */
+/** Sorts `positions`, and keeps the median of each run that differs only by rounding error. */
 export function deduplicatePositions(positions: readonly number[], range: Interval): number[] {
-  const distinctPositions: number[] = [];
+  const runs: number[][] = [];
+  let run: number[] = [];
   let previous = -Infinity;
   for (const x of [...positions].sort((a, b) => a - b)) {
-    if (x - previous > ROOT_RESOLUTION * getPositionScale(x, range)) distinctPositions.push(x);
+    if (x - previous > ROOT_RESOLUTION * getPositionScale(x, range)) runs.push((run = []));
+    run.push(x);
     previous = x;
   }
-  return distinctPositions;
+  return runs.map((members) => members[Math.floor((members.length - 1) / 2)] ?? NaN);
 }
 
 /**

@@ -84,7 +84,8 @@ function traceOutlines(
     .map(createMargin)
     .reduce((left, right) => ({ kind: 'binaryCall', name: 'min', left, right }));
   const tree = applyRestriction(smallestMargin, restriction);
-  const lattice = chooseLattice({ tree, tracedTrees: [tree], plotCount: 1 }, viewport, quality);
+  const plotCount = comparisons.length;
+  const lattice = chooseLattice({ tracedTrees: [tree], plotCount }, viewport, quality);
   const { columnCount, rowCount } = lattice;
   const getMargin = createField(compileExpression(tree, COORDINATE_NAMES), lattice);
   const field: Field = (x, y) =>

@@ -64,3 +64,15 @@ test('a document can turn the markers off', () => {
 test('a named point is labelled', () => {
   expect(listTexts(buildNodes(createGraphContent(['A=(1,2)'])))).toEqual(['A']);
 });
+
+test('a point is drawn above the curve of a later row', () => {
+  const nodes = buildNodes(createGraphContent(['(1,1)', 'y=x']));
+
+  expect(nodes.map(({ id }) => id)).toEqual(['row1:curve0', 'row0:point']);
+});
+
+test('a derivative has only open circles at a corner', () => {
+  const nodes = buildNodes(createGraphContent(["y=f'(x)", 'f(x)={x<1: x^2, x}']));
+
+  expect(nodes.map(({ id }) => id)).toEqual(['row0:curve0', 'row0:openPoints', 'row1:curve0']);
+});

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { createMemoizer } from '../../common/memoize';
 import { containsPoint } from '../../math/bounds';
 import type { Polyline } from '../../math/clipping';
@@ -127,9 +128,11 @@ export function buildGraphNodes(
   rows: readonly EvaluatedRow[],
   options: GraphSceneOptions,
 ): SceneNode[] {
-  const rowNodes = rows
-    .filter(({ row }) => !row.isHidden)
-    .map((row) => buildRowNodes(row, settings, options));
+  const visibleRows = rows.filter(({ row }) => !row.isHidden);
+  // Points go last, so that no curve or marker covers them.
+  const rowNodes = sort(visibleRows, ({ result }) => result.kind === 'point').map((row) =>
+    buildRowNodes(row, settings, options),
+  );
   return rowNodes
     .flatMap(({ nodes }) => nodes)
     .concat(removeOverlappingEquations(rowNodes.flatMap(({ equationNodes }) => equationNodes)));

@@ -2,8 +2,7 @@ import { createViewport, parseCurve } from '../test/plotFixtures';
 import { chooseLattice } from './chooseLattice';
 
 function getCellSizePx(source: string, plotCount = 1) {
-  const tree = parseCurve(source).expression;
-  const request = { tree, tracedTrees: [tree], plotCount };
+  const request = { tracedTrees: [parseCurve(source).expression], plotCount };
   return chooseLattice(request, createViewport(), 'rest').cellSizePx;
 }
 

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { max, sum } from 'd3-array';
 import { compileExpression } from '../../expression/compile';
 import type { ExpressionNode } from '../../expression/syntaxTree';
 import type { Viewport } from '../../math/viewport';
@@ -9,8 +9,6 @@ import { scanCoarseGrid } from './coarseScan';
 import { createField, createLattice, type Lattice } from './lattice';
 
 interface LatticeRequest {
-  /** The curve whose density is measured. */
-  readonly tree: ExpressionNode;
   /** The trees that are traced on the lattice, one after another. */
   readonly tracedTrees: readonly ExpressionNode[];
   /** The number of plots that share one row's budget, as the boundaries of a region do. */
@@ -19,8 +17,8 @@ interface LatticeRequest {
 
 /** A higher `getEvaluationCost` gets larger cells, which bounds the cost of the coarse scan. */
 const MAX_FULL_RESOLUTION_COST = 100;
-/** The budget for tracing: `getEvaluationCost` times the number of coarse edges searched. */
-const MAX_TRACING_COST = 400_000;
+/** The budget for a dense curve: `getEvaluationCost` times the number of coarse edges searched. */
+const MAX_TRACING_COSTS = { intricate: 400_000, rest: 200_000 };
 const MIN_INTRICATE_EDGE_DENSITY = 1;
 const MAX_RESOLVED_EDGE_DENSITY = 1.75;
 
@@ -28,10 +26,13 @@ function countCells({ columnCount, rowCount }: Lattice): number {
   return columnCount * rowCount;
 }
 
-/** Returns the number of edges that need a finer search, for each coarse cell. */
-function measureEdgeDensity(tree: ExpressionNode, lattice: Lattice): number {
-  const field = createField(compileExpression(tree, COORDINATE_NAMES), lattice);
-  return scanCoarseGrid(field, lattice).edges.length / countCells(lattice);
+/** Returns the number of edges that need a finer search, for each cell of the densest tree. */
+function measureEdgeDensity(trees: readonly ExpressionNode[], lattice: Lattice): number {
+  const edgeCounts = trees.map((tree) => {
+    const field = createField(compileExpression(tree, COORDINATE_NAMES), lattice);
+    return scanCoarseGrid(field, lattice).edges.length;
+  });
+  return (max(edgeCounts) ?? 0) / countCells(lattice);
 }
 
 /**
@@ -39,7 +40,7 @@ function measureEdgeDensity(tree: ExpressionNode, lattice: Lattice): number {
  * Cells then grow until the predicted cost is within budget, so that no input takes seconds.
  */
 export function chooseLattice(
-  { tree, tracedTrees, plotCount }: LatticeRequest,
+  { tracedTrees, plotCount }: LatticeRequest,
   viewport: Viewport,
   quality: PlotQuality,
 ): Lattice {
@@ -47,13 +48,16 @@ export function chooseLattice(
   const scanCostRatio = Math.max(1, evaluationCost / MAX_FULL_RESOLUTION_COST);
   const coarsest = createLattice(viewport, 'interactive', scanCostRatio);
   if (quality === 'interactive') return coarsest;
-  if (measureEdgeDensity(tree, coarsest) <= MIN_INTRICATE_EDGE_DENSITY) {
+  if (measureEdgeDensity(tracedTrees, coarsest) <= MIN_INTRICATE_EDGE_DENSITY) {
     return createLattice(viewport, 'rest', scanCostRatio);
   }
 
-  const density = measureEdgeDensity(tree, createLattice(viewport, 'intricate', scanCostRatio));
+  const density = measureEdgeDensity(
+    tracedTrees,
+    createLattice(viewport, 'intricate', scanCostRatio),
+  );
   const denseQuality = density < MAX_RESOLVED_EDGE_DENSITY ? 'intricate' : 'rest';
   const edgeCount = density * countCells(createLattice(viewport, denseQuality, 1));
-  const tracingCostRatio = (edgeCount * evaluationCost) / MAX_TRACING_COST;
+  const tracingCostRatio = (edgeCount * evaluationCost) / MAX_TRACING_COSTS[denseQuality];
   return createLattice(viewport, denseQuality, Math.max(scanCostRatio, tracingCostRatio));
 }

@@ -74,7 +74,7 @@ export function plotImplicitCurve(
 ): Polyline[] {
   const factors = listFactors(expression);
   const tracedTrees = factors.length > MAX_FACTOR_COUNT ? [expression] : factors;
-  const lattice = chooseLattice({ tree: expression, tracedTrees, plotCount }, viewport, quality);
+  const lattice = chooseLattice({ tracedTrees, plotCount }, viewport, quality);
   const compileField = (node: ExpressionNode): Field =>
     createField(compileExpression(node, COORDINATE_NAMES), lattice);
   const wholeField = compileField(expression);
