@@ -5,7 +5,7 @@ const STEPS_PER_SEGMENT = 6;
 /** A finger that lifts sooner starts a fling, and Chromium spends the next tap on stopping it. */
 const FLING_TIMEOUT_MS = 100;
 
-export function waitForFrame(page: Page) {
+function waitForFrame(page: Page) {
   return page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 }
 

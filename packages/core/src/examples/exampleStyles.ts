@@ -6,7 +6,7 @@ export const RED = CONTENT_COLORS.red.color;
 export const GREEN = CONTENT_COLORS.green.color;
 export const ORANGE = CONTENT_COLORS.orange.color;
 export const PURPLE = CONTENT_COLORS.purple.color;
-export const GRAY = CONTENT_COLORS.gray.color;
+const GRAY = CONTENT_COLORS.gray.color;
 export const BLACK = CONTENT_COLORS.black.color;
 
 export const THIN_LINE: LineStyle = { color: GRAY, width: LINE_WIDTHS.thin, dash: 'solid' };

@@ -7,7 +7,7 @@ import type { PlaneContent } from '@app/core/plane/planeContent';
 import type { PlotQuality } from '@app/core/plot/plotQuality';
 import memoizeOne from 'memoize-one';
 import { useCallback, useSyncExternalStore } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '../../ui/createRequiredContext';
 
 export type PlaneStore = EditorStore<PlaneContent, View2d>;
