@@ -12,6 +12,7 @@ test.each([
   ['2027-01-11T09:00:00', 'Monday'],
   ['2027-01-08T13:00:00', '8 Jan'],
   ['2026-12-03T09:00:00', '3 Dec 2026'],
+  ['an invalid date', 'Date unknown'],
 ])('%s is shown as “%s”', (time, expectedText) => {
   expect(formatModifiedTime(Date.parse(time), FRIDAY_NOON_MS)).toBe(expectedText);
 });

@@ -2,11 +2,9 @@ import { EMPTY_BODIES } from '@app/core/document/documentBody';
 import { serializeDocument } from '@app/core/document/serializeDocument';
 import { createTestPhoto } from '@app/core/whiteboard/test/testItems';
 import { createTestStorage, PNG_URI } from '../storage/test/createTestStorage';
+import { listCallIndices } from '../storage/test/storageCalls';
 import { exportDocument } from './exportDocument';
 import { prepareImport } from './importDocument';
-
-/** Storing the photo, BEGIN, two inserts and COMMIT. */
-const IMPORT_CALL_INDICES = [0, 1, 2, 3, 4];
 
 async function exportBoardWithPhoto() {
   const { assets } = await createTestStorage();
@@ -49,15 +47,18 @@ test('an oversized file is not read', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
-test.each(IMPORT_CALL_INDICES)('a fault in storage call %i adds no document', async (callIndex) => {
-  const { text } = await exportBoardWithPhoto();
-  const { assets, documents, faults } = await createTestStorage();
-  faults.injectFaults(callIndex, 1);
+test('an import adds no document, whichever storage call fails', async () => {
+  const file = createPickedFile((await exportBoardWithPhoto()).text);
+  const importFile = async ({ assets, documents }) =>
+    documents.createDocument((await prepareImport(file, assets)).value);
+  const callIndices = await listCallIndices(await createTestStorage(), importFile);
+  const storage = await createTestStorage();
 
-  const pendingImport = prepareImport(createPickedFile(text), assets).then(({ value }) =>
-    documents.createDocument(value),
-  );
+  for (const callIndex of callIndices) {
+    storage.faults.injectFaults(callIndex, 1);
 
-  await expect(pendingImport).rejects.toThrow('Injected fault');
-  expect(await documents.listDocuments()).toEqual([]);
+    await expect(importFile(storage)).rejects.toThrow('Injected fault');
+
+    expect(await storage.documents.listDocuments()).toEqual([]);
+  }
 });

@@ -36,5 +36,6 @@ export async function prepareImport(
   for (const [hash, dataUri] of assetUris) {
     if ((await assets.saveAsset(dataUri)) !== hash) return { ok: false, error: 'damaged' };
   }
-  return { ok: true, value: { type: body.type, title, bodyText: serializeDocument(body) } };
+  // `body` is its own `validBody`, because `parseDocumentFile` has validated it.
+  return { ok: true, value: { type: body.type, title, bodyText: serializeDocument(body, body) } };
 }

@@ -1,15 +1,13 @@
 import { migrateDatabase } from './migrations';
 import { createSqlDatabase } from './sqlDatabase';
 import { createTestDevice } from './test/createTestStorage';
+import { listCallIndices } from './test/storageCalls';
 
 const SCRIPTS = [
   `CREATE TABLE notes (text TEXT); INSERT INTO notes VALUES ('kept')`,
   'ALTER TABLE notes ADD COLUMN priority INTEGER DEFAULT 1',
   'UPDATE notes SET priority = priority + 1',
 ];
-
-/** BEGIN, reading the version, two scripts, writing the version and COMMIT. */
-const UPGRADE_CALL_INDICES = [0, 1, 2, 3, 4, 5];
 
 async function createVersionOneDatabase() {
   const { faults } = createTestDevice();
@@ -33,12 +31,18 @@ test('rejects the database of a newer app', async () => {
   await expect(migrateDatabase(database, [])).rejects.toThrow('user_version (1) must be at most 0');
 });
 
-test.each(UPGRADE_CALL_INDICES)('a fault in call %i keeps the old version', async (callIndex) => {
+test('keeps the old version, whichever storage call fails', async () => {
+  const callIndices = await listCallIndices(await createVersionOneDatabase(), ({ database }) =>
+    migrateDatabase(database, SCRIPTS),
+  );
   const { database, faults } = await createVersionOneDatabase();
-  faults.injectFaults(callIndex, 1);
 
-  await expect(migrateDatabase(database, SCRIPTS)).rejects.toThrow('Injected fault');
+  for (const callIndex of callIndices) {
+    faults.injectFaults(callIndex, 1);
 
-  const rows = await database.queryRows('SELECT * FROM notes, pragma_user_version');
-  expect(rows).toEqual([{ text: 'kept', user_version: 1 }]);
+    await expect(migrateDatabase(database, SCRIPTS)).rejects.toThrow('Injected fault');
+
+    const rows = await database.queryRows('SELECT * FROM notes, pragma_user_version');
+    expect(rows).toEqual([{ text: 'kept', user_version: 1 }]);
+  }
 });

@@ -14,6 +14,7 @@ import { createObservableDatabase } from './observableDatabase';
 import { loadPreferenceRepository, type PreferenceRepository } from './preferenceRepository';
 import { createSqlDatabase, type SqlDatabase } from './sqlDatabase';
 import { createSqliteSyncRepository } from './sync/sqliteSyncRepository';
+import { deleteCorruptSyncRows } from './sync/syncMetadata';
 
 /** In characters. Enough for the thumbnails of 1,000 documents in both themes. */
 const MAX_CACHE_LENGTH = 100_000_000;
@@ -62,6 +63,7 @@ export async function openStorage({
 
   // A full disk must not prevent reading, so a failed cleanup is left for the next launch.
   await Promise.allSettled([
+    deleteCorruptSyncRows(database),
     storage.deletedDocuments.purgeExpiredDocuments(),
     storage.assets.deleteUnreferencedAssets(),
     storage.cache.evictOldestEntries(MAX_CACHE_LENGTH),

@@ -96,6 +96,19 @@ async function readKnownVersions(
   return new Map(rows.map(({ documentId, knownVersion }) => [documentId, knownVersion]));
 }
 
+/**
+ * One row of invalid JSON would fail every sync run. Deleting it loses no edit: a write is prepared
+ * again from its document, and resetting `cursor` downloads the cloud version of a conflict again.
+ */
+export function deleteCorruptSyncRows({ executeScript }: SqlConnection): Promise<void> {
+  return executeScript(
+    `UPDATE sync_settings SET cursor = 0
+     WHERE EXISTS (SELECT 1 FROM sync_conflicts WHERE NOT json_valid(cloud_json));
+     DELETE FROM sync_conflicts WHERE NOT json_valid(cloud_json);
+     DELETE FROM sync_writes WHERE NOT json_valid(write_json);`,
+  );
+}
+
 export function openSyncMetadata(
   connection: SqlConnection,
 ): Omit<SyncTransaction, keyof LocalDocuments> {
