@@ -31,6 +31,10 @@ function listPathData(role: string, viewport = VIEWPORT) {
   );
 }
 
+function listLabelNodes() {
+  return buildNodes().filter((node) => node.kind === 'text');
+}
+
 function setStyle(label: string, changes: Partial<ObjectStyle>) {
   editor.store.commitEdit((content) => updateStyle(content, editor.getObject(label).id, changes));
 }
@@ -112,10 +116,28 @@ test('the label of a point that did not move keeps its identity', () => {
   expect(findLabelNode()).toBe(nodeBefore);
 });
 
+test('the labels of two nearby points are on separate lines', () => {
+  editor.applyTool('point', [1, 1], [1.5, 1]);
+
+  const [labelA, labelB] = listLabelNodes();
+
+  expect(Math.abs(labelA.y - labelB.y)).toBeGreaterThanOrEqual(labelA.fontSize);
+});
+
+test('a label that the user has positioned may overlap another', () => {
+  editor.applyTool('point', [1, 1], [1.5, 1]);
+  setStyle('A', { labelOffset: { x: 20, y: 0 } });
+  setStyle('B', { labelOffset: { x: 20, y: 0 } });
+
+  const [labelA, labelB] = listLabelNodes();
+
+  expect(labelB.y).toBe(labelA.y);
+});
+
 test('a crowded view shows only its first 100 labels', () => {
   editor.applyTool('point', ...cross(range(-5, 6), range(-5, 6)));
 
-  expect(buildNodes().filter(({ kind }) => kind === 'text')).toHaveLength(100);
+  expect(listLabelNodes()).toHaveLength(100);
 });
 
 test('the bounds enclose a circle and ignore a line', () => {

@@ -1,6 +1,6 @@
 import { createMemoizer, type Memoize } from '../../common/memoize';
 import { containsPoint, expandBounds } from '../../math/bounds';
-import { addVectors, ORIGIN, scaleVector, type Point, type Vector } from '../../math/vector';
+import { addVectors, ORIGIN, scaleVector, type Vector } from '../../math/vector';
 import { getScreenBounds, toScreenPoint, type Size, type Viewport } from '../../math/viewport';
 import type { SceneFont } from '../../scene/sceneNode';
 import { estimateTextWidth } from '../../scene/textWidth';
@@ -13,6 +13,7 @@ import { getPolarPoint } from '../values/angles';
 import type { GeometryValue } from '../values/geometryValue';
 import { getLabelAnchor, type LabelAnchor } from './labelAnchor';
 import { DEFAULT_LABEL_ANGLE, listLabelAngles } from './labelAngles';
+import { findFreeCenterY, type LabelBox } from './labelOverlap';
 import { toScreenDirection } from './screenShapes';
 
 const NAME_FONT_SIZE = 19;
@@ -28,12 +29,9 @@ interface LabelText extends Size {
   readonly fontSize: number;
 }
 
-/** In screen pixels. */
-export interface LabelLayout extends LabelText {
+export interface LabelLayout extends LabelText, LabelBox {
   readonly object: GeometryObject;
   readonly isPointLabel: boolean;
-  readonly anchor: Point;
-  readonly center: Point;
 }
 
 type MemoizeLayout = Memoize<GeometryObject, LabelLayout | undefined>;
@@ -41,6 +39,7 @@ type MemoizeLayout = Memoize<GeometryObject, LabelLayout | undefined>;
 /** One cache for each viewport, so that a hit test or an export does not evict the canvas's. */
 const memoizeLayoutCache = createMemoizer<Viewport, MemoizeLayout>();
 const memoizeName = createMemoizer<GeometryObject, LabelText>();
+const memoizeMovedLayout = createMemoizer<LabelLayout, LabelLayout>();
 
 function measureText(text: string, font: SceneFont, fontSize: number): LabelText {
   return { text, font, fontSize, width: estimateTextWidth(text, fontSize), height: fontSize };
@@ -88,6 +87,15 @@ function layoutLabel(
   return { object, isPointLabel, text, font, fontSize, width, height, anchor, center };
 }
 
+/** A label that the user has positioned stays where it is. */
+function resolveOverlap(layout: LabelLayout, earlierLayouts: readonly LabelLayout[]): LabelLayout {
+  if (layout.object.style.labelOffset !== undefined) return layout;
+
+  const y = findFreeCenterY(layout, earlierLayouts);
+  if (y === layout.center.y) return layout;
+  return memoizeMovedLayout(layout, [y], () => ({ ...layout, center: { x: layout.center.x, y } }));
+}
+
 /** The labels in view, earliest objects first. One that has not moved keeps its identity. */
 export function listLabelLayouts(figure: Figure, viewport: Viewport): LabelLayout[] {
   const memoizeLayout = memoizeLayoutCache(viewport, [], createMemoizer);
@@ -103,7 +111,7 @@ export function listLabelLayouts(figure: Figure, viewport: Viewport): LabelLayou
     const layout = memoizeLayout(object, [value, viewport, labelAngle], () =>
       layoutLabel(figure, object, value, viewport, labelAngle),
     );
-    if (layout) layouts.push(layout);
+    if (layout) layouts.push(resolveOverlap(layout, layouts));
   });
   return layouts;
 }
