@@ -76,19 +76,20 @@ function convertPurchases(purchases: readonly Purchase[]): StoreTransaction | un
   };
 }
 
+/** Returns the id that all periods of one subscription share. */
+function getOriginalId(purchase: Purchase): string {
+  if (!('originalTransactionIdentifierIOS' in purchase)) return purchase.id;
+  return purchase.originalTransactionIdentifierIOS || purchase.id;
+}
+
 /** The App Store lists each renewal as a transaction, and the server needs only the latest. */
 async function listTransactions(): Promise<StoreTransaction[]> {
   const purchases = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
   const purchasesByOriginalId = new Map<string, Purchase[]>();
   for (const purchase of [...purchases].sort((a, b) => b.transactionDate - a.transactionDate)) {
-    const originalId =
-      ('originalTransactionIdentifierIOS' in purchase &&
-        purchase.originalTransactionIdentifierIOS) ||
-      purchase.id;
-    purchasesByOriginalId.set(originalId, [
-      ...(purchasesByOriginalId.get(originalId) ?? []),
-      purchase,
-    ]);
+    const originalId = getOriginalId(purchase);
+    const laterPeriods = purchasesByOriginalId.get(originalId) ?? [];
+    purchasesByOriginalId.set(originalId, [...laterPeriods, purchase]);
   }
   return [...purchasesByOriginalId.values()].flatMap((group) => convertPurchases(group) ?? []);
 }

@@ -61,8 +61,9 @@ function getColor(element: LiteElement): string | undefined {
   if (['', 'none', 'currentColor'].includes(cssColor) || isDefaultRuleColor) return undefined;
 
   const color = parseFormulaColor(cssColor);
-  if (color === undefined)
+  if (color === undefined) {
     throw new FormulaError(`“${cssColor}” isn’t a known colour. Try red, blue or green.`);
+  }
   return color;
 }
 

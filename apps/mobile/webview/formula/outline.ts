@@ -23,9 +23,9 @@ export function parseOutline(pathData: string, transform: string): Outline {
   path.iterate((segment, _index, startX, startY) => {
     const [command, ...coordinates] = segment;
     if (segment[0] === 'H') outline.push({ command: 'L', points: [{ x: segment[1], y: startY }] });
-    else if (segment[0] === 'V')
+    else if (segment[0] === 'V') {
       outline.push({ command: 'L', points: [{ x: startX, y: segment[1] }] });
-    else outline.push({ command, points: toPoints(coordinates) });
+    } else outline.push({ command, points: toPoints(coordinates) });
   });
   return outline;
 }

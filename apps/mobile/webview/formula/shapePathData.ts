@@ -60,8 +60,9 @@ function formatRectangle(rectangle: LiteElement): string {
   const top = getNumber(rectangle, 'y');
   const right = left + getNumber(rectangle, 'width');
   const bottom = top + getNumber(rectangle, 'height');
-  if (getAttribute(rectangle, 'fill') !== 'none')
+  if (getAttribute(rectangle, 'fill') !== 'none') {
     return `M${left} ${top}V${bottom}H${right}V${top}Z`;
+  }
 
   // The inner contour of a frame runs in the opposite direction, which makes it a hole.
   const inset = getStrokeWidth(rectangle) / 2;

@@ -42,8 +42,9 @@ describe('drawing', () => {
   test('draws once for many messages between two frames', () => {
     const page = createLoadedPage();
 
-    for (const a of [2, 3, 4])
+    for (const a of [2, 3, 4]) {
       page.receiveMessage({ type: 'setParameterOverrides', overrides: { a } });
+    }
     page.runFrames(50);
 
     expect(page.drawnFrames).toHaveLength(1);

@@ -6,7 +6,7 @@ import type { Size } from '../math/viewport';
 export interface Example {
   readonly type: DocumentType;
   readonly title: string;
-  /** Tells the user what to try. It has to fit two short lines above the canvas. */
+  /** Tells the user what to try. It must fit in two short lines above the canvas. */
   readonly hint: string;
   /** The editor tab with the controls that `hint` names, when that is not the first tab. */
   readonly tabLabel?: 'Table' | 'Measurements' | 'Solids';

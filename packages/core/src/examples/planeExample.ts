@@ -15,7 +15,7 @@ interface PlaneExampleDefinition extends ExampleCaption {
   readonly worldBounds: Bounds;
   /** Scales each axis separately to fill the canvas, which distorts circles and angles. */
   readonly isStretchable?: boolean;
-  readonly buildContent: (plane: PlaneBuilder) => void;
+  readonly buildContent: (builder: PlaneBuilder) => void;
 }
 
 interface PlaneExample extends Example {
@@ -36,9 +36,9 @@ export function definePlaneExample(definition: PlaneExampleDefinition): PlaneExa
   const createView = isStretchable ? createViewFromBounds : createUniformView;
 
   function buildBody(canvasSize: Size): DocumentBody<PlaneType> {
-    const plane = createPlaneBuilder(EMPTY_BODIES[type].content);
-    buildContent(plane);
-    return { type, content: plane.getContent(), view: createView(worldBounds, canvasSize) };
+    const builder = createPlaneBuilder(EMPTY_BODIES[type].content);
+    buildContent(builder);
+    return { type, content: builder.getContent(), view: createView(worldBounds, canvasSize) };
   }
 
   return { type, title, hint, tabLabel, buildBody };

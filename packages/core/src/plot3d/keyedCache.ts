@@ -1,3 +1,5 @@
+import { areDependenciesEqual } from '../common/memoize';
+
 /** Reuses values from one frame to the next, as React's `useMemo` does, for a changing set of keys. */
 export interface KeyedCache<Value> {
   /** Calls `createValue` unless `dependencies` are identical to those of the last call with `key`. */
@@ -25,8 +27,8 @@ export function createKeyedCache<Value>(): KeyedCache<Value> {
     createValue: () => Value,
   ): Value {
     const previous = entries.get(key) ?? previousEntries.get(key);
-    const isCurrent = previous?.dependencies.every((item, index) => item === dependencies[index]);
-    const entry = previous && isCurrent ? previous : { dependencies, value: createValue() };
+    const isCurrent = previous && areDependenciesEqual(previous.dependencies, dependencies);
+    const entry = isCurrent ? previous : { dependencies, value: createValue() };
     entries.set(key, entry);
     return entry.value;
   }

@@ -38,15 +38,15 @@ export const EULER_LINE = definePlaneExample({
   hint: 'Drag A, B or C. The centres O, G and H stay in line.',
   tabLabel: 'Measurements',
   worldBounds: { xMin: -1, xMax: 7, yMin: -2.3, yMax: 5.1 },
-  buildContent: (plane) => {
-    const { addPoint, addObject, parseFormulas } = plane;
+  buildContent: (builder) => {
+    const { addPoint, addObject, parseFormulas } = builder;
     addPoint('A', 0, 0);
     addPoint('B', 6, 0);
     addPoint('C', 1, 4);
     addObject('p1', { kind: 'polygon', parentIds: ['A', 'B', 'C'] });
-    addCircumcenter(plane);
-    addCentroid(plane);
-    addOrthocenter(plane);
+    addCircumcenter(builder);
+    addCentroid(builder);
+    addOrthocenter(builder);
     addObject(
       'l5',
       { kind: 'line', parentIds: ['O', 'H'] },

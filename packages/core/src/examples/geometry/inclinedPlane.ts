@@ -55,11 +55,11 @@ export const INCLINED_PLANE = definePlaneExample({
   hint: 'Lower the angle α until friction holds the block.',
   tabLabel: 'Measurements',
   worldBounds: { xMin: -0.6, xMax: 11.8, yMin: -4, yMax: 9 },
-  buildContent: (plane) => {
-    plane.setSlider('α', { value: 30, min: 10, max: 42, step: 0.5 });
-    plane.setSlider('μ', { value: 0.2, min: 0, max: 1, step: 0.01 });
-    addSlope(plane);
-    addBlock(plane);
-    addForces(plane);
+  buildContent: (builder) => {
+    builder.setSlider('α', { value: 30, min: 10, max: 42, step: 0.5 });
+    builder.setSlider('μ', { value: 0.2, min: 0, max: 1, step: 0.01 });
+    addSlope(builder);
+    addBlock(builder);
+    addForces(builder);
   },
 });

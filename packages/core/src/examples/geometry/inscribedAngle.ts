@@ -15,13 +15,13 @@ export const INSCRIBED_ANGLE = definePlaneExample({
   hint: 'Drag P round the circle. When does its angle change?',
   tabLabel: 'Measurements',
   worldBounds: { xMin: -6.2, xMax: 6.2, yMin: -6, yMax: 6.6 },
-  buildContent: (plane) => {
-    const { addPoint, addObject, parseFormulas } = plane;
+  buildContent: (builder) => {
+    const { addPoint, addObject, parseFormulas } = builder;
     addPoint('O', 0, 0);
     addObject('c1', { kind: 'circleByRadius', parentIds: ['O'], formulas: parseFormulas('5') });
-    addCirclePoint(plane, 'A', -4, -3);
-    addCirclePoint(plane, 'B', 4, -3);
-    addCirclePoint(plane, 'P', -1.4, 4.8);
+    addCirclePoint(builder, 'A', -4, -3);
+    addCirclePoint(builder, 'B', 4, -3);
+    addCirclePoint(builder, 'P', -1.4, 4.8);
     addObject('s1', { kind: 'segment', parentIds: ['O', 'A'] }, { color: ORANGE });
     addObject('s2', { kind: 'segment', parentIds: ['O', 'B'] }, { color: ORANGE });
     addObject('s3', { kind: 'segment', parentIds: ['P', 'A'] }, { color: GREEN });

@@ -25,7 +25,7 @@ const FORMULAS = [
   { latex: '=\\frac{x+1}{x-2},\\quad x\\ne1', x: 18, y: 160, size: { width: 199, height: 55 } },
 ];
 
-/** The graph goes below the working or beside it. `insets` keep both clear of the toolbars. */
+/** The graph goes below the derivation or beside it. `insets` keep both clear of the toolbars. */
 const TALL_LAYOUT = {
   graphPlacement: { x: 0, y: 214, scale: 1 },
   insets: { left: 16, right: 16, top: 64, bottom: 136 },
@@ -35,24 +35,32 @@ const WIDE_LAYOUT = {
   insets: { left: 48, right: 72, top: 12, bottom: 76 },
 };
 
-function drawWithPen(name: string, color: string, strokes: readonly Point[][]): WhiteboardItem[] {
+function createPenStrokes(
+  idPrefix: string,
+  color: string,
+  strokes: readonly Point[][],
+): WhiteboardItem[] {
   const style = { ...DEFAULT_TOOL_SETTINGS.pen, brush: 'pen', color } as const;
   return strokes.map((points, index) =>
-    createStrokeItem(`${name}-${index}`, addPenPressure(smoothPolyline(points)), style),
+    createStrokeItem(`${idPrefix}-${index}`, addPenPressure(smoothPolyline(points)), style),
   );
 }
 
-function buildWorking(): WhiteboardItem[] {
+function buildDerivation(): WhiteboardItem[] {
   const highlighter = { ...DEFAULT_TOOL_SETTINGS.highlighter, brush: 'highlighter' } as const;
   return [
     createStrokeItem('highlight', smoothPolyline(parsePoints('10,26 100,24 196,25')), highlighter),
-    ...drawWithPen('title', BLACK, layoutHandwriting('Find the hole', { x: 8, y: 32, scale: 1.4 })),
+    ...createPenStrokes(
+      'title',
+      BLACK,
+      layoutHandwriting('Find the hole', { x: 8, y: 32, scale: 1.4 }),
+    ),
     ...FORMULAS.map((formula, index) => ({
       ...createFormulaDraft(`formula-${index}`, BLACK),
       ...formula,
       scale: FORMULA_SCALE,
     })),
-    ...drawWithPen('cancellation', RED, [
+    ...createPenStrokes('cancellation', RED, [
       parsePoints('44,122 68,113 96,106'),
       parsePoints('43,148 70,139 95,133'),
       ...layoutHandwriting('cancel!', { x: 184, y: 96, scale: 1.05 }),
@@ -67,13 +75,13 @@ function buildAnnotatedGraph(): WhiteboardItem[] {
   const source = { title: RATIONAL_FUNCTION.title, ...RATIONAL_FUNCTION.buildBody(FIGURE_SIZE) };
   return [
     createPlaneFigure('graph', source, FIGURE_SIZE),
-    ...drawWithPen('answer', RED, [
+    ...createPenStrokes('answer', RED, [
       parsePoints('164,172 150,171 141,183 148,197 164,197 171,184 163,173 153,169'),
       ...layoutHandwriting('(1, -2)', { x: 238, y: 216, scale: 1.1 }),
       parsePoints('230,208 204,204 178,192'),
       parsePoints('184,202 177,191 177,191 190,190'),
     ]),
-    ...drawWithPen('question', BLUE, [
+    ...createPenStrokes('question', BLUE, [
       ...layoutHandwriting('Now try', { x: 14, y: 36, scale: 0.95 }),
       ...layoutHandwriting('a = 4', { x: 26, y: 68, scale: 0.95 }),
     ]),
@@ -84,7 +92,7 @@ function buildBody(canvasSize: Size): DocumentBody<'whiteboard'> {
   const { graphPlacement, insets } =
     canvasSize.width > canvasSize.height ? WIDE_LAYOUT : TALL_LAYOUT;
   const graphItems = buildAnnotatedGraph().map((item) => transformItem(item, graphPlacement));
-  const items = [...buildWorking(), ...graphItems];
+  const items = [...buildDerivation(), ...graphItems];
   return {
     type: 'whiteboard',
     content: { ...DEFAULT_WHITEBOARD_CONTENT, items },
@@ -95,6 +103,6 @@ function buildBody(canvasSize: Size): DocumentBody<'whiteboard'> {
 export const WHITEBOARD_LESSON: Example = {
   type: 'whiteboard',
   title: 'A live board',
-  hint: 'Pick the lasso, tap the graph and move its slider.',
+  hint: 'Tap the graph, then move its slider.',
   buildBody,
 };

@@ -31,7 +31,7 @@ export interface Intersection {
 export const BRANCHES: readonly Branch[] = [1, -1];
 
 /** The parameter range that is searched on a curve with no bounds of its own. */
-const DEFAULT_SEARCH_WINDOW = { min: -100, max: 100 };
+const DEFAULT_SEARCH_RANGE = { min: -100, max: 100 };
 const SAME_POINT_TOLERANCE = 1e-7;
 
 function listCurveIntersections(
@@ -45,10 +45,10 @@ function listCurveIntersections(
   }
   if (getImplicitFunction(other) === undefined) return undefined;
 
-  const window =
+  const searchRange =
     getVisibleGraphRange(curve, viewport) ??
-    (Number.isFinite(curve.range.max) ? curve.range : DEFAULT_SEARCH_WINDOW);
-  return listCrossings(curve, other, window).map((crossing) => ({
+    (Number.isFinite(curve.range.max) ? curve.range : DEFAULT_SEARCH_RANGE);
+  return listCrossings(curve, other, searchRange).map((crossing) => ({
     ...crossing,
     parts,
     position: getPathPoint(curve, crossing.pathParameter),

@@ -1,5 +1,5 @@
 import type { CreateId } from '../../common/id';
-import { withObjects } from '../evaluation/evaluateFigure';
+import { evaluateWithObjects } from '../evaluation/evaluateFigure';
 import type { Figure } from '../evaluation/figure';
 import type { Construction, GeometryObject, ObjectStyle } from '../model/geometryObject';
 import { parseLabel } from '../naming/labels';
@@ -45,7 +45,7 @@ export function createFigureBuilder(initialFigure: Figure, createId: CreateId): 
       ...construction,
       style: { ...createDefaultStyle(figure, construction), ...style },
     };
-    figure = withObjects(figure, [...figure.objects, object]);
+    figure = evaluateWithObjects(figure, [...figure.objects, object]);
     return object.id;
   }
 
@@ -55,7 +55,7 @@ export function createFigureBuilder(initialFigure: Figure, createId: CreateId): 
 
     if (duplicate.style.isHidden || appearance.style) {
       const style = { ...duplicate.style, isHidden: false, ...appearance.style };
-      figure = withObjects(
+      figure = evaluateWithObjects(
         figure,
         figure.objects.map((object) => (object === duplicate ? { ...object, style } : object)),
       );

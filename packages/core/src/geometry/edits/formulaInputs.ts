@@ -52,18 +52,17 @@ function addFormulaParameters<Content extends GeometryContent>(
   formula: GeometryFormula,
   quantity: Quantity,
 ): Content {
-  // Updating a slider, even with no changes, keeps it when no expression row uses it.
-  return parseStoredFormula(formula).parameterNames.reduce(
-    (updatedContent, name) =>
-      name in figure.graph.scope.values
-        ? updateParameter(updatedContent, name, {})
-        : updateParameter(
-            addParameters(updatedContent, [name]),
-            name,
-            NEW_SLIDER_SETTINGS[quantity],
-          ),
-    content,
-  );
+  let updatedContent = content;
+  for (const name of parseStoredFormula(formula).parameterNames) {
+    if (name in figure.graph.scope.values) {
+      // Updating a slider, even with no changes, keeps it when no expression row uses it.
+      updatedContent = updateParameter(updatedContent, name, {});
+    } else {
+      updatedContent = addParameters(updatedContent, [name]);
+      updatedContent = updateParameter(updatedContent, name, NEW_SLIDER_SETTINGS[quantity]);
+    }
+  }
+  return updatedContent;
 }
 
 function findNewSliderError(figure: Figure, formula: GeometryFormula): string | undefined {

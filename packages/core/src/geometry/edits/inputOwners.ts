@@ -37,6 +37,9 @@ export function listInputOwners(
 
   const [firstParent, ...otherParents] = parents;
   const keys = new Set(parents.map(getTransformationKey));
-  if (firstParent && keys.size === 1 && !keys.has(undefined)) return [firstParent, ...otherParents];
-  return [(object.kind === 'segment' ? findLengthOwner(figure, object) : undefined) ?? object];
+  const hasOneTransformation = keys.size === 1 && !keys.has(undefined);
+  if (firstParent && hasOneTransformation) return [firstParent, ...otherParents];
+
+  const lengthOwner = object.kind === 'segment' ? findLengthOwner(figure, object) : undefined;
+  return [lengthOwner ?? object];
 }

@@ -68,7 +68,7 @@ const DEFAULTS_BY_TYPE: Readonly<Record<ValueType, ObjectDefaults>> = {
 };
 
 const DRAGGABLE_POINT_KINDS: readonly ObjectKind[] = ['point', 'pointOnPath'];
-const FORCE_KINDS: readonly ObjectKind[] = ['force', 'forceAlongLine'];
+const APPLIED_FORCE_KINDS: readonly ObjectKind[] = ['force', 'forceAlongLine'];
 
 /** New forces take these colours in turn. */
 const FORCE_COLORS = [red, blue, orange, purple, green];
@@ -78,32 +78,32 @@ export function isDraggablePoint({ kind }: Construction): boolean {
 }
 
 export function isForce({ kind }: Construction): boolean {
-  return FORCE_KINDS.includes(kind);
+  return APPLIED_FORCE_KINDS.includes(kind);
 }
 
-function getDefaults(figure: Figure, construction: Construction): ObjectDefaults {
+function getObjectDefaults(figure: Figure, construction: Construction): ObjectDefaults {
   const { kind, parentIds } = construction;
   const valueType = KIND_DEFINITIONS[kind].valueType ?? findValueType(figure, parentIds[0]);
   const defaults = DEFAULTS_BY_TYPE[valueType ?? 'graph'];
-  const withColor = ({ color }: { color: string }): ObjectDefaults => ({
+  const applyColor = ({ color }: { color: string }): ObjectDefaults => ({
     ...defaults,
     style: { ...defaults.style, color },
   });
 
-  if (isDraggablePoint(construction)) return withColor(blue);
-  if (kind === 'resultant') return { ...withColor(black), labelStems: 'R' };
+  if (isDraggablePoint(construction)) return applyColor(blue);
+  if (kind === 'resultant') return { ...applyColor(black), labelStems: 'R' };
   if (!isForce(construction)) return defaults;
 
   const forceCount = figure.objects.filter(isForce).length;
   const color = FORCE_COLORS[forceCount % FORCE_COLORS.length] ?? red;
-  return { ...withColor(color), labelStems: 'F', isNumbered: true };
+  return { ...applyColor(color), labelStems: 'F', isNumbered: true };
 }
 
 export function createDefaultLabel(figure: Figure, construction: Construction): string {
-  const { labelStems, isNumbered } = getDefaults(figure, construction);
+  const { labelStems, isNumbered } = getObjectDefaults(figure, construction);
   return createLabel(figure, labelStems.split(''), isNumbered ? 1 : 0);
 }
 
 export function createDefaultStyle(figure: Figure, construction: Construction): ObjectStyle {
-  return { ...BASE_STYLE, ...getDefaults(figure, construction).style };
+  return { ...BASE_STYLE, ...getObjectDefaults(figure, construction).style };
 }

@@ -31,11 +31,11 @@ const buildCircleAngles: BuildFigure = (builder, center) => {
   );
   const formulas = [createConstantFormula('3.5')];
   const circleId = builder.addObject({ kind: 'circleByRadius', parentIds: [centerId], formulas });
-  const addRimPoint = (pathParameter: number): string =>
+  const addCirclePoint = (pathParameter: number): string =>
     builder.addObject({ kind: 'pointOnPath', parentIds: [circleId], pathParameter });
-  const startId = addRimPoint(0.6);
-  const endId = addRimPoint(0.9);
-  for (const vertexId of [centerId, addRimPoint(0.28)]) {
+  const startId = addCirclePoint(0.6);
+  const endId = addCirclePoint(0.9);
+  for (const vertexId of [centerId, addCirclePoint(0.28)]) {
     builder.addObject({ kind: 'segment', parentIds: [vertexId, startId] });
     builder.addObject({ kind: 'segment', parentIds: [vertexId, endId] });
     builder.addObject({ kind: 'angle', parentIds: [startId, vertexId, endId], angleMode: 'minor' });

@@ -16,8 +16,8 @@ function hasChangedInput(object: GeometryObject, a: FigureInputs, b: FigureInput
 }
 
 function hasAnyFlag(flags: Uint8Array, indices: readonly number[]): boolean {
-  for (let position = 0; position < indices.length; position++) {
-    if (flags[indices[position]!] === 1) return true;
+  for (let index = 0; index < indices.length; index++) {
+    if (flags[indices[index]!] === 1) return true;
   }
   return false;
 }
@@ -74,6 +74,6 @@ export function evaluateFigure(
 }
 
 /** Evaluates other objects with the rows, sliders and settings of `figure`. */
-export function withObjects(figure: Figure, objects: readonly GeometryObject[]): Figure {
+export function evaluateWithObjects(figure: Figure, objects: readonly GeometryObject[]): Figure {
   return solveFigure({ ...figure, objects }, figure);
 }

@@ -57,8 +57,8 @@ function createLocus(figure: Figure, { parentIndices }: DependencyNode): CurveVa
     range: getParameterRange(path),
     getPoint: (parameter) => {
       values[driverIndex] = toPointValue(getPathPoint(path, parameter));
-      for (let position = 0; position < steps.length; position++) {
-        const { index, object, node } = steps[position]!;
+      for (let stepIndex = 0; stepIndex < steps.length; stepIndex++) {
+        const { index, object, node } = steps[stepIndex]!;
         values[index] = evaluateObject(scratchFigure, object, node);
       }
       const tracedPoint = values[tracedIndex];
@@ -100,10 +100,10 @@ export function evaluateObject(
   if (!node.hasFixedParentTypes && !hasValidParents(figure, object, node)) return undefined;
 
   const { values } = figure;
-  for (let position = parentIndices.length - 1; position >= 0; position--) {
-    const parent = values[parentIndices[position]!];
+  for (let inputIndex = parentIndices.length - 1; inputIndex >= 0; inputIndex--) {
+    const parent = values[parentIndices[inputIndex]!];
     if (parent === undefined) return undefined;
-    inputBuffer[position] = parent;
+    inputBuffer[inputIndex] = parent;
   }
   if (formulas && !fillFormulaInputs(figure, formulas, node)) return undefined;
   return evaluate(inputBuffer, object, figure);

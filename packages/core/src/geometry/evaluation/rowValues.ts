@@ -21,7 +21,7 @@ function convertExplicitCurve({ variableName, expression }: ExplicitCurve): Path
   const getPoint = (input: number): Point => createPoint(input, evaluateFunction(input));
 
   const slope = getLinearCoefficient(expression, variableName);
-  if (Number.isFinite(slope + evaluateFunction(0))) {
+  if (Number.isFinite(slope) && Number.isFinite(evaluateFunction(0))) {
     return { type: 'line', origin: getPoint(0), direction: createPoint(1, slope) };
   }
   return {
@@ -62,13 +62,13 @@ function convertRowResult(result: RowResult): GeometryValue | undefined {
   }
 }
 
-export function findRow(graph: GraphEvaluation, rowId: string): EvaluatedRow | undefined {
+export function findEvaluatedRow(graph: GraphEvaluation, rowId: string): EvaluatedRow | undefined {
   return graph.rows.find(({ row }) => row.id === rowId);
 }
 
 /** An axis counts as a row. A value keeps its identity for as long as its evaluated row does. */
 export function findRowValue(graph: GraphEvaluation, rowId: string): GeometryValue | undefined {
-  const row = findRow(graph, rowId);
+  const row = findEvaluatedRow(graph, rowId);
   if (row === undefined) return findAxis(rowId)?.value;
   return memoizeRowValue(row, [], () => convertRowResult(row.result));
 }

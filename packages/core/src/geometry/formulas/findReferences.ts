@@ -3,7 +3,7 @@ import { findValueType, type Figure } from '../evaluation/figure';
 import { listLabeledRows, type LabeledId } from '../evaluation/rowValues';
 import { CALLED_MEASURES, type FormulaReference, type Measure } from '../model/geometryFormula';
 import type { GeometryObject } from '../model/geometryObject';
-import { getName } from '../naming/objectNames';
+import { getObjectName } from '../naming/objectNames';
 import type { ValueType } from '../values/geometryValue';
 
 const SIZED_TYPES: readonly (ValueType | undefined)[] = ['segment', 'vector', 'angle', 'number'];
@@ -57,7 +57,10 @@ function listSizeReferences(figure: Figure, object: GeometryObject): FormulaRefe
   const valueType = findValueType(figure, object.id);
   if (!SIZED_TYPES.includes(valueType)) return [];
 
-  const names = [object.label, ...(valueType === 'angle' ? [getName(figure, object.id)] : [])];
+  const names = [
+    object.label,
+    ...(valueType === 'angle' ? [getObjectName(figure, object.id)] : []),
+  ];
   return names.map((name) => createReference(name, 'size', [object]));
 }
 

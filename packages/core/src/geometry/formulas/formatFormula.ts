@@ -1,6 +1,6 @@
 import type { Figure } from '../evaluation/figure';
 import type { FormulaReference, GeometryFormula } from '../model/geometryFormula';
-import { getName } from '../naming/objectNames';
+import { getObjectName } from '../naming/objectNames';
 import { parseStoredFormula } from './formulaParameters';
 
 /** Spells a measurement with the objects' current names, in a form that `parseFormula` reads. */
@@ -8,7 +8,7 @@ export function formatReference(
   figure: Figure,
   { measure, objectIds }: Omit<FormulaReference, 'name'>,
 ): string {
-  const names = objectIds.map((id) => getName(figure, id)).join('');
+  const names = objectIds.map((id) => getObjectName(figure, id)).join('');
   if (measure === 'size' || measure === 'distance') return names;
   return measure === 'angle' ? `∠${names}` : `${measure}(${names})`;
 }

@@ -1,4 +1,5 @@
 import type { Result } from '../../common/result';
+import { isCoordinateName } from '../../expression/coordinates';
 import { parseFieldExpression } from '../../expression/numberInput';
 import type { Reference } from '../../expression/parse';
 import { findValueType, type Figure } from '../evaluation/figure';
@@ -23,7 +24,7 @@ function findNameError(figure: Figure, name: string): string | undefined {
     return `${name} isn’t a number. Try radius(${name}), area(${name}) or slope(${name}).`;
   }
   if (name !== name.toLowerCase()) return `Nothing in the figure is called ${name}.`;
-  return 'xyz'.includes(name) ? `${name} can’t be a slider. Use another letter.` : undefined;
+  return isCoordinateName(name) ? `${name} can’t be a slider. Use another letter.` : undefined;
 }
 
 function findReferenceError(

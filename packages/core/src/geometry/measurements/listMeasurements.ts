@@ -40,7 +40,7 @@ const CAPTIONED_MEASURES: Partial<Record<ValueType, readonly (readonly [Measure,
   ],
 };
 
-/** The panel's order: what the user asked to see comes before what every figure has. */
+/** In the panel's order: calculations and angles, which the user adds to be read, come first. */
 const MEASURED_TYPES: readonly ValueType[] = [
   'number',
   'angle',

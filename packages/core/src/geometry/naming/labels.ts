@@ -1,21 +1,19 @@
 import type { Result } from '../../common/result';
+import { toPlainDigits, toSubscriptDigits } from '../../common/subscript';
 import type { Figure } from '../evaluation/figure';
 import { listLabeledRows } from '../evaluation/rowValues';
 import { MAX_LABEL_LENGTH } from '../model/geometryObject';
 
-const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 const LABEL_PATTERN = /^[A-Za-zΑ-Ωα-ω][A-Za-zΑ-Ωα-ω\d']*$/;
 
 /** Converts stored labels to their display form: `A1'` becomes `A₁′`. */
 export function formatLabel(label: string): string {
-  return label.replace(/[\d']/g, (character) => SUBSCRIPT_DIGITS[Number(character)] ?? '′');
+  return toSubscriptDigits(label).replace(/'/g, '′');
 }
 
 /** Converts the subscripts and primes in `text` to the form in which labels are stored. */
 export function normalizeLabels(text: string): string {
-  return text
-    .replace(/[₀-₉]/g, (digit) => String(SUBSCRIPT_DIGITS.indexOf(digit)))
-    .replace(/[′’‘]/g, "'");
+  return toPlainDigits(text).replace(/[′’‘]/g, "'");
 }
 
 function collectUsedNames(figure: Figure): Set<string> {

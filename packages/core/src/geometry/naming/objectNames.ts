@@ -1,7 +1,7 @@
 import { getModulo } from '../../math/scalar';
 import { findObject, type Figure } from '../evaluation/figure';
 import type { ObjectPart } from '../evaluation/objectPart';
-import { findRow, listLabeledRows } from '../evaluation/rowValues';
+import { findEvaluatedRow, listLabeledRows } from '../evaluation/rowValues';
 import type { GeometryObject } from '../model/geometryObject';
 import { findAxis } from '../values/axes';
 import { formatLabel } from './labels';
@@ -35,11 +35,14 @@ function listNamingPointIds(figure: Figure, object: GeometryObject): readonly st
 }
 
 /** The object's label where the canvas shows it, otherwise a name made of its points' labels. */
-export function getName(figure: Figure, id: string): string {
+export function getObjectName(figure: Figure, id: string): string {
   const object = findObject(figure, id);
   if (object === undefined) {
     return (
-      findLabel(figure, id) ?? findRow(figure.graph, id)?.row.source ?? findAxis(id)?.name ?? ''
+      findLabel(figure, id) ??
+      findEvaluatedRow(figure.graph, id)?.row.source ??
+      findAxis(id)?.name ??
+      ''
     );
   }
 
@@ -55,7 +58,7 @@ export function getName(figure: Figure, id: string): string {
 
 /** The name that users see for an object or an expression row. */
 export function getDisplayName(figure: Figure, id: string): string {
-  const name = getName(figure, id);
+  const name = getObjectName(figure, id);
   return findLabel(figure, id) === undefined ? name : formatLabel(name);
 }
 

@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import type { Point } from '../../math/vector';
 import { collectAncestorIds } from '../evaluation/dependencies';
-import { withObjects } from '../evaluation/evaluateFigure';
+import { evaluateWithObjects } from '../evaluation/evaluateFigure';
 import { type Figure } from '../evaluation/figure';
 import { findPartValue, type ObjectPart } from '../evaluation/objectPart';
 import { getPolarPoint } from '../values/angles';
@@ -17,7 +17,7 @@ export interface Claim {
 }
 
 /**
- * `inThisArrangement` is a theorem that depends on the order of the points: it survives dragging
+ * `inThisArrangement` is a theorem that depends on the order of the points: it holds in a drag
  * until, for example, a vertex crosses a chord and its angle becomes the supplement.
  */
 export type ClaimStatus = 'always' | 'inThisArrangement' | 'onlyHere' | 'false' | 'undefined';
@@ -71,14 +71,14 @@ export function checkClaim(figure: Figure, claim: Claim): ClaimStatus {
     figure.objects,
     claim.operands.map(({ id }) => id),
   );
-  const relevantFigure = withObjects(
+  const relevantFigure = evaluateWithObjects(
     figure,
     figure.objects.filter(({ id }) => ancestorIds.has(id)),
   );
   const hasCounterexample = (amplitude: number, tolerance: number): boolean =>
     range(TRIAL_COUNT).some((trialIndex) => {
       const objects = perturbObjects(relevantFigure, amplitude, trialIndex);
-      return getClaimError(withObjects(relevantFigure, objects), claim) > tolerance;
+      return getClaimError(evaluateWithObjects(relevantFigure, objects), claim) > tolerance;
     });
 
   if (hasCounterexample(NEARBY_AMPLITUDE, ERROR_TOLERANCE)) return 'onlyHere';

@@ -45,7 +45,7 @@ function findMidpointClaim(figure: Figure, selection: readonly ObjectPart[]): Cl
   return { relation: 'midpoint', operands: [...ordering.map(({ part }) => part), ...segments] };
 }
 
-/** The relations that can be asked of the selected objects. */
+/** Lists the relations that apply to `selection`. */
 export function listClaims(figure: Figure, selection: readonly ObjectPart[]): Claim[] {
   const values = selection.map((part) => findPartValue(figure, part));
   if (values.some((value) => value?.type === 'polygon' && value.vertices.length > 3)) return [];

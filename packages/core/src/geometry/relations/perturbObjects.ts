@@ -13,7 +13,7 @@ import { getParameterRange } from '../values/paths';
 const INFINITE_SPAN_FACTOR = 4;
 
 /** Hashes `seed` to a number in [-1, 1), so that a check is repeatable. */
-function getNoise(seed: number): number {
+function getPseudorandomOffset(seed: number): number {
   return 2 * getModulo(Math.sin(seed + 1) * 1e5, 1) - 1;
 }
 
@@ -23,7 +23,7 @@ function getFigureSize({ values }: Figure): number {
   return diagonal || 1;
 }
 
-/** Rebounds from the end of a path: stopping there would make the point coincide with that end. */
+/** Reflects at the ends of `range`: clamping would make the point coincide with that end. */
 function shiftParameter(parameter: number, range: ParameterRange, fraction: number): number {
   const { min, max, isClosed } = range;
   const span = Number.isFinite(max) ? max - min : INFINITE_SPAN_FACTOR * (1 + Math.abs(parameter));
@@ -45,7 +45,10 @@ export function perturbObjects(
   const figureSize = getFigureSize(figure);
   return figure.objects.map((object, index) => {
     const seed = 2 * (trialIndex * figure.objects.length + index);
-    const noise = { x: amplitude * getNoise(seed), y: amplitude * getNoise(seed + 1) };
+    const noise = {
+      x: amplitude * getPseudorandomOffset(seed),
+      y: amplitude * getPseudorandomOffset(seed + 1),
+    };
 
     if (object.kind === 'point') {
       return { ...object, position: addVectors(object.position, scaleVector(noise, figureSize)) };

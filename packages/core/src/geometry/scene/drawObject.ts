@@ -26,23 +26,17 @@ function drawPoint(object: GeometryObject, point: PointValue, viewport: Viewport
   const { style } = object;
   const center = toScreenPoint(viewport, point);
   if (!containsPoint(getPlotBounds(viewport), center)) return [];
-  if (!isDraggablePoint(object)) {
-    return [
-      {
-        role: 'point',
-        style,
-        pathData: formatCircle(center, DEPENDENT_POINT_RADIUS_PX + style.width),
-      },
-    ];
-  }
-  return [
-    { role: 'pointHalo', style, pathData: formatCircle(center, POINT_HALO_RADIUS_PX) },
-    {
-      role: 'point',
-      style,
-      pathData: formatCircle(center, DRAGGABLE_POINT_RADIUS_PX + style.width),
-    },
-  ];
+  const drawDisc = (role: PaintedShape['role'], radiusPx: number): PaintedShape => ({
+    role,
+    style,
+    pathData: formatCircle(center, radiusPx),
+  });
+  return isDraggablePoint(object)
+    ? [
+        drawDisc('pointHalo', POINT_HALO_RADIUS_PX),
+        drawDisc('point', DRAGGABLE_POINT_RADIUS_PX + style.width),
+      ]
+    : [drawDisc('point', DEPENDENT_POINT_RADIUS_PX + style.width)];
 }
 
 function drawArrow(

@@ -6,7 +6,7 @@ import type { GeometryValue, PointValue } from '../values/geometryValue';
 import { getNormalVector } from '../values/lines';
 import { getSide } from '../values/polygons';
 
-/** Labels go to the upper right of a point unless an edge is in the way. */
+/** Labels go to the upper right of a point unless an edge leaves it in that direction. */
 export const DEFAULT_LABEL_ANGLE = Math.PI / 4;
 
 /** In radians. It decides between gaps of equal width, as at the crossing of two lines. */
@@ -59,12 +59,12 @@ export function listLabelAngles({ objects, structure, values }: Figure): (number
     if (value?.type === 'point' && kind === 'midpoint' && firstParent?.type === 'point') {
       addCrossing(index, subtractVectors(value, firstParent));
     } else if (value?.type === 'point') {
-      incidentParentIndices?.forEach((position) =>
-        addParentPath(index, value, values[parentIndices[position]!]),
+      incidentParentIndices?.forEach((inputIndex) =>
+        addParentPath(index, value, values[parentIndices[inputIndex]!]),
       );
     } else if (value?.type === 'line' || value?.type === 'ray') {
-      incidentParentIndices?.forEach((position) =>
-        addCrossing(parentIndices[position], value.direction),
+      incidentParentIndices?.forEach((inputIndex) =>
+        addCrossing(parentIndices[inputIndex], value.direction),
       );
     } else if (value?.type === 'segment' || value?.type === 'vector') {
       addEdge(parentIndices[0], value.direction, 1);

@@ -7,7 +7,7 @@ import { createForceFormulas } from './forceTip';
 import { findSnap, snapAlongPath, type Snap } from './snapping';
 import type { ToolCanvas } from './toolCanvas';
 
-/** Smaller than the hit radius, so that a dragged point does not stick to all that it passes. */
+/** Smaller than the hit radius, so that a dragged point does not snap to every object that it passes. */
 const DRAG_SNAP_RADIUS_PX = 9;
 
 interface DragFrame {

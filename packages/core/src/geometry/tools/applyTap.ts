@@ -38,7 +38,7 @@ function findExistingPart(
   { types, canPick }: ToolStep,
   picks: readonly ObjectPart[],
 ): ObjectPart | undefined {
-  // `canPick` walks the dependency graph, so it is asked only about the points under the finger.
+  // `canPick` walks the dependency graph, so it is called only for the points at `point`.
   const eligibleCandidates = canPick
     ? candidates.filter(
         (candidate) =>
@@ -46,7 +46,7 @@ function findExistingPart(
       )
     : candidates;
   const query = { point, viewport, types };
-  // A component is drawn over its line, but is a poor substitute: its length can fall to 0.
+  // Prefer a line to the component that is drawn over it, whose length can fall to 0.
   const preferredPart = types.includes('line')
     ? findPartAt(
         figure,
@@ -79,8 +79,9 @@ function pickPart(
 ): { readonly part?: ObjectPart; readonly snap?: Snap } {
   const objectStep = steps.find((step) => !canCreatePoint(step));
   const part = objectStep && findExistingPart(query, objectStep, picks);
-  if (objectStep && !steps.some(canCreatePoint))
+  if (objectStep && !steps.some(canCreatePoint)) {
     return { part: part ?? findAxisAt(query, objectStep) };
+  }
   if (part && !snapToPoint(query)) return { part };
 
   const snap = findSnap(query);

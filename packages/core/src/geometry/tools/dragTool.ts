@@ -40,10 +40,10 @@ function listMovedIds(figure: Figure, object: GeometryObject): readonly string[]
   if (object.kind === 'angle' || findTypedValue(figure, object.id, POINT_TYPES)) return [];
 
   const freeParentIds = object.parentIds.filter((id) => findObject(figure, id)?.kind === 'point');
-  const isFree = [...collectAncestorIds(figure.objects, object.parentIds)].every(
-    (id) => freeParentIds.includes(id) || findObject(figure, id)?.parentIds.length,
+  const rootIds = [...collectAncestorIds(figure.objects, object.parentIds)].filter(
+    (id) => (findObject(figure, id)?.parentIds ?? []).length === 0,
   );
-  return isFree ? freeParentIds : [];
+  return rootIds.every((id) => freeParentIds.includes(id)) ? freeParentIds : [];
 }
 
 function listSnapCandidates(figure: Figure, object: GeometryObject): Candidate[] {

@@ -81,19 +81,22 @@ export function createGeometryController<Content extends GeometryContent, View>(
     return { figure, state: { ...state, picks }, canvas: getCanvas(), createId };
   }
 
-  function findRefusal({ objects, state }: Outcome): string | undefined {
+  function findErrorNotice({ objects, state }: Outcome): string | undefined {
     return objects.length > MAX_OBJECT_COUNT ? OBJECT_LIMIT_NOTICE : state.notice;
   }
 
   function applyOutcome(content: Content, outcome: Outcome): Content {
     const { objects, baseContent = content } = outcome;
-    const isUnchanged = objects === content.objects || findRefusal(outcome) !== undefined;
+    const isUnchanged = objects === content.objects || findErrorNotice(outcome) !== undefined;
     return isUnchanged ? content : { ...baseContent, objects };
   }
 
   function commitOutcome(outcome: Outcome): void {
     store.commitEdit((content) => applyOutcome(content, outcome));
-    toolStore.setState({ ...outcome.state, cursor: undefined, notice: findRefusal(outcome) }, true);
+    toolStore.setState(
+      { ...outcome.state, cursor: undefined, notice: findErrorNotice(outcome) },
+      true,
+    );
   }
 
   function showPreview(outcome: Outcome): void {

@@ -16,6 +16,7 @@ import {
   PATH_TYPES,
   type AngleValue,
   type GeometryValue,
+  type PolygonValue,
   type ValueType,
 } from '../values/geometryValue';
 import { getCircleParameter, getPathPoint } from '../values/paths';
@@ -74,6 +75,10 @@ export function findPointAt(
   );
 }
 
+function getSideIndex({ vertices }: PolygonValue, pathParameter: number): number {
+  return Math.min(Math.floor(pathParameter * vertices.length), vertices.length - 1);
+}
+
 /** Nearest first. A polygon is listed as its nearest side. */
 export function listPathsAt(
   candidates: readonly Candidate[],
@@ -89,8 +94,7 @@ export function listPathsAt(
     const distancePx = getScreenDistance(viewport, getPathPoint(path, pathParameter), point);
     if (Number.isNaN(distancePx) || distancePx > radiusPx) return;
 
-    const sideCount = path.type === 'polygon' ? path.vertices.length : undefined;
-    const sideIndex = sideCount && Math.min(Math.floor(pathParameter * sideCount), sideCount - 1);
+    const sideIndex = path.type === 'polygon' ? getSideIndex(path, pathParameter) : undefined;
     const rankPx = distancePx + (PATH_PENALTIES_PX[path.type] ?? 0);
     hits.push({ part: { id, sideIndex }, rankPx });
   });

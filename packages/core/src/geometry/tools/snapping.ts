@@ -1,5 +1,6 @@
 import { least } from 'd3-array';
 import { HIT_RADIUS_PX } from '../../editor/pointerEvent';
+import { roundToStep } from '../../math/rounding';
 import { isFinitePoint, type Point } from '../../math/vector';
 import { getScreenDistance } from '../../plot/screenPolyline';
 import {
@@ -33,7 +34,7 @@ export interface SnapQuery {
   readonly canvas: ToolCanvas;
   readonly candidates: readonly Candidate[];
   readonly point: Point;
-  /** For existing points. Intersections and paths attract from two thirds of it. */
+  /** For existing points. For intersections and paths it is scaled by PATH_RADIUS_RATIO. */
   readonly radiusPx: number;
 }
 
@@ -42,7 +43,7 @@ const GRID_RADIUS_PX = HIT_RADIUS_PX / 2;
 const ON_PATH_TOLERANCE_PX = 0.01;
 const MAX_INTERSECTED_PATH_COUNT = 4;
 
-/** Returns the grid point that attracts `point`, if any. */
+/** Returns the grid point within GRID_RADIUS_PX of `point`, if any. */
 function findGridPoint(
   figure: Figure,
   { gridStep, viewport }: ToolCanvas,
@@ -50,12 +51,9 @@ function findGridPoint(
 ): Point | undefined {
   if (gridStep === undefined || !figure.settings.isSnappingEnabled) return undefined;
 
-  // Rounding turns 3 × 0.1 into 0.3.
-  const snapCoordinate = (coordinate: number, step: number): number =>
-    Number((Math.round(coordinate / step) * step).toPrecision(15));
   const gridPoint = {
-    x: snapCoordinate(point.x, gridStep.x),
-    y: snapCoordinate(point.y, gridStep.y),
+    x: roundToStep(point.x, gridStep.x),
+    y: roundToStep(point.y, gridStep.y),
   };
   return getScreenDistance(viewport, gridPoint, point) <= GRID_RADIUS_PX ? gridPoint : undefined;
 }

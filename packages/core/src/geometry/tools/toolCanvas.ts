@@ -2,7 +2,7 @@ import type { Vector } from '../../math/vector';
 import type { Viewport } from '../../math/viewport';
 import type { FormulaLayouts } from '../../scene/formulaLayout';
 
-/** What the tools need to know about the canvas on which the figure is shown. */
+/** The properties of the canvas that hit testing and snapping depend on. */
 export interface ToolCanvas {
   readonly viewport: Viewport;
   /** World units between the grid points to which a point snaps. */

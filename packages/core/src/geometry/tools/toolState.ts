@@ -50,7 +50,7 @@ export function isPlacingPoint(figure: Figure, { toolId, picks }: ToolProgress):
   return tool !== undefined && listPendingSteps(figure, tool, picks).some(canCreatePoint);
 }
 
-/** Names the next step. Drag has none, and Check relation explains itself in its panel. */
+/** Names the next step. Drag has no hint, and that of Check relation is in its panel. */
 export function getToolHint(figure: Figure, { toolId, picks }: ToolProgress): ToolHint | undefined {
   if (toolId === 'text') return { prompt: 'Tap to add text or a formula' };
 

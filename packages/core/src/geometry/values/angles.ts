@@ -37,8 +37,8 @@ export function createAngle(
 
   const startAngle = getDirectionAngle(armA);
   const sweep = normalizeAngle(getDirectionAngle(armB) - startAngle);
-  const isReflex = sweep > Math.PI;
-  return mode === 'counterclockwise' || isReflex === (mode === 'reflex')
+  const sweepMode = sweep > Math.PI ? 'reflex' : 'minor';
+  return mode === 'counterclockwise' || mode === sweepMode
     ? { type: 'angle', vertex, startAngle, sweep }
     : { type: 'angle', vertex, startAngle: startAngle + sweep, sweep: FULL_TURN - sweep };
 }

@@ -23,7 +23,7 @@ export interface Crossing {
 
 /** The search widens through these distances from its start until it finds a crossing. */
 const SEARCH_RADII = [0.02, 0.2, 1, 4, 20, 200, 5000];
-const WINDOW_INTERVAL_COUNT = 24;
+const LOCAL_SEARCH_INTERVAL_COUNT = 24;
 const FULL_SEARCH_INTERVAL_COUNT = 400;
 const RELATIVE_PROBE_OFFSET = 1e-6;
 
@@ -39,15 +39,15 @@ export function getImplicitFunction(path: PathValue): ImplicitFunction | undefin
 function findCrossings(
   curve: PathValue,
   other: PathValue,
-  window: Interval,
+  searchRange: Interval,
   intervalCount: number,
   contactBranch: Branch,
 ): Crossing[] {
   const implicitFunction = getImplicitFunction(other);
   const { min, max, isClosed } = getParameterRange(curve);
   const range = isClosed
-    ? window
-    : { min: Math.max(min, window.min), max: Math.min(max, window.max) };
+    ? searchRange
+    : { min: Math.max(min, searchRange.min), max: Math.min(max, searchRange.max) };
   if (implicitFunction === undefined || range.min >= range.max) return [];
 
   const evaluateOffset = (parameter: number): number =>
@@ -67,8 +67,12 @@ function findCrossings(
     });
 }
 
-export function listCrossings(curve: PathValue, other: PathValue, window: Interval): Crossing[] {
-  return findCrossings(curve, other, window, FULL_SEARCH_INTERVAL_COUNT, 1);
+export function listCrossings(
+  curve: PathValue,
+  other: PathValue,
+  searchRange: Interval,
+): Crossing[] {
+  return findCrossings(curve, other, searchRange, FULL_SEARCH_INTERVAL_COUNT, 1);
 }
 
 /** Returns the crossing on the branch of `start` whose parameter is nearest to that of `start`. */
@@ -78,8 +82,14 @@ export function findNearestCrossing(
   start: Crossing,
 ): Point | undefined {
   for (const radius of SEARCH_RADII) {
-    const window = { min: start.pathParameter - radius, max: start.pathParameter + radius };
-    const crossings = findCrossings(curve, other, window, WINDOW_INTERVAL_COUNT, start.branch);
+    const searchRange = { min: start.pathParameter - radius, max: start.pathParameter + radius };
+    const crossings = findCrossings(
+      curve,
+      other,
+      searchRange,
+      LOCAL_SEARCH_INTERVAL_COUNT,
+      start.branch,
+    );
     const nearest = least(
       crossings.filter(({ branch }) => branch === start.branch),
       ({ pathParameter }) => Math.abs(pathParameter - start.pathParameter),

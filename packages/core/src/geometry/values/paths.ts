@@ -50,9 +50,9 @@ export function getPathPoint(path: PathValue, parameter: number): Point {
     case 'vector':
       return getLinePoint(path, parameter);
     case 'polygon': {
-      const position = parameter * path.vertices.length;
-      const sideIndex = Math.floor(position);
-      return getLinePoint(getSide(path, sideIndex), position - sideIndex);
+      const sideParameter = parameter * path.vertices.length;
+      const sideIndex = Math.floor(sideParameter);
+      return getLinePoint(getSide(path, sideIndex), sideParameter - sideIndex);
     }
     case 'conic':
     case 'graph':

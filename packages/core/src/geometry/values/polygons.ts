@@ -45,11 +45,12 @@ export function getPerimeter(polygon: PolygonValue): number {
 
 /** Counts the sides that a horizontal ray from `point` crosses. */
 export function isInsidePolygon(polygon: PolygonValue, { x, y }: Point): boolean {
-  const crossedSides = listSides(polygon).filter(
-    ({ origin, direction }) =>
-      origin.y > y !== origin.y + direction.y > y &&
-      origin.x + (direction.x * (y - origin.y)) / direction.y > x,
-  );
+  const crossedSides = listSides(polygon).filter(({ origin, direction }) => {
+    const isStartAbove = origin.y > y;
+    const isEndAbove = origin.y + direction.y > y;
+    const crossingX = origin.x + (direction.x * (y - origin.y)) / direction.y;
+    return isStartAbove !== isEndAbove && crossingX > x;
+  });
   return crossedSides.length % 2 === 1;
 }
 

@@ -60,8 +60,9 @@ export function fitAxisRanges(evaluation: Plot3dEvaluation, cache: ExtentCache):
   const rows = evaluation.rows.filter(({ form }) => form.kind !== 'explicit');
   const box = extendRanges(getInitialRanges(settings), { ...evaluation, rows }, poleCutoffs, cache);
   // With equal scales, the full height of a graph would shrink the shapes beside it.
-  if (getFigureSubject(evaluation) !== 'graphs')
+  if (getFigureSubject(evaluation) !== 'graphs') {
     return extendRanges(box, evaluation, cutoffs, cache);
+  }
 
   const extent = findFigureExtent(evaluation, { box, cutoffs: poleCutoffs }, cache);
   return { ...box, z: settings.zRange ?? roundAxisRange(extent.z) ?? box.z };
@@ -78,7 +79,7 @@ function isGrowthExcessive(extended: Box, reference: Box, settings: Plot3dSettin
 /**
  * Ranges that followed the sliders would cancel their effect: `z=a(x^2-y^2)` would never change
  * shape. So the ranges are fitted with the sliders at 1, and extended for both of their ends. The
- * present values, in `evaluation`, move an axis only when an object would otherwise be lost.
+ * present values, in `evaluation`, move an axis only when an object would be out of range.
  */
 export function findAxisRanges(
   content: Plot3dContent,

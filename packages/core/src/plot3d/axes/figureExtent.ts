@@ -10,7 +10,7 @@ import {
 } from '../evaluatePlot3d';
 import type { KeyedCache } from '../keyedCache';
 import { createHeightPatch, getPatchPoint, type SurfacePatch } from '../mesh/grid/surfaceGrid';
-import { evaluatePlane } from '../rows/linearEquation';
+import { evaluateLinearEquation } from '../rows/linearEquation';
 import { compileConditionField, compileEquationField, compileTuple } from '../rows/compileRow';
 import { buildSolid } from '../solids/buildSolid';
 import { EMPTY_BOX, getPointsBox, mergeBoxes, type Box } from '../space/box';
@@ -52,7 +52,7 @@ function findRowExtent(
         : mapAxes((axis) => findPatchRange(patch.value, axis, cutoffs));
     }
     case 'plane': {
-      const plane = evaluatePlane(form.field, scope);
+      const plane = evaluateLinearEquation(form.field, scope);
       return plane ? getPointsBox([plane.origin]) : EMPTY_BOX;
     }
     case 'implicit': {

@@ -5,7 +5,7 @@ import { clampNumber } from '../../math/scalar';
 const DECIMAL_COUNT = 4;
 const MAX_DIGIT_COUNT = 6;
 const ESTIMATE_DIGIT_COUNT = 3;
-/** A longer form, such as 423√3/100, says less than its decimal. */
+/** A longer form, such as 423√3/100, is harder to read than its decimal. */
 const MAX_EXACT_LENGTH = 6;
 
 /** Formats a length, an area or a volume: "24", "5.3218", "8π ≈ 25.1327". */

@@ -84,7 +84,8 @@ export function createPolygonMesh(polygons: readonly (readonly Point3[])[]): Tri
   const points: Point3[] = [];
   const indices: number[] = [];
   for (const polygon of polygons) {
-    const vertexIndices = polygon.map((point) => points.push(point) - 1);
+    const vertexIndices = polygon.map((_, index) => points.length + index);
+    points.push(...polygon);
     appendFan(indices, vertexIndices);
   }
   return createSmoothMesh(flattenPoints(points), Uint32Array.from(indices));

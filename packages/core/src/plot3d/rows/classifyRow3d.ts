@@ -56,8 +56,9 @@ function classifyEquation(
   if (restriction.length === 0 && isLinear(field)) return { kind: 'plane', field };
 
   const [subject, z] = isVariable(right, 'z') ? [right, left] : [left, right];
-  if (!isVariable(subject, 'z') || hasVariable(z, 'z'))
+  if (!isVariable(subject, 'z') || hasVariable(z, 'z')) {
     return { kind: 'implicit', field, restriction };
+  }
   return {
     kind: 'explicit',
     height: applyRestriction(z, substituteInCondition(restriction, { z })),

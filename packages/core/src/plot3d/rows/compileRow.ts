@@ -84,8 +84,13 @@ function compileComparisonField(comparison: Comparison, scope: Scope): ScalarFie
   }
 }
 
+/** At most 0 where both `a` and `b` are. */
+function intersectFields(a: ScalarField, b: ScalarField): ScalarField {
+  return (x, y, z) => Math.max(a(x, y, z), b(x, y, z));
+}
+
 export function compileConditionField(condition: Condition, scope: Scope): ScalarField {
   return condition
     .map((comparison) => compileComparisonField(comparison, scope))
-    .reduce((a, b) => (x, y, z) => Math.max(a(x, y, z), b(x, y, z)));
+    .reduce(intersectFields);
 }

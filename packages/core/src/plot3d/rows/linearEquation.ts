@@ -25,7 +25,7 @@ export function isLinear(field: ExpressionNode): boolean {
 }
 
 /** The plane `field` = 0. Returns undefined when every coefficient is 0 or one is undefined. */
-export function evaluatePlane(field: ExpressionNode, scope: Scope): Plane | undefined {
+export function evaluateLinearEquation(field: ExpressionNode, scope: Scope): Plane | undefined {
   const coefficients = getCoefficients(field, scope);
   return createPlane(coefficients, -compileExpression(field, AXIS_NAMES, scope)(0, 0, 0));
 }

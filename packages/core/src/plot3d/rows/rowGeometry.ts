@@ -16,7 +16,7 @@ import type { Box } from '../space/box';
 import { AXIS_NAMES, isFinitePoint3 } from '../space/vector3';
 import type { RowForm3d, TupleForm } from './classifyRow3d';
 import { compileConditionField, compileEquationField, compileTuple } from './compileRow';
-import { evaluatePlane } from './linearEquation';
+import { evaluateLinearEquation } from './linearEquation';
 import type { Plot3dRow } from './plot3dRow';
 
 /** A lattice costs the cube of its cell count, so it is coarser than a surface's grid. */
@@ -88,7 +88,7 @@ export function buildRowGeometry(
       };
     }
     case 'plane': {
-      const plane = evaluatePlane(form.field, scope);
+      const plane = evaluateLinearEquation(form.field, scope);
       if (!plane) return { ok: false, error: 'These coefficients do not give a plane.' };
       const outline = cutPolyhedron(createCuboid(box), plane);
       return { ok: true, value: { kind: 'plane', plane, outline } };

@@ -11,7 +11,7 @@ const CHORD_TOLERANCE = 4e-7;
 const MAX_REFINEMENT_DEPTH = 24;
 /** Bounds the work for a region whose outline never gets smooth, such as sin(1/x) ≤ 0. */
 const MAX_REFINED_POINT_COUNT = 20_000;
-/** A corner is looked for up to this many chord lengths from the chord that cuts it off. */
+/** A corner is searched for up to this many chord lengths from the chord that cuts it off. */
 const MAX_SEARCH_CHORDS = 2;
 
 type RegionPredicate = (point: Point) => boolean;
@@ -40,8 +40,8 @@ function traceLoops(containsPoint: RegionPredicate, bounds: Bounds): Point[][] {
   }
 
   const nextKeys = new Map<number, number>();
-  for (let cell = 0; cell < CELL_COUNT ** 2; cell++) {
-    const first = Math.floor(cell / CELL_COUNT) * size + (cell % CELL_COUNT);
+  for (let cellIndex = 0; cellIndex < CELL_COUNT ** 2; cellIndex++) {
+    const first = Math.floor(cellIndex / CELL_COUNT) * size + (cellIndex % CELL_COUNT);
     const corners = [first, first + 1, first + 1 + size, first + size];
     const getCorner = (index: number): number => corners[index % 4]!;
     for (let exit = 0; exit < 4; exit++) {

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import { expandBounds, getPointBounds } from '../../math/bounds';
+import { roundToSignificantDigits } from '../../math/rounding';
 import { createCuboid } from '../solids/polyhedra';
 import type { CurvedSolid, SolidGeometry } from '../solids/solidGeometry';
 import { expandBox, getLongestSide, isBoxEmpty } from '../space/box';
@@ -51,13 +52,9 @@ function cutCurvedSolid(solid: CurvedSolid, plane: Plane): Point3[][] {
   return loops.map((loop) => loop.map((point) => toSpacePoint(plane, point)));
 }
 
-function roundToDigits(value: number, digitCount: number): number {
-  return Number(value.toPrecision(digitCount));
-}
-
 /** Rounding r² makes an area such as 3π exact, so that it is shown in that form. */
 function createCircularSection(loops: Section['loops'], radius: number): Section {
-  const squaredRadius = roundToDigits(radius ** 2, SQUARED_RADIUS_DIGIT_COUNT);
+  const squaredRadius = roundToSignificantDigits(radius ** 2, SQUARED_RADIUS_DIGIT_COUNT);
   const perimeter = 2 * Math.PI * Math.sqrt(squaredRadius);
   return { loops, shapeName: 'Circle', area: Math.PI * squaredRadius, perimeter };
 }
@@ -79,7 +76,7 @@ export function cutSolid(solid: SolidGeometry, plane: Plane): Section | undefine
   return {
     loops,
     shapeName: 'Section',
-    area: roundToDigits(area, OUTLINE_DIGIT_COUNT),
-    perimeter: roundToDigits(perimeter, OUTLINE_DIGIT_COUNT),
+    area: roundToSignificantDigits(area, OUTLINE_DIGIT_COUNT),
+    perimeter: roundToSignificantDigits(perimeter, OUTLINE_DIGIT_COUNT),
   };
 }

@@ -46,7 +46,8 @@ function describeQuadrilateral(polygon: readonly Point3[], hasEqualRadii: boolea
     (index) =>
       getVectorLength3(addVectors3(directions[index]!, directions[index + 2]!)) <= LENGTH_TOLERANCE,
   );
-  return ['Quadrilateral', 'Trapezium', 'Parallelogram'][parallelPairs.length]!;
+  if (parallelPairs.length === 2) return 'Parallelogram';
+  return parallelPairs.length === 1 ? 'Trapezium' : 'Quadrilateral';
 }
 
 /** The name that a textbook gives a convex `polygon`, such as "Regular hexagon". */

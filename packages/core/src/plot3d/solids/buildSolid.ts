@@ -97,8 +97,9 @@ export function buildSolid(
 ): Result<SolidGeometry> {
   const values = evaluateFields(solid, functions, scope);
   if (!values.ok) return values;
-  if (solid.kind !== 'revolution')
+  if (solid.kind !== 'revolution') {
     return { ok: true, value: createPrimitive(solid.kind, values.value) };
+  }
 
   const curve = parseSolidFormula('curve', solid.formulas.curve ?? '', functions, scope.angleUnit);
   if (!curve.ok) return { ok: false, error: curve.error.message };

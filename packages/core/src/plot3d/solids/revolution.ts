@@ -31,7 +31,7 @@ export function toProfilePoint(
 }
 
 /** Denser at the ends, where a curve such as √x has a vertical tangent. */
-export function listPositions(range: Interval, stepCount: number): number[] {
+export function listSamplePositions(range: Interval, stepCount: number): number[] {
   return Array.from({ length: stepCount + 1 }, (_, index) =>
     interpolateInterval(range, (1 - Math.cos((Math.PI * index) / stepCount)) / 2),
   );
@@ -52,7 +52,7 @@ export function getRevolvedArea(revolution: Revolution): number {
   const { evaluateCurve, range, sweepRadians } = revolution;
   const outline = [
     toProfilePoint(revolution, range.min, 0),
-    ...listPositions(range, MEASURE_STEP_COUNT).map((position) =>
+    ...listSamplePositions(range, MEASURE_STEP_COUNT).map((position) =>
       toProfilePoint(revolution, position, Math.abs(evaluateCurve(position))),
     ),
     toProfilePoint(revolution, range.max, 0),

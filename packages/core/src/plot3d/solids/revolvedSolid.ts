@@ -16,7 +16,7 @@ import {
   containsRevolvedPoint,
   getRevolvedArea,
   getRevolvedVolume,
-  listPositions,
+  listSamplePositions,
   MEASURE_STEP_COUNT,
   toProfilePoint,
   type Revolution,
@@ -40,7 +40,7 @@ function buildRevolvedSurfaces(revolution: Revolution): Pick<CurvedSolid, 'meshe
   const rotateProfile = (profile: readonly ProfilePoint[], angle: number): Polyline3 =>
     profile.map((point) => lathe.revolvePoint(point, angle));
 
-  const positions = listPositions(range, MESH_STEP_COUNT);
+  const positions = listSamplePositions(range, MESH_STEP_COUNT);
   const curve = positions.map((position) =>
     toProfilePoint(revolution, position, evaluateCurve(position)),
   );
@@ -69,7 +69,7 @@ function findRegionError({ variable, evaluateCurve, range, axis }: Revolution): 
   if (variable !== axis && range.min < 0 && range.max > 0) {
     return `Keep the range on one side of the ${axis} axis, for example from 0.`;
   }
-  const undefinedPosition = listPositions(range, MEASURE_STEP_COUNT).find(
+  const undefinedPosition = listSamplePositions(range, MEASURE_STEP_COUNT).find(
     (position) => !Number.isFinite(evaluateCurve(position)),
   );
   if (undefinedPosition === undefined) return undefined;
@@ -95,7 +95,7 @@ export function createRevolvedSolid(definition: Revolution): Result<CurvedSolid>
 
   const volume = getRevolvedVolume(revolution);
   const surfaceArea = getRevolvedArea(revolution);
-  if (volume === undefined || !Number.isFinite(volume + surfaceArea)) {
+  if (volume === undefined || !Number.isFinite(volume) || !Number.isFinite(surfaceArea)) {
     return {
       ok: false,
       error: 'The curve goes to infinity or oscillates too fast. Change the range.',

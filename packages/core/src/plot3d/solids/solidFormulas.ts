@@ -43,8 +43,9 @@ function parseCurve(source: string, symbols: SymbolTable): FormulaResult {
   const statement = parsed.value.tree;
   const curve = statement.restriction.length === 0 ? matchCurve(statement) : undefined;
   const coordinates = listVariableNames(curve ? [curve.tree] : []).filter(isCoordinateName);
-  if (curve && coordinates.every((name) => name === curve.variable))
+  if (curve && coordinates.every((name) => name === curve.variable)) {
     return { ok: true, value: curve };
+  }
 
   const message = 'Type y in terms of x, as in y=sqrt(x), or x in terms of y.';
   return createFailure('unsupportedStatement', getFullSpan(source), message);

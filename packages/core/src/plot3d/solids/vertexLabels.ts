@@ -1,16 +1,15 @@
+import { toSubscriptDigits } from '../../common/subscript';
 import type { Solid, SolidKind } from './solid';
 import type { SolidGeometry } from './solidGeometry';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWX';
 const APEX_LETTER = 'V';
-const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 const POLYHEDRON_KINDS: readonly SolidKind[] = ['cuboid', 'prism', 'pyramid'];
 
 /** Empty for the first polyhedron of `solids`, then ₂, ₃ and so on, so that labels are unique. */
 export function getVertexSuffix(solids: readonly Solid[], solid: Solid): string {
   const index = solids.filter(({ kind }) => POLYHEDRON_KINDS.includes(kind)).indexOf(solid);
-  if (index <= 0) return '';
-  return String(index + 1).replace(/\d/g, (digit) => SUBSCRIPT_DIGITS.charAt(Number(digit)));
+  return index > 0 ? toSubscriptDigits(String(index + 1)) : '';
 }
 
 export function listVertexLabels(

@@ -11,7 +11,7 @@ export const AXIS_NAMES = ['x', 'y', 'z'] as const;
 export type AxisName = (typeof AXIS_NAMES)[number];
 
 export const ORIGIN_3: Point3 = { x: 0, y: 0, z: 0 };
-export const UNDEFINED_POINT: Point3 = { x: NaN, y: NaN, z: NaN };
+export const UNDEFINED_POINT_3: Point3 = { x: NaN, y: NaN, z: NaN };
 
 /** Builds a value with one member per axis, such as a point or a box. */
 export function mapAxes<Value>(getValue: (axis: AxisName) => Value): Record<AxisName, Value> {

@@ -12,7 +12,7 @@ import {
 import { findPointAt, listAxisCandidates, listPathsAt } from '../hitTest';
 import { addSnappedPoint, snapAlongPath, snapToIntersection } from '../snapping';
 import { createKindTool, type ConstructionTool } from './constructionTool';
-import { withSegmentShortcut } from './segmentShortcut';
+import { addSegmentShortcut } from './segmentShortcut';
 
 const SEGMENT_PROMPTS = ['Tap a segment or a point', 'Tap the other point'];
 const POINT_AND_LINE_PROMPTS = ['Tap a point to pass through', 'Tap a line or a side'];
@@ -116,7 +116,7 @@ const locus: ConstructionTool = {
 };
 
 export const CONSTRUCT_TOOLS = {
-  midpoint: withSegmentShortcut(createKindTool('midpoint', 'Midpoint', SEGMENT_PROMPTS)),
+  midpoint: addSegmentShortcut(createKindTool('midpoint', 'Midpoint', SEGMENT_PROMPTS)),
   perpendicular: {
     ...createKindTool('perpendicular', 'Perpendicular', POINT_AND_LINE_PROMPTS),
     isOrderFree: true,
@@ -125,7 +125,7 @@ export const CONSTRUCT_TOOLS = {
     ...createKindTool('parallel', 'Parallel', POINT_AND_LINE_PROMPTS),
     isOrderFree: true,
   },
-  perpendicularBisector: withSegmentShortcut(
+  perpendicularBisector: addSegmentShortcut(
     createKindTool('perpendicularBisector', 'Perpendicular bisector', SEGMENT_PROMPTS),
   ),
   angleBisector: createKindTool('angleBisector', 'Angle bisector', [

@@ -61,7 +61,7 @@ export function createPointSteps(...prompts: readonly string[]): ToolStep[] {
   return prompts.map((prompt) => ({ prompt, types: POINT_TYPES }));
 }
 
-/** The tool that asks for each parent and formula of `kind` in turn, then adds one such object. */
+/** The tool that prompts for each parent and formula of `kind` in turn, then adds one such object. */
 export function createKindTool(
   kind: PlainKind,
   name: string,

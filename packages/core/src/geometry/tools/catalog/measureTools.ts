@@ -2,7 +2,7 @@ import { findTypedValue } from '../../evaluation/figure';
 import { POLYGON_TYPES, SHAPE_TYPES } from '../../values/geometryValue';
 import { findPartAt } from '../hitTest';
 import { createKindTool, createPointSteps, type ConstructionTool } from './constructionTool';
-import { withSegmentShortcut } from './segmentShortcut';
+import { addSegmentShortcut } from './segmentShortcut';
 
 const angle: ConstructionTool = {
   name: 'Angle',
@@ -28,7 +28,7 @@ const angle: ConstructionTool = {
 
 export const MEASURE_TOOLS = {
   angle,
-  length: withSegmentShortcut({
+  length: addSegmentShortcut({
     name: 'Length',
     steps: createPointSteps('Tap a segment or a point', 'Tap the other point'),
     construct: (builder, { parentIds }) => {

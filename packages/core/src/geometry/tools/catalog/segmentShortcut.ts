@@ -5,7 +5,7 @@ import { snapToPoint } from '../snapping';
 import type { ConstructionTool } from './constructionTool';
 
 /** Lets a tool that takes two points take both from one tap on a segment or a polygon's side. */
-export function withSegmentShortcut(tool: ConstructionTool): ConstructionTool {
+export function addSegmentShortcut(tool: ConstructionTool): ConstructionTool {
   return {
     ...tool,
     tryShortcut: (builder, query) => {

@@ -48,7 +48,7 @@ function markRoughVertices(
 /**
  * Returns a mask for each vertex, with bit `axisIndex` set where that coordinate is undefined or
  * not smooth along one of `lines`. It evaluates nothing, so that only the few edges between rough
- * vertices pay for a discontinuity search.
+ * vertices need a discontinuity search.
  */
 export function findRoughVertices(
   positions: Float32Array,
@@ -58,8 +58,9 @@ export function findRoughVertices(
 ): Uint8Array {
   const roughAxisMasks = new Uint8Array(positions.length / 3);
   for (const line of lines) {
-    for (const axisIndex of axisIndices)
+    for (const axisIndex of axisIndices) {
       markRoughVertices(roughAxisMasks, positions, line, axisIndex, box);
+    }
   }
   return roughAxisMasks;
 }

@@ -1,7 +1,7 @@
 import type { Interval } from '../../../math/interval';
 import type { Point } from '../../../math/vector';
 import { interpolateInterval, type Box } from '../../space/box';
-import { isFinitePoint3, UNDEFINED_POINT, type Point3 } from '../../space/vector3';
+import { isFinitePoint3, UNDEFINED_POINT_3, type Point3 } from '../../space/vector3';
 import type { VertexLine } from './roughness';
 import { setVertex } from '../triangleMesh';
 
@@ -47,7 +47,7 @@ export function setSampledVertex(
   vertexIndex: number,
   point: Point3,
 ): void {
-  setVertex(positions, vertexIndex, isFinitePoint3(point) ? point : UNDEFINED_POINT);
+  setVertex(positions, vertexIndex, isFinitePoint3(point) ? point : UNDEFINED_POINT_3);
 }
 
 /** Every row and every column of a grid. */

@@ -2,7 +2,7 @@ import { findBoundary } from '../../../math/bisection';
 import { listPolygonEdges } from '../../space/polygon3';
 import {
   interpolatePoints3,
-  UNDEFINED_POINT,
+  UNDEFINED_POINT_3,
   type Point3,
   type Vector3,
 } from '../../space/vector3';
@@ -28,7 +28,8 @@ export function clipMesh(
       interpolatePoints3(points[insideIndex]!, points[outsideIndex]!, t);
     const fraction = findBoundary((t) => containsPoint(getPoint(t)), 0, 1, BISECTION_COUNT);
     normals.push(interpolatePoints3(normals[insideIndex]!, normals[outsideIndex]!, fraction));
-    return points.push(getPoint(fraction)) - 1;
+    points.push(getPoint(fraction));
+    return points.length - 1;
   }
 
   const indices: number[] = [];
@@ -43,7 +44,7 @@ export function clipMesh(
     appendFan(indices, polygon);
   }
   isInside.forEach((isKept, index) => {
-    if (!isKept) points[index] = UNDEFINED_POINT;
+    if (!isKept) points[index] = UNDEFINED_POINT_3;
   });
   return {
     positions: flattenPoints(points),

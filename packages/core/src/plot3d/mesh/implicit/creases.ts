@@ -51,8 +51,12 @@ export function traceCreases(quads: readonly Quad[]): Polyline3[] {
 
   const creases: Polyline3[] = [];
   for (const [cell, links] of neighbors) {
-    while (links.size > 0)
-      creases.push([...traceChain(cell).reverse(), ...traceChain(cell).slice(1)]);
+    while (links.size > 0) {
+      // `cell` may be in the middle of a chain, so it is traced in both directions.
+      const firstHalf = traceChain(cell).reverse();
+      const secondHalf = traceChain(cell).slice(1);
+      creases.push([...firstHalf, ...secondHalf]);
+    }
   }
   return creases.filter((crease) => crease.length >= MIN_CREASE_VERTEX_COUNT);
 }

@@ -51,7 +51,8 @@ export function findEdgeCrossing(lattice: FieldLattice, edge: LatticeEdge): Edge
   for (let iteration = 0; iteration < BISECTION_COUNT; iteration++) {
     const t = (start + end) / 2;
     const value = field(x + t * deltaX, y + t * deltaY, z + t * deltaZ);
-    if (value <= 0 === isStartInside) {
+    const isInside = value <= 0;
+    if (isInside === isStartInside) {
       start = t;
       startValue = value;
     } else {

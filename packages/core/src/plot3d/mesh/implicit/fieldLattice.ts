@@ -67,10 +67,12 @@ export function findCrossingEdges({ size, values }: FieldLattice): LatticeEdge[]
     for (let yIndex = 1; yIndex < size - 1; yIndex++) {
       for (let xIndex = 1; xIndex < size - 1; xIndex++) {
         const sampleIndex = (zIndex * size + yIndex) * size + xIndex;
-        const side = isInside(sampleIndex);
-        if (side !== isInside(sampleIndex + 1)) edges.push({ sampleIndex, axisIndex: 0 });
-        if (side !== isInside(sampleIndex + size)) edges.push({ sampleIndex, axisIndex: 1 });
-        if (side !== isInside(sampleIndex + size * size)) edges.push({ sampleIndex, axisIndex: 2 });
+        const isStartInside = isInside(sampleIndex);
+        if (isStartInside !== isInside(sampleIndex + 1)) edges.push({ sampleIndex, axisIndex: 0 });
+        if (isStartInside !== isInside(sampleIndex + size))
+          edges.push({ sampleIndex, axisIndex: 1 });
+        if (isStartInside !== isInside(sampleIndex + size * size))
+          edges.push({ sampleIndex, axisIndex: 2 });
       }
     }
   }

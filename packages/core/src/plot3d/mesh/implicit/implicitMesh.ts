@@ -84,7 +84,10 @@ function createQuads({ lattice, crossings }: Contour): Quad[] {
   const groups: EdgeCrossing[][] = [];
   for (const crossing of crossings) {
     for (const cellIndex of listCellIndices(lattice, crossing)) {
-      if (groupIndices[cellIndex] === -1) groupIndices[cellIndex] = groups.push([]) - 1;
+      if (groupIndices[cellIndex] === -1) {
+        groupIndices[cellIndex] = groups.length;
+        groups.push([]);
+      }
       groups[groupIndices[cellIndex]!]!.push(crossing);
     }
   }
