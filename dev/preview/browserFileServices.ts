@@ -2,6 +2,7 @@ import type { FilePicker } from '@app/mobile/src/services/filePicker';
 import type { FileSharer } from '@app/mobile/src/services/fileSharer';
 import type { PdfPrinter } from '@app/mobile/src/services/pdfPrinter';
 import { toUint8Array } from 'js-base64';
+import { openFileDialog } from './openFileDialog';
 
 /** Downloads the file. An empty file comes from `browserPdfPrinter`, which has delivered it. */
 export const browserFileSharer: FileSharer = {
@@ -18,17 +19,10 @@ export const browserFileSharer: FileSharer = {
 };
 
 export const browserFilePicker: FilePicker = {
-  pickFile: () =>
-    new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.oncancel = () => resolve(undefined);
-      input.onchange = () => {
-        const file = input.files?.[0];
-        resolve(file && { sizeBytes: file.size, readText: () => file.text() });
-      };
-      input.click();
-    }),
+  pickFile: async () => {
+    const file = await openFileDialog();
+    return file && { sizeBytes: file.size, readText: () => file.text() };
+  },
 };
 
 /** A page cannot obtain a PDF from the browser, so this opens the print dialog to save one. */

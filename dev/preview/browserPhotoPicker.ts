@@ -1,20 +1,10 @@
 import { getDownscaledSize, type PhotoPicker } from '@app/mobile/src/services/photoPicker';
-
-function pickImageFile(): Promise<File | undefined> {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    input.oncancel = () => resolve(undefined);
-    input.onchange = () => resolve(input.files?.[0]);
-    input.click();
-  });
-}
+import { openFileDialog } from './openFileDialog';
 
 /** Opens a file dialog for both the library and the camera. */
 export const browserPhotoPicker: PhotoPicker = {
   pickPhoto: async () => {
-    const file = await pickImageFile();
+    const file = await openFileDialog('image/*');
     if (file === undefined) return { status: 'canceled' };
 
     const bitmap = await createImageBitmap(file);

@@ -13,9 +13,11 @@ import {
 import { browserFilePicker, browserFileSharer, browserPdfPrinter } from './browserFileServices';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { IframeWebView } from './IframeWebView';
+import { preserveCoveredScreenLayout } from './preserveCoveredScreenLayout';
 
 const sendHttpRequest = createXhrTransport(getDevServerUrl(), systemClock);
 
+preserveCoveredScreenLayout();
 registerAppWithFakeStore({
   clock: systemClock,
   createId: () => crypto.randomUUID(),
