@@ -8,7 +8,8 @@ export function checkLatexCase({ latex }: { readonly latex: string }): string | 
 
   const { width, height, paths, textRuns } = layout;
   if (paths.length + textRuns.length === 0) return 'the layout has no paths or text runs';
-  if (paths.some(({ pathData }) => /NaN|Infinity/.test(pathData)))
+  if (paths.some(({ pathData }) => /NaN|Infinity/.test(pathData))) {
     return 'a path has a non-finite coordinate';
+  }
   return width > 0 && height > 0 ? undefined : `the bounds are empty: ${width} by ${height}`;
 }

@@ -23,7 +23,7 @@ async function runFiles(filePaths: readonly string[]): Promise<void> {
   let results: CaseResult[] = [];
   for (const filePath of filePaths) {
     const jsonLines = await readFile(resolve(workingDirectory, filePath), 'utf8');
-    results = results.concat(await runCases(jsonLines, SUITES));
+    results = results.concat(runCases(jsonLines, SUITES));
   }
   console.log(formatReport(results));
   if (results.some(({ failureReason }) => failureReason !== undefined)) process.exitCode = 1;

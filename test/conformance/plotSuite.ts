@@ -41,6 +41,6 @@ export function checkPlotCase(testCase: PlotCase): string | undefined {
   const missedPoint = onCurve.find((point) => !isDrawn(point));
   if (missedPoint) return `the curve misses (${missedPoint.join(', ')})`;
 
-  const falsePoint = offCurve.find(isDrawn);
-  return falsePoint && `the curve wrongly passes through (${falsePoint.join(', ')})`;
+  const unexpectedPoint = offCurve.find(isDrawn);
+  return unexpectedPoint && `the curve wrongly passes through (${unexpectedPoint.join(', ')})`;
 }

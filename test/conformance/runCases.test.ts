@@ -1,16 +1,16 @@
 import { checkExpressionCase } from './expressionSuite';
 import { formatReport, runCases } from './runCases';
 
-async function runLines(...lines) {
-  return formatReport(await runCases(lines.join('\n'), { expression: checkExpressionCase }));
+function runLines(...lines) {
+  return formatReport(runCases(lines.join('\n'), { expression: checkExpressionCase }));
 }
 
 function createCaseLine(expression, expected) {
   return JSON.stringify({ suite: 'expression', id: 'case', expression, scope: { x: 3 }, expected });
 }
 
-test('counts passing cases and skips blank lines', async () => {
-  const report = await runLines(
+test('counts passing cases and skips blank lines', () => {
+  const report = runLines(
     createCaseLine('y=2x', 6),
     '',
     createCaseLine('1/0', null),
@@ -24,12 +24,10 @@ test.each([
   [createCaseLine('2x', 7), 'FAIL case: expected 7, got 6'],
   [createCaseLine('2x', 'error'), 'FAIL case: expected an error, but the input was accepted'],
   ['{"suite":"other","id":"case"}', 'FAIL case: unknown suite "other"'],
-])('reports why %s fails', async (line, expected) => {
-  expect(await runLines(line)).toBe(`${expected}\n0 passed, 1 failed`);
+])('reports why %s fails', (line, expected) => {
+  expect(runLines(line)).toBe(`${expected}\n0 passed, 1 failed`);
 });
 
-test('a malformed line does not stop the later cases', async () => {
-  expect(await runLines('{', createCaseLine('x', 3))).toMatch(
-    /^FAIL line 1: .*\n1 passed, 1 failed$/,
-  );
+test('a malformed line does not stop the later cases', () => {
+  expect(runLines('{', createCaseLine('x', 3))).toMatch(/^FAIL line 1: .*\n1 passed, 1 failed$/);
 });

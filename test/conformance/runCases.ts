@@ -1,7 +1,8 @@
-import type { CheckCase } from './conformanceSuite';
+/** Returns the reason why `testCase` fails, or undefined when it passes. Throwing also fails it. */
+type CheckCase = (testCase: never) => string | undefined;
 
 /** Each suite declares the shape of its own cases, which the runner passes on unchecked. */
-export type Suites = Readonly<Record<string, CheckCase<never>>>;
+export type Suites = Readonly<Record<string, CheckCase>>;
 
 export interface CaseResult {
   readonly id: string;
@@ -9,26 +10,24 @@ export interface CaseResult {
   readonly failureReason: string | undefined;
 }
 
-async function runCase(line: string, lineNumber: number, suites: Suites): Promise<CaseResult> {
+function runCase(line: string, lineNumber: number, suites: Suites): CaseResult {
   let id = `line ${lineNumber}`;
   try {
     const testCase = JSON.parse(line);
     id = testCase.id ?? id;
     const checkCase = suites[testCase.suite];
     if (checkCase === undefined) return { id, failureReason: `unknown suite "${testCase.suite}"` };
-    return { id, failureReason: await checkCase(testCase as never) };
+    return { id, failureReason: checkCase(testCase as never) };
   } catch (error) {
     return { id, failureReason: String(error) };
   }
 }
 
 /** Runs each case of a JSON Lines file. A malformed line or an exception fails only its own case. */
-export async function runCases(jsonLines: string, suites: Suites): Promise<CaseResult[]> {
-  const results: CaseResult[] = [];
-  for (const [index, line] of jsonLines.split('\n').entries()) {
-    if (line.trim() !== '') results.push(await runCase(line.trim(), index + 1, suites));
-  }
-  return results;
+export function runCases(jsonLines: string, suites: Suites): CaseResult[] {
+  return jsonLines
+    .split('\n')
+    .flatMap((line, index) => (line.trim() === '' ? [] : runCase(line.trim(), index + 1, suites)));
 }
 
 export function formatReport(results: readonly CaseResult[]): string {

@@ -11,7 +11,7 @@ import {
   setSliders,
 } from '@app/core/plane/curveTools/test/toolContent';
 
-describe('lesson 4: derivative and area', () => {
+describe('derivative and area', () => {
   test('a tangent dragged to x=1 has slope 2', () => {
     const content = setSliders(createToolContent(['f(x)=x^2'], ['tangent']), { p: -2 });
     const driver = createDragDriver(content);

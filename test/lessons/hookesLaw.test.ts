@@ -20,7 +20,7 @@ function fitReadings(model) {
   return { content, fit: evaluatePlane(content).table.fit };
 }
 
-describe('lesson 5: Hooke’s law', () => {
+describe('Hooke’s law', () => {
   test('in the fitted view the readings span most of each axis', () => {
     const size = { width: 390, height: 400 };
 

@@ -17,7 +17,7 @@ function measureAt(content: Plot3dContent, sliderName: string, value: number) {
   return createFigureBuilder()(setParameterValue(content, sliderName, value)).measurements;
 }
 
-describe('lesson 11: cube section', () => {
+describe('cube section', () => {
   function createLesson() {
     let content = addSolid(DEFAULT_PLOT3D_CONTENT, 'cube', 'cuboid');
     content = setSolidFormula(content, 'cube', 'length', '2');
@@ -48,7 +48,7 @@ describe('lesson 11: cube section', () => {
   });
 });
 
-describe('lesson 12: solid of revolution', () => {
+describe('solid of revolution', () => {
   function createLesson() {
     let content = addSolid(DEFAULT_PLOT3D_CONTENT, 'solid', 'revolution');
     content = setSolidFormula(content, 'solid', 'curve', 'y=sqrt(x)');
