@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { view2dSchema, type View2d } from '../math/viewport';
+import type { View2d } from '../math/viewport';
 import {
   EMPTY_GEOMETRY_CONTENT,
   EMPTY_GRAPH_CONTENT,
@@ -7,6 +7,7 @@ import {
   type PlaneContent,
 } from '../plane/planeContent';
 import { DEFAULT_PLANE_VIEW } from '../plane/planeView';
+import { planeViewSchema } from '../plane/planeViewSchema';
 import { cameraSchema, DEFAULT_CAMERA, type Camera } from '../plot3d/camera/camera';
 import {
   DEFAULT_PLOT3D_CONTENT,
@@ -48,8 +49,12 @@ export type DocumentBody<Types extends DocumentType = DocumentType> = {
 }[Types];
 
 export const documentBodySchema: z.ZodType<DocumentBody> = z.discriminatedUnion('type', [
-  z.strictObject({ type: z.literal('graph'), content: planeContentSchema, view: view2dSchema }),
-  z.strictObject({ type: z.literal('geometry'), content: planeContentSchema, view: view2dSchema }),
+  z.strictObject({ type: z.literal('graph'), content: planeContentSchema, view: planeViewSchema }),
+  z.strictObject({
+    type: z.literal('geometry'),
+    content: planeContentSchema,
+    view: planeViewSchema,
+  }),
   z.strictObject({ type: z.literal('3d'), content: plot3dContentSchema, view: cameraSchema }),
   z.strictObject({
     type: z.literal('whiteboard'),

@@ -37,6 +37,7 @@ function createShapeArbitrary(schema: z.ZodType): fc.Arbitrary<unknown> {
   if (schema instanceof z.ZodUnion) return fc.oneof(...schema.options.map(createSchemaArbitrary));
   if (schema instanceof z.ZodTuple) return fc.tuple(...schema.def.items.map(createSchemaArbitrary));
   if (schema instanceof z.ZodReadonly) return createSchemaArbitrary(schema.unwrap());
+  if (schema instanceof z.ZodCatch) return createSchemaArbitrary(schema.unwrap());
   if (schema instanceof z.ZodNullable) return fc.option(createSchemaArbitrary(schema.unwrap()));
   if (schema instanceof z.ZodOptional) {
     return fc.option(createSchemaArbitrary(schema.unwrap()), { nil: undefined });
