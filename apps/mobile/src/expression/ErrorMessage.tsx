@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../ui/AppText';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 export function ErrorMessage({ message }: { readonly message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color="error" style={styles.message}>
+    <AppText role="alert" variant="caption" color="error" style={styles.message}>
       {message}
     </AppText>
   );

@@ -6,6 +6,7 @@ import { View, type ViewStyle } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, RADII, TYPOGRAPHY } from '../../../theme/theme';
 import { createThemedStyles } from '../../../theme/useTheme';
 import { AppText } from '../../../ui/AppText';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useSelectionAnalysis, type TraceViewProps } from './traceSession';
 
 const EDGE_MARGIN = 8;
@@ -29,6 +30,7 @@ function getAnchorStyle(point: Point, { width, height }: Size, magnification: nu
 export function TraceCallout(props: TraceViewProps): ReactNode {
   const styles = useStyles();
   const focus = useSelectionAnalysis(props)?.focus;
+  useAnnouncement(focus && formatFocus(focus));
   if (focus === undefined) return null;
 
   const { viewport } = props;
@@ -37,13 +39,7 @@ export function TraceCallout(props: TraceViewProps): ReactNode {
   const anchorStyle = getAnchorStyle(toScreenPoint(viewport, point), viewport, magnification);
   return (
     <View style={[styles.anchor, anchorStyle]}>
-      <View
-        accessible
-        role="status"
-        aria-live="polite"
-        aria-label={formatFocus(focus)}
-        style={styles.callout}
-      >
+      <View accessible role="status" aria-label={formatFocus(focus)} style={styles.callout}>
         {title !== '' && (
           <AppText
             variant="caption"

@@ -16,6 +16,7 @@ import { AppText } from '../../../ui/AppText';
 import { ChipGroup } from '../../../ui/ChipGroup';
 import type { ChoiceOption } from '../../../ui/choice';
 import { IconButton } from '../../../ui/IconButton';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { usePlaneSession } from '../planeSession';
 import { commitTableEdit } from './commitTableEdit';
 import { ToggleButton } from './ToggleButton';
@@ -61,6 +62,8 @@ export const FitOptions = memo(function FitOptions({
   isShowingResiduals,
 }: FitSettings): ReactElement {
   const session = usePlaneSession();
+  const degreeText = `Degree ${degree}`;
+  useAnnouncement(model === 'polynomial' ? degreeText : undefined);
 
   function changeFit(changes: Partial<FitSettings>): void {
     commitTableEdit(session, (content) => changeTableFit(content, changes));
@@ -84,12 +87,8 @@ export const FitOptions = memo(function FitOptions({
             isDisabled={degree <= MIN_FIT_DEGREE}
             onPress={() => changeFit({ degree: degree - 1 })}
           />
-          <AppText
-            variant="label"
-            aria-live="polite"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            {`Degree ${degree}`}
+          <AppText variant="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {degreeText}
           </AppText>
           <IconButton
             icon={Plus}

@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../../../theme/useTheme';
 import { AppText } from '../../../../ui/AppText';
 import { Icon } from '../../../../ui/Icon';
 import { Touchable } from '../../../../ui/Touchable';
+import { useAnnouncement } from '../../../../ui/useAnnouncement';
 import {
   useCommittedFigure,
   useGeometrySession,
@@ -28,6 +29,8 @@ export const ToolHintPill = memo(function ToolHintPill() {
   const progress = useToolProgress(figure);
   const notice = useToolState((state) => state.notice);
   const hint = getToolHint(figure, progress);
+  const message = hint && (notice === undefined ? hint.prompt : `${notice}. ${hint.prompt}`);
+  useAnnouncement(message);
   if (hint === undefined) return null;
 
   return (
@@ -36,7 +39,6 @@ export const ToolHintPill = memo(function ToolHintPill() {
         <View style={styles.message}>
           <AppText
             role="status"
-            aria-live="polite"
             color="inverseText"
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.prompt}
@@ -45,7 +47,7 @@ export const ToolHintPill = memo(function ToolHintPill() {
               variant="label"
               color="inverseText"
             >{`${getToolName(progress.toolId)}  `}</AppText>
-            {notice === undefined ? hint.prompt : `${notice}. ${hint.prompt}`}
+            {message}
           </AppText>
         </View>
         {hint.finishLabel !== undefined && (

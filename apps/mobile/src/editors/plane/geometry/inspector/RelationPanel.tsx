@@ -11,6 +11,7 @@ import type { ThemeColors } from '../../../../theme/theme';
 import { AppText } from '../../../../ui/AppText';
 import { Button } from '../../../../ui/Button';
 import { Icon, type IconComponent } from '../../../../ui/Icon';
+import { useAnnouncement } from '../../../../ui/useAnnouncement';
 import { useCommittedFigure, useGeometrySession, useToolState } from '../geometrySession';
 
 const STATUS_DISPLAYS: Record<
@@ -46,10 +47,12 @@ export function RelationPanel(): ReactElement {
     () =>
       listClaims(figure, selection).map((claim) => ({
         claim,
+        statement: describeClaim(figure, claim),
         ...STATUS_DISPLAYS[checkClaim(figure, claim)],
       })),
     [figure, selection],
   );
+  useAnnouncement(results.map(({ statement, text }) => `${statement}: ${text}.`).join(' '));
 
   return (
     <>
@@ -68,11 +71,11 @@ export function RelationPanel(): ReactElement {
         <Button label="Done" variant="plain" onPress={() => controller.selectTool('drag')} />
       </View>
       <ScrollView contentContainerStyle={styles.content}>
-        {results.map(({ claim, text, icon, color }) => (
-          <View key={claim.relation} accessible aria-live="polite" style={styles.result}>
+        {results.map(({ claim, statement, text, icon, color }) => (
+          <View key={claim.relation} accessible style={styles.result}>
             <Icon icon={icon} color={color} />
             <View style={styles.fill}>
-              <AppText>{describeClaim(figure, claim)}</AppText>
+              <AppText>{statement}</AppText>
               <AppText variant="label" color={color}>
                 {text}
               </AppText>

@@ -1,3 +1,4 @@
+import type { GeometryObject } from '@app/core/geometry/model/geometryObject';
 import { describeObject } from '@app/core/geometry/naming/describeObject';
 import { getDisplayName } from '@app/core/geometry/naming/objectNames';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -5,11 +6,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../ui/AppText';
 import { EmptyState } from '../../../../ui/EmptyState';
 import { IconButton } from '../../../../ui/IconButton';
+import { useAnnouncement } from '../../../../ui/useAnnouncement';
 import { useCommittedFigure } from '../geometrySession';
 import { StepRow } from './StepRow';
 import { useReplay } from './useReplay';
@@ -18,6 +20,16 @@ export function StepsTab(): ReactElement {
   const figure = useCommittedFigure();
   const { shownCount, isPlaying, showSteps, togglePlaying } = useReplay();
   const stepCount = figure.objects.length;
+  const currentObject = shownCount < stepCount ? figure.objects[shownCount - 1] : undefined;
+  const stepText =
+    currentObject && `${shownCount} of ${stepCount}: ${describeObject(figure, currentObject)}`;
+  useAnnouncement(stepText);
+
+  const listRef = useRef<FlatList<GeometryObject>>(null);
+  useEffect(() => {
+    if (currentObject) listRef.current?.scrollToIndex({ index: shownCount - 1, viewPosition: 0.5 });
+  }, [currentObject, shownCount]);
+
   if (stepCount === 0) {
     return (
       <ScrollView>
@@ -29,21 +41,17 @@ export function StepsTab(): ReactElement {
     );
   }
 
-  const currentObject = shownCount < stepCount ? figure.objects[shownCount - 1] : undefined;
   return (
     <>
       <View style={styles.controls}>
         <AppText
           role="status"
-          aria-live="polite"
           variant="caption"
           color="secondaryText"
           numberOfLines={2}
           style={styles.status}
         >
-          {currentObject
-            ? `${shownCount} of ${stepCount}: ${describeObject(figure, currentObject)}`
-            : 'Replay the construction'}
+          {stepText ?? 'Replay the construction'}
         </AppText>
         <IconButton
           icon={ChevronLeft}
@@ -70,9 +78,13 @@ export function StepsTab(): ReactElement {
         />
       </View>
       <FlatList
+        ref={listRef}
         data={figure.objects}
         keyExtractor={({ id }) => id}
         windowSize={5}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
         renderItem={({ item: object, index }) => (
           <StepRow
             objectId={object.id}
