@@ -81,3 +81,17 @@ test('a drag makes one undo entry', () => {
 
   expect(store.getState().history.past).toHaveLength(1);
 });
+
+test('pausing all sliders commits their values as one undo entry', () => {
+  const { store, sliders } = createTestSliders();
+  sliders.playSlider('a');
+  sliders.playSlider('b');
+  sliders.advanceAnimations(500);
+
+  sliders.pauseAllSliders();
+
+  expect(store.getState().history).toMatchObject({
+    past: [{ parameters: [{ value: 1 }, { value: 1 }] }],
+    present: { parameters: [{ value: 2.5 }, { value: 2.5 }] },
+  });
+});

@@ -20,6 +20,8 @@ export interface SliderController {
   readonly playingNamesStore: ReadonlyStore<readonly string[]>;
   readonly playSlider: (name: string) => void;
   readonly pauseSlider: (name: string) => void;
+  /** Pauses every playing slider, as one undo entry. */
+  readonly pauseAllSliders: () => void;
   readonly advanceAnimations: (durationMs: number) => void;
   readonly dragSlider: (name: string, value: number) => void;
   readonly commitValue: (name: string, value: number) => void;
@@ -59,10 +61,18 @@ export function createSliderController<Content extends ParameterContent, View>(
     releaseSlider(name);
   }
 
-  function pauseSlider(name: string): void {
-    const value = overrideStore.getState()[name];
-    if (value === undefined) stopAnimation(name);
-    else commitValue(name, value);
+  function pauseSliders(names: readonly string[]): void {
+    const entries = Object.entries(overrideStore.getState()).filter(([key]) => names.includes(key));
+    // An empty commit would drop the preview of a drag in progress.
+    if (entries.length > 0) {
+      store.commitEdit((content) =>
+        entries.reduce(
+          (editedContent, [name, value]) => setParameterValue(editedContent, name, value),
+          content,
+        ),
+      );
+    }
+    names.forEach(releaseSlider);
   }
 
   function setOverrides(values: ParameterValues): void {
@@ -89,7 +99,8 @@ export function createSliderController<Content extends ParameterContent, View>(
     overrideStore,
     playingNamesStore,
     playSlider,
-    pauseSlider,
+    pauseSlider: (name) => pauseSliders([name]),
+    pauseAllSliders: () => pauseSliders(playingNamesStore.getState()),
     advanceAnimations,
     commitValue,
     dragSlider: (name, value) => {

@@ -2,7 +2,7 @@ import type { EditorStore } from '@app/core/editor/editorStore';
 import { createSliderController, type SliderController } from '@app/core/editor/sliderController';
 import type { ParameterContent } from '@app/core/expression/parameterEdits';
 import type { ParameterValues } from '@app/core/expression/scope';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '../../ui/createRequiredContext';
 import { useAnimationClock } from './useAnimationClock';
@@ -17,13 +17,14 @@ interface SliderControllerProviderProps {
   readonly children: ReactNode;
 }
 
-/** Provides `controller` and runs its animations. */
+/** Provides `controller` and runs its animations. Unmounting commits their current values. */
 export function SliderControllerProvider({
   controller,
   children,
 }: SliderControllerProviderProps): ReactElement {
   const isPlaying = useStore(controller.playingNamesStore, (names) => names.length > 0);
   useAnimationClock(isPlaying, controller.advanceAnimations);
+  useEffect(() => () => controller.pauseAllSliders(), [controller]);
 
   return <SliderContext value={controller}>{children}</SliderContext>;
 }

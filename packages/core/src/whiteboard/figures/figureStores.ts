@@ -1,7 +1,5 @@
 import type { Clock } from '../../common/clock';
 import { createEditorStore, type EditorStore } from '../../editor/editorStore';
-import { setParameterValue } from '../../expression/parameterEdits';
-import type { ParameterValues } from '../../expression/scope';
 import { replaceItems } from '../edits';
 import type { FigureItem, PlaneFigureItem } from '../item';
 import type { WhiteboardContent, WhiteboardStore } from '../whiteboardContent';
@@ -77,17 +75,4 @@ export function createLiveFigureStore(
     if (isCommit) boardStore.commitEdit((board) => updateFigure(board, figure, { content }));
   });
   return store;
-}
-
-/** Stores the current `values` of playing sliders, as one undo entry. */
-export function commitSliderValues(
-  store: FigureStore<PlaneFigureItem>,
-  values: ParameterValues,
-): void {
-  store.commitEdit((content) =>
-    Object.entries(values).reduce(
-      (editedContent, [name, value]) => setParameterValue(editedContent, name, value),
-      content,
-    ),
-  );
 }

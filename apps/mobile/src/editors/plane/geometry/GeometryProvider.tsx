@@ -20,6 +20,7 @@ export function GeometryProvider({ children }: { readonly children: ReactNode })
 
   const isAnimating = useStore(animator.animationStore, (animations) => animations.length > 0);
   useAnimationClock(isAnimating, animator.advanceTime);
+  useEffect(() => () => animator.pausePoints(), [animator]);
 
   const isIdle = useStore(
     controller.toolStore,

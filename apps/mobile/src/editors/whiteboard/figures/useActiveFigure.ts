@@ -4,11 +4,7 @@ import type { CanvasPointerHandler } from '@app/core/editor/pointerEvent';
 import { createSliderController, type SliderController } from '@app/core/editor/sliderController';
 import type { FormulaLayouts } from '@app/core/scene/formulaLayout';
 import { createFigurePointerHandler } from '@app/core/whiteboard/figures/figurePointer';
-import {
-  commitSliderValues,
-  createLiveFigureStore,
-  type FigureStore,
-} from '@app/core/whiteboard/figures/figureStores';
+import { createLiveFigureStore, type FigureStore } from '@app/core/whiteboard/figures/figureStores';
 import type { PlaneFigureItem } from '@app/core/whiteboard/item';
 import type { WhiteboardContent } from '@app/core/whiteboard/whiteboardContent';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
@@ -84,10 +80,9 @@ export function useActiveFigure(formulaLayouts: FormulaLayouts): ActiveFigure | 
   // A subscription runs before the next render, so the figure never shows its earlier values.
   useEffect(() => {
     if (!sessions) return undefined;
-    const { store: figureStore, overrideStore } = sessions.plane;
     return controller.subscribe((session, previousSession) => {
       const isDeactivated = session.activeItemId !== previousSession.activeItemId;
-      if (isDeactivated) commitSliderValues(figureStore, overrideStore.getState());
+      if (isDeactivated) sessions.sliders.pauseAllSliders();
     });
   }, [controller, sessions]);
 
