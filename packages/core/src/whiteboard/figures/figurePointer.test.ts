@@ -82,3 +82,31 @@ test('keeps the figure active while the user writes', () => {
 
   expect(board.controller.getState().activeItemId).toBe('figure');
 });
+
+describe('a tap on a figure with the pen', () => {
+  test('activates the figure when it is a finger', () => {
+    const board = createTestBoard({ items: [createPointFigure()], tool: 'pen' });
+
+    board.dragPointer('100,50');
+
+    expect(board.controller.getState().activeItemId).toBe('figure');
+    expect(board.getItems()).toHaveLength(1);
+  });
+
+  test('leaves a dot when it is a stylus', () => {
+    const board = createTestBoard({ items: [createPointFigure()], tool: 'pen' });
+
+    board.dragPointer('100,50', { pointerType: 'stylus' });
+
+    expect(board.getItems()).toHaveLength(2);
+  });
+
+  test('leaves a dot beside handwriting', () => {
+    const board = createTestBoard({ items: [createPointFigure()], tool: 'pen' });
+    board.dragPointer('100,60 100,80');
+
+    board.dragPointer('100,50');
+
+    expect(board.getItems()).toHaveLength(3);
+  });
+});

@@ -1,9 +1,10 @@
-import type { PointerSample } from '../../editor/pointerEvent';
+import { HIT_RADIUS_PX, type PointerSample, type PointerType } from '../../editor/pointerEvent';
 import { expandBounds, getPointBounds, type Bounds } from '../../math/bounds';
-import { getDistance } from '../../math/vector';
-import { findItemsById } from '../edits';
+import { getDistance, type Point } from '../../math/vector';
+import { findItemsById, getItemIds } from '../edits';
+import { findItemAtPoint } from '../hitTest';
 import { createStrokeItem, type StrokeStyle } from '../ink';
-import type { Brush } from '../item';
+import { isFigureItem, type Brush } from '../item';
 import { MAX_STROKE_SAMPLE_COUNT, type StrokeSample } from '../strokeEncoding';
 import { isWithinTapTolerance, type ToolContext, type ToolResult } from './toolContext';
 
@@ -13,6 +14,7 @@ const MIN_SAMPLE_DISTANCE_PX = 1.5;
 export interface StrokeGesture {
   readonly kind: 'stroke';
   readonly style: StrokeStyle;
+  readonly pointerType: PointerType;
   /** In world coordinates. */
   readonly samples: readonly StrokeSample[];
 }
@@ -44,7 +46,8 @@ export function beginStroke(
   { settings }: ToolContext,
 ): StrokeGesture {
   const style = { ...settings[brush], brush };
-  return { kind: 'stroke', style, samples: [toStrokeSample(pointer, brush)] };
+  const samples = [toStrokeSample(pointer, brush)];
+  return { kind: 'stroke', style, pointerType: pointer.pointerType, samples };
 }
 
 export function extendStroke(
@@ -62,13 +65,30 @@ export function extendStroke(
   return { ...gesture, samples };
 }
 
+/** Returns undefined when the tap should leave a dot. */
+function interpretTap(
+  worldPoint: Point,
+  pointerType: PointerType,
+  { items, selectedIds, zoom }: ToolContext,
+): ToolResult | undefined {
+  const isDismissingSelection = findItemsById(items, selectedIds).length > 0;
+  if (isDismissingSelection) return {};
+  if (pointerType === 'stylus') return undefined;
+
+  // Nearby ink is found before the figure under it, so a decimal point is still written.
+  const item = findItemAtPoint(items, worldPoint, HIT_RADIUS_PX / zoom);
+  return item && isFigureItem(item) ? { selectedIds: getItemIds([item]) } : undefined;
+}
+
 export function finishStroke(
-  { samples, style }: StrokeGesture,
-  { items, selectedIds, zoom, createId }: ToolContext,
+  { samples, style, pointerType }: StrokeGesture,
+  context: ToolContext,
 ): ToolResult {
-  const isTap = samples.every((sample) => isWithinTapTolerance(sample, samples[0] ?? sample, zoom));
-  // A tap that dismisses a selection leaves no dot.
-  if (isTap && findItemsById(items, selectedIds).length > 0) return {};
+  const { items, zoom, createId } = context;
+  const [start] = samples;
+  const isTap = start && samples.every((sample) => isWithinTapTolerance(sample, start, zoom));
+  const tapResult = isTap ? interpretTap(start, pointerType, context) : undefined;
+  if (tapResult) return tapResult;
 
   const strokes = splitSamples(samples, MAX_STROKE_SAMPLE_COUNT).map((chunk) =>
     createStrokeItem(createId(), chunk, style),
