@@ -2,11 +2,9 @@ import { clampNumber } from '@app/core/math/scalar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MenuAnchor } from './selectionMenuAnchor';
 
-interface AnchoredRowProps {
-  readonly top: number;
-  /** The anchor's position across the canvas, from 0 at the left edge to 1 at the right. */
-  readonly xFraction: number;
+interface AnchoredRowProps extends MenuAnchor {
   readonly children: ReactNode;
 }
 

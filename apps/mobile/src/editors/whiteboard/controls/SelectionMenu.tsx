@@ -1,4 +1,4 @@
-import { areBoundsOverlapping, getBoundsCenter } from '@app/core/math/bounds';
+import { areBoundsOverlapping } from '@app/core/math/bounds';
 import { getWorldBounds, type Viewport } from '@app/core/math/viewport';
 import { findRecolorableItems } from '@app/core/whiteboard/edits';
 import { findFigure } from '@app/core/whiteboard/figures/figureStores';
@@ -22,7 +22,7 @@ import type { Selection } from '../useSelection';
 import { useWhiteboard } from '../whiteboardContext';
 import { AnchoredRow } from './AnchoredRow';
 import { FloatingBar } from './FloatingBar';
-import { getSelectionMenuTop } from './selectionMenuTop';
+import { getSelectionMenuAnchor } from './selectionMenuAnchor';
 import { useFloatingArea } from './useControlInsets';
 
 interface ActionProps {
@@ -63,7 +63,9 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
   const figure = items.length === 1 ? items.find(isFigureItem) : undefined;
   const [coloredItem] = findRecolorableItems(items);
   const screenBounds = toScreenBounds(viewport, worldBounds);
-  const top = getSelectionMenuTop(screenBounds, area, { hasSlidersBelow: figure !== undefined });
+  const anchor = getSelectionMenuAnchor(screenBounds, area, {
+    hasSlidersBelow: figure !== undefined,
+  });
 
   function handleOpen(selectedFigure: FigureItem): void {
     // Deactivating the figure stops its sliders and commits their values, which replaces the item.
@@ -78,7 +80,7 @@ export function SelectionMenu({ selection, viewport }: SelectionMenuProps): Reac
   }
 
   return (
-    <AnchoredRow top={top} xFraction={getBoundsCenter(screenBounds).x / viewport.width}>
+    <AnchoredRow {...anchor}>
       <FloatingBar label="Selection">
         {isPickingColor && coloredItem ? (
           <ColorPicker
