@@ -90,7 +90,7 @@ test('the laser pointer draws a trail that disappears after the finger lifts', a
   await page.getByRole('button', { name: 'Document menu' }).tap();
   await page.getByRole('menuitem', { name: 'Present' }).tap();
   await page.getByRole('button', { name: 'Laser pointer' }).tap();
-  const trail = page.getByTestId('laser-pointer').locator('path').first();
+  const trail = page.getByTestId('laser-trail').locator('path').first();
 
   await touchscreen.sendTouches('touchStart', [{ x: 100, y: 300 }]);
   await touchscreen.sendTouches('touchMove', [{ x: 200, y: 400 }]);

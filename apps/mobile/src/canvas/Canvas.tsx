@@ -1,9 +1,10 @@
 import type { CanvasPointerHandler } from '@app/core/editor/pointerEvent';
 import type { ScaleLimits, View2d, Viewport } from '@app/core/math/viewport';
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { LaserContext } from '../presentation/presentationContext';
 import { createGestureDispatcher, type GestureTarget } from './gestureDispatcher';
 import { getPanZoomLimits, IDENTITY_PAN_ZOOM, type PanZoom } from './panZoom';
 import { useCanvasGesture } from './useCanvasGesture';
@@ -22,7 +23,7 @@ interface CanvasProps {
   readonly onNavigatingChange?: (isNavigating: boolean) => void;
   readonly onPointerEvent?: CanvasPointerHandler;
   /** The content, drawn for `viewport`. It receives no touches, and may be remounted. */
-  readonly children: ReactNode;
+  readonly children?: ReactNode;
 }
 
 function isPrecisionExhausted({ x, y, scale }: PanZoom): boolean {
@@ -45,11 +46,12 @@ function GestureSurface(props: CanvasProps & { readonly onReset: () => void }): 
   const panZoom = useSharedValue(IDENTITY_PAN_ZOOM);
   const constraints = useSharedValue({ width, height, minScale, maxScale });
   const uncapturedSequenceId = useSharedValue(0);
+  const laser = useContext(LaserContext);
 
   const target: GestureTarget = {
     viewport,
     redrawMode: props.redrawMode,
-    onPointerEvent: props.onPointerEvent,
+    onPointerEvent: laser?.handlePointerEvent ?? props.onPointerEvent,
     onPointerUncaptured: (sequenceId) => uncapturedSequenceId.set(sequenceId),
     onViewChange: (view, newPanZoom) => {
       setDrawnPanZoom(newPanZoom);

@@ -1,8 +1,10 @@
 import type { Size } from '@app/core/math/viewport';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { PresentationContext } from '../../presentation/presentationContext';
+import { createLaser, type Laser } from '../../presentation/laser';
+import { LaserContext, PresentationContext } from '../../presentation/presentationContext';
 import { PresentationOverlay } from '../../presentation/PresentationOverlay';
+import { useServices } from '../../services/appServices';
 import { createThemedStyles } from '../../theme/useTheme';
 import { CanvasSizeListenerContext } from './canvasSizeContext';
 
@@ -16,6 +18,8 @@ export function CanvasArea({ renderCanvas }: CanvasAreaProps): ReactElement {
   const stopPresenting = useContext(PresentationContext);
   const reportSize = useContext(CanvasSizeListenerContext);
   const [size, setSize] = useState<Size>();
+  const [laser, setLaser] = useState<Laser>();
+  const { clock } = useServices();
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A covered screen measures 0. Keeping the last size keeps the canvas mounted and finite.
@@ -25,10 +29,23 @@ export function CanvasArea({ renderCanvas }: CanvasAreaProps): ReactElement {
     reportSize(newSize);
   }
 
+  function handleExit(): void {
+    setLaser(undefined);
+    stopPresenting?.();
+  }
+
   return (
     <View testID="canvas-area" onLayout={handleLayout} style={styles.area}>
-      {size && renderCanvas(size)}
-      {size && stopPresenting && <PresentationOverlay size={size} onExit={stopPresenting} />}
+      <LaserContext value={laser}>
+        {size && renderCanvas(size)}
+        {size && stopPresenting && (
+          <PresentationOverlay
+            size={size}
+            onLaserToggle={() => setLaser(laser ? undefined : createLaser(clock))}
+            onExit={handleExit}
+          />
+        )}
+      </LaserContext>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { Size } from '@app/core/math/viewport';
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SliderList } from '../../expression/sliders/SliderList';
@@ -8,6 +9,7 @@ import { SurfacesTab } from './expressions/SurfacesTab';
 import { createPlot3dSession, Plot3dSessionContext, type Plot3dStore } from './plot3dSession';
 import { SolidsTab } from './solids/SolidsTab';
 import { ViewTab } from './view/ViewTab';
+import { LaserSurface } from './viewport/LaserSurface';
 import { Plot3dViewport } from './viewport/Plot3dViewport';
 
 const TABS: readonly EditorTab[] = [
@@ -18,6 +20,15 @@ const TABS: readonly EditorTab[] = [
 
 const VIEWPORT = <Plot3dViewport />;
 
+function renderCanvas(size: Size): ReactElement {
+  return (
+    <>
+      {VIEWPORT}
+      <LaserSurface size={size} />
+    </>
+  );
+}
+
 export function Plot3dEditor({ store }: { readonly store: Plot3dStore }): ReactElement {
   const session = useMemo(() => createPlot3dSession(store), [store]);
   const parameters = useStore(store, ({ content }) => content.parameters);
@@ -26,7 +37,7 @@ export function Plot3dEditor({ store }: { readonly store: Plot3dStore }): ReactE
       <SliderProvider store={store} overrideStore={session.overrideStore}>
         <MathEditorLayout
           keyboardVariant="3d"
-          renderCanvas={() => VIEWPORT}
+          renderCanvas={renderCanvas}
           tabs={TABS}
           sliders={<SliderList parameters={parameters} />}
         />

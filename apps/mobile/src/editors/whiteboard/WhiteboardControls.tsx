@@ -1,8 +1,9 @@
 import type { Viewport } from '@app/core/math/viewport';
 import { createFormulaDraft } from '@app/core/whiteboard/tools/drafts';
 import { fitViewToItems, cropViewport } from '@app/core/whiteboard/whiteboardView';
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { LaserContext } from '../../presentation/presentationContext';
 import { useServices } from '../../services/appServices';
 import { EmptyBoardHint } from './controls/EmptyBoardHint';
 import { Toolbar } from './controls/Toolbar';
@@ -20,6 +21,7 @@ export function WhiteboardControls({ viewport }: { readonly viewport: Viewport }
   const { store, controller } = useWhiteboard();
   const { createId } = useServices();
   const [openDialog, setOpenDialog] = useState<'insert' | 'figure' | 'page'>();
+  const isLaserOn = useContext(LaserContext) !== undefined;
   const insets = useControlInsets();
   const clearViewport = cropViewport(viewport, insets);
   const { insertPhoto, insertFigure, isPending } = useInsertion(clearViewport);
@@ -40,7 +42,9 @@ export function WhiteboardControls({ viewport }: { readonly viewport: Viewport }
         onPhotoPress={() => insertPhoto('library')}
       />
       <ViewControls onFitPress={fitAllItems} onPagePress={() => setOpenDialog('page')} />
-      <Toolbar onFormulaPress={beginFormula} onInsertPress={() => setOpenDialog('insert')} />
+      {!isLaserOn && (
+        <Toolbar onFormulaPress={beginFormula} onInsertPress={() => setOpenDialog('insert')} />
+      )}
       {isPending && (
         <ActivityIndicator size="large" aria-label="Adding to the board" style={styles.progress} />
       )}
