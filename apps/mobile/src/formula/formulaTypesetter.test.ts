@@ -66,6 +66,13 @@ test('typesets again when the stored entry is corrupt', async () => {
   expect(await typesetter.typesetFormula('a')).toEqual(createTestLayout('a'));
 });
 
+test('typesets a draft while the database is busy', async () => {
+  const { typesetter, readEntries } = createTestTypesetter();
+  readEntries.mockReturnValue(new Promise(() => undefined));
+
+  expect(await typesetter.typesetFormula('a', { isDraft: true })).toEqual(createTestLayout('a'));
+});
+
 test('does not store a draft', async () => {
   const { typesetter, storedEntries } = createTestTypesetter();
 

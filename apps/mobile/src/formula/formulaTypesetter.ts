@@ -20,7 +20,7 @@ const UNAVAILABLE_LAYOUT: FormulaLayout = {
 };
 
 interface TypesetOptions {
-  /** A draft is being typed, and is not stored. */
+  /** A draft is being typed. It bypasses the repository, whose reads queue behind its writes. */
   readonly isDraft: boolean;
 }
 
@@ -55,17 +55,17 @@ export function createFormulaTypesetter(
     }
   }
 
-  async function loadEntry(latex: string): Promise<MemoryEntry | undefined> {
-    const storedLayout = await repository.readLayout(latex);
+  async function loadEntry(latex: string, isDraft: boolean): Promise<MemoryEntry | undefined> {
+    const storedLayout = isDraft ? undefined : await repository.readLayout(latex);
     if (storedLayout) return { layout: storedLayout, isStored: true };
 
     const layout = await queue.enqueueFormula(latex);
     return layout && { layout, isStored: false };
   }
 
-  async function loadEntryOnce(latex: string): Promise<MemoryEntry | undefined> {
+  async function loadEntryOnce(latex: string, isDraft: boolean): Promise<MemoryEntry | undefined> {
     if (pendingEntries.has(latex)) queue.moveFormulaToFront(latex);
-    const pendingEntry = pendingEntries.get(latex) ?? loadEntry(latex);
+    const pendingEntry = pendingEntries.get(latex) ?? loadEntry(latex, isDraft);
     pendingEntries.set(latex, pendingEntry);
     const entry = await pendingEntry;
     pendingEntries.delete(latex);
@@ -78,7 +78,7 @@ export function createFormulaTypesetter(
   ): Promise<FormulaLayout> {
     if (latex.length > MAX_LATEX_LENGTH) return TOO_LONG_LAYOUT;
 
-    const entry = memoryEntries.get(latex) ?? (await loadEntryOnce(latex));
+    const entry = memoryEntries.get(latex) ?? (await loadEntryOnce(latex, isDraft));
     if (entry === undefined) return UNAVAILABLE_LAYOUT;
 
     cacheEntry(latex, entry);
