@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorMessage } from '../ErrorMessage';
 import { RowFrame, type RowFrameProps } from './RowFrame';
 import type { RowProps } from './rowProps';
-import { RowSourceButton, RowSourceEditor } from './RowSource';
+import { RowSource } from './RowSource';
 
 interface ExpressionRowViewProps
   extends
@@ -18,7 +18,7 @@ interface ExpressionRowViewProps
 }
 
 export function ExpressionRowView(props: ExpressionRowViewProps): ReactElement {
-  const { row, rowNumber, isEditing, commands, error, onDelete, children } = props;
+  const { row, rowNumber, commands, error, onDelete, children } = props;
   return (
     <RowFrame
       {...props}
@@ -29,7 +29,7 @@ export function ExpressionRowView(props: ExpressionRowViewProps): ReactElement {
       onDuplicate={() => commands.duplicateRow(row.id)}
       onDelete={onDelete ?? (() => commands.deleteRow(row.id))}
     >
-      {isEditing ? <RowSourceEditor {...props} /> : <RowSourceButton {...props} />}
+      <RowSource {...props} />
       {error && <ErrorMessage message={error.message} />}
       {children}
     </RowFrame>

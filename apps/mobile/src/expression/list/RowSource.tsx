@@ -31,13 +31,7 @@ function HorizontalScroller({ children }: { readonly children: ReactNode }): Rea
 }
 
 /** The typed text above its typeset preview. */
-export function RowSourceEditor({
-  row,
-  rowNumber,
-  latex,
-  error,
-  commands,
-}: RowSourceProps): ReactElement {
+function SourceEditor({ row, rowNumber, latex, error, commands }: RowSourceProps): ReactElement {
   const { colors } = useTheme();
   const finishEditing = (): void => commands.finishEditing(row.id);
   return (
@@ -51,7 +45,7 @@ export function RowSourceEditor({
         onSubmit={finishEditing}
         onClose={finishEditing}
       />
-      {latex !== undefined && error === undefined && (
+      {latex !== undefined && (
         <HorizontalScroller>
           <Formula
             isDraft
@@ -66,39 +60,29 @@ export function RowSourceEditor({
   );
 }
 
-/** The typeset row, or its text with the fault underlined. A tap starts editing. */
-export function RowSourceButton({
-  row,
-  rowNumber,
-  latex,
-  error,
-  commands,
-}: RowSourceProps): ReactElement {
+/** The row's editor, or a button that opens it: the typeset row, or its text with any error underlined. */
+export function RowSource(props: RowSourceProps): ReactElement {
+  const { row, rowNumber, error, isEditing, commands } = props;
   const { colors } = useTheme();
+  const latex = error === undefined ? props.latex : undefined;
+  if (isEditing) return <SourceEditor {...props} latex={latex} />;
 
-  function renderButton(content: ReactElement): ReactElement {
-    return (
-      <Touchable
-        aria-label={`Edit expression ${rowNumber}: ${row.source}`}
-        onPress={() => commands.startEditing(row.id)}
-        style={styles.button}
-      >
-        {content}
-      </Touchable>
-    );
+  function renderContent(): ReactElement {
+    if (error !== undefined) return <UnderlinedSource source={row.source} span={error.span} />;
+    if (latex === undefined) return <AppText color="secondaryText">{PLACEHOLDER}</AppText>;
+    return <Formula latex={latex} fallbackText={row.source} fontSize={19} color={colors.text} />;
   }
 
-  if (error !== undefined)
-    return renderButton(<UnderlinedSource source={row.source} span={error.span} />);
-  if (latex === undefined)
-    return renderButton(<AppText color="secondaryText">{PLACEHOLDER}</AppText>);
-  return (
-    <HorizontalScroller>
-      {renderButton(
-        <Formula latex={latex} fallbackText={row.source} fontSize={19} color={colors.text} />,
-      )}
-    </HorizontalScroller>
+  const button = (
+    <Touchable
+      aria-label={`Edit expression ${rowNumber}: ${row.source}`}
+      onPress={() => commands.startEditing(row.id)}
+      style={styles.button}
+    >
+      {renderContent()}
+    </Touchable>
   );
+  return latex === undefined ? button : <HorizontalScroller>{button}</HorizontalScroller>;
 }
 
 const styles = StyleSheet.create({
