@@ -1,5 +1,5 @@
 import type { Size } from '@app/core/math/viewport';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { createStore, useStore } from 'zustand';
 import { SliderList } from '../../expression/sliders/SliderList';
 import { SliderProvider } from '../../expression/sliders/SliderProvider';
@@ -22,6 +22,7 @@ import {
 } from './planeSession';
 import { PlayTableRow } from './table/PlayTableButton';
 import { TableTab } from './table/TableTab';
+import { syncViewWithAngleUnit } from './view/angleView';
 
 const GRAPH_TABS: readonly EditorTab[] = [
   { label: 'Expressions', content: <ExpressionsTab /> },
@@ -74,6 +75,7 @@ function PlaneLayout({ tabs }: LayoutProps): ReactElement {
 
 function PlaneEditor({ store, tabs }: EditorProps & LayoutProps): ReactElement {
   const session = useMemo(() => createPlaneSession(store), [store]);
+  useEffect(() => syncViewWithAngleUnit(session), [session]);
   const [openToolStore] = useState(() => createStore<CurveToolKey | undefined>(() => undefined));
   return (
     <PlaneSessionContext value={session}>

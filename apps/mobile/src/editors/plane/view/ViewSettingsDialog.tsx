@@ -17,7 +17,7 @@ import { AngleUnitPicker } from '../../../ui/AngleUnitPicker';
 import { Dialog } from '../../../ui/Dialog';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { MATH_INPUT_PROPS, TextField } from '../../../ui/TextField';
-import { getViewport, usePlaneSession } from '../planeSession';
+import { usePlaneSession } from '../planeSession';
 import { AxisRangeFields } from './AxisRangeFields';
 
 const AXIS_NAME_FIELDS = [
@@ -27,12 +27,12 @@ const AXIS_NAME_FIELDS = [
 
 /** Settings apply at once. The ranges apply on closing, since a half-typed range is often invalid. */
 export function ViewSettingsDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
-  const session = usePlaneSession();
-  const { store } = session;
+  const { store, canvasStore } = usePlaneSession();
   const { axes, angleUnit, isShowingMarkers } = useStore(store, ({ content }) => content.settings);
   // Read once: the keyboard resizes the canvas while the dialog is open.
-  const [viewport] = useState(() => getViewport(session));
-  const { xMin, xMax, yMin, yMax } = getWorldBounds(viewport);
+  const [size] = useState(() => canvasStore.getState().size);
+  const view = useStore(store, (state) => state.view);
+  const { xMin, xMax, yMin, yMax } = getWorldBounds({ ...view, ...size });
   const [xInput, setXInput] = useState<AxisRangeInput>();
   const [yInput, setYInput] = useState<AxisRangeInput>();
   const xRange = xInput && parseAxisRange(xInput, angleUnit);
@@ -53,7 +53,7 @@ export function ViewSettingsDialog({ onClose }: { readonly onClose: () => void }
       const x = xRange?.ok ? xRange.value : { min: xMin, max: xMax };
       const y = yRange?.ok ? yRange.value : { min: yMin, max: yMax };
       const bounds = { xMin: x.min, xMax: x.max, yMin: y.min, yMax: y.max };
-      store.setView(createViewFromBounds(bounds, viewport));
+      store.setView(createViewFromBounds(bounds, size));
     }
     onClose();
   }
