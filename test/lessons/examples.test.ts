@@ -76,13 +76,19 @@ describe('graph examples', () => {
     expect(driver.listPoints('intersection')).toContainEqual(matchPoint(3, 4));
   });
 
-  test('the parabola shows slope 2, area 8/3 and midpoint sum 2.625', () => {
+  test('the tangent to the parabola has slope 2', () => {
     const { content } = openExample(EXAMPLES.tangentAndArea);
 
-    expect(describeFirstRow(content)).toMatchObject({
-      tangent: expect.arrayContaining(['Slope = 2']),
-      area: ['Area = 8/3 ≈ 2.66667', 'Midpoint sum (n = 4): 2.625'],
-    });
+    expect(describeFirstRow(content).tangent).toContain('Slope = 2');
+  });
+
+  test('the area under the parabola is shown with its midpoint sum', () => {
+    const { content } = openExample(EXAMPLES.tangentAndArea);
+
+    expect(describeFirstRow(content).area).toEqual([
+      'Area = 8/3 ≈ 2.66667',
+      'Midpoint sum (n = 4): 2.625',
+    ]);
   });
 
   test('the spring readings fit y = 25.2481x − 0.0174', () => {
@@ -115,7 +121,7 @@ describe('geometry examples', () => {
     expect(editor.readPanel()).toMatchObject({ C: '(−2.00, 3.00)', 'GH/OG': '2.00' });
   });
 
-  test('the central angle is 106.3° and the inscribed angle 53.1°', () => {
+  test('the central angle is twice the inscribed angle', () => {
     const panel = openFigure(EXAMPLES.inscribedAngle).readPanel();
 
     expect(panel).toMatchObject({ '∠AOB': '106.3°', '∠APB': '53.1°' });

@@ -9,7 +9,9 @@ import { RATIONAL_FUNCTION } from './graph/rationalFunction';
 import { SINE_TRANSFORMATIONS } from './graph/sineTransformations';
 import { TANGENT_AND_AREA } from './graph/tangentAndArea';
 import { UNIT_CIRCLE } from './graph/unitCircle';
-import { CUBE_SECTION, SADDLE, SOLID_OF_REVOLUTION } from './plot3dExamples';
+import { CUBE_SECTION } from './plot3d/cubeSection';
+import { SADDLE } from './plot3d/saddle';
+import { SOLID_OF_REVOLUTION } from './plot3d/solidOfRevolution';
 import { WHITEBOARD_LESSON } from './whiteboard/whiteboardLesson';
 
 /** In the gallery's order, which starts with one of each type. */
