@@ -35,11 +35,7 @@ test('Transform stretches and moves a parabola', async ({ page, openDocument }) 
   await expect(getCanvas(page)).toContainText('y = 3(x − 2)²');
 });
 
-test('lesson 4: a tangent is dragged along the curve', async ({
-  page,
-  openDocument,
-  touchscreen,
-}) => {
+test('a tangent is dragged along the curve', async ({ page, openDocument, touchscreen }) => {
   const content = setSliders(createToolContent(['f(x)=x^2'], ['tangent']), { p: -1 });
   await openDocument(createGraphBody([], content));
 
@@ -51,7 +47,7 @@ test('lesson 4: a tangent is dragged along the curve', async ({
   await expect(page.getByRole('button', { name: 'Tangent: Slope = 2', exact: true })).toBeVisible();
 });
 
-test('lesson 4: a bound is typed on the math keyboard', async ({ page, openDocument }) => {
+test('a bound is typed on the math keyboard', async ({ page, openDocument }) => {
   await openDocument(createGraphBody([], createAreaContent(['f(x)=x^2'], '0', '1')));
   await page.getByRole('button', { name: /^Area/ }).tap();
 
@@ -61,7 +57,7 @@ test('lesson 4: a bound is typed on the math keyboard', async ({ page, openDocum
   await expect(getCanvas(page)).toContainText('Area = 8/3');
 });
 
-test('lesson 4: a Riemann sum is chosen for a new area', async ({ page, openDocument }) => {
+test('a Riemann sum is chosen for a new area', async ({ page, openDocument }) => {
   await openDocument(createGraphBody(['f(x)=x^2']));
   await chooseFromRowMenu(page, 'Area');
 
@@ -70,7 +66,7 @@ test('lesson 4: a Riemann sum is chosen for a new area', async ({ page, openDocu
   await expect(getCanvas(page)).toContainText('Midpoint sum (n = 4): 2.625');
 });
 
-test('lesson 4: the slider n refines a sum', async ({ page, openDocument, touchscreen }) => {
+test('the slider n refines a sum', async ({ page, openDocument, touchscreen }) => {
   const content = setSumMethod(createAreaContent(['f(x)=x^2'], '0', '2'), 'row0', 'left');
   await openDocument(createGraphBody([], content));
   await page.getByRole('button', { name: /^Area/ }).tap();

@@ -9,7 +9,7 @@ import { test, toPagePoint } from './fixtures';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
-test('lesson 5: pasted readings give the spring constant', async ({ page }) => {
+test('pasted readings give the spring constant', async ({ page }) => {
   await page.evaluate((text) => navigator.clipboard.writeText(text), HOOKES_LAW_CELLS);
   await page.getByRole('button', { name: 'New', exact: true }).tap();
   await page.getByRole('menuitem', { name: 'Graph' }).tap();

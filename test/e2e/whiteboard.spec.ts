@@ -125,7 +125,7 @@ test('a shared image shows a board that is 190,000 units wide', async ({ page, o
   expect(reddishPixels.length).toBeGreaterThanOrEqual(items.length);
 });
 
-test('lesson 13 on a phone: the PDF has the photo, the formula and the changed graph', async ({
+test('on a phone: the PDF has the photo, the formula and the changed graph', async ({
   page,
   openDocument,
 }) => {
@@ -142,7 +142,7 @@ test('lesson 13 on a phone: the PDF has the photo, the formula and the changed g
   expect(html).not.toContain(initialPathData);
 });
 
-test('lesson 13 on a tablet: the editable file has every item and the changed slider', async ({
+test('on a tablet: the editable file has every item and the changed slider', async ({
   page,
   openDocument,
 }) => {

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@app/core/common/durations';
 import type { OpenDatabase } from '@app/mobile/src/services/sqlConnection';
 import { migrateDatabase, MIGRATIONS } from '@app/mobile/src/storage/migrations';
 import { createSqlDatabase } from '@app/mobile/src/storage/sqlDatabase';
-import { DAY_MS } from '@app/server/src/time';
 import { createMemorySecureStorage } from '../../dev/fakes/fakeDevice';
 import { createMemoryDatabases } from '../../dev/fakes/memoryDatabases';
 import { launchApp, type Device, type Environment } from './simulatedApp';

@@ -1,10 +1,10 @@
+import { HOUR_MS } from '@app/core/common/durations';
 import { randomUUID } from 'node:crypto';
 import { buildServer } from './buildServer';
 import { createDatabase, createPool } from './database/connection';
 import { consumeRateLimit, pruneRateLimitCounters } from './http/rateLimits';
 import { setUpTestServer } from './test/setUpTestServer';
 import { registerMember, sendRequest } from './test/testDevice';
-import { HOUR_MS } from './time';
 
 const server = setUpTestServer({ logLevel: 'debug' });
 

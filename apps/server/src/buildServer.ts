@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@app/core/common/durations';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify } from 'fastify';
@@ -23,7 +24,6 @@ import type { ApiServer } from './http/routes';
 import { registerAssetRoutes } from './sync/assetRoutes';
 import { registerDocumentReadRoutes } from './sync/documentReadRoutes';
 import { registerDocumentWriteRoutes } from './sync/documentWriteRoutes';
-import { MINUTE_MS } from './time';
 
 /** The two upload routes raise this limit. */
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;

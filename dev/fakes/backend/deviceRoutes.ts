@@ -1,6 +1,6 @@
 import { registrationSchema, tokenRequestSchema } from '@app/core/api/account';
 import { ACCESS_TOKEN_LIFETIME_SECONDS } from '@app/core/api/limits';
-import { SECOND_MS } from '@app/server/src/time';
+import { SECOND_MS } from '@app/core/common/durations';
 import {
   createFailure,
   createSuccess,

@@ -1,6 +1,6 @@
+import { DAY_MS } from '@app/core/common/durations';
 import {
   createCachedEntitlement,
-  DAY_MS,
   EXPIRY_MS,
 } from '@app/core/membership/test/createCachedEntitlement';
 import { describeStatus } from './describeStatus';

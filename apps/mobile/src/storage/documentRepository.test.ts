@@ -1,4 +1,5 @@
-import { createTestStorage, DAY_MS, NEW_DOCUMENT } from './test/createTestStorage';
+import { DAY_MS } from '@app/core/common/durations';
+import { createTestStorage, NEW_DOCUMENT } from './test/createTestStorage';
 
 async function createStoredDocument() {
   const storage = await createTestStorage();

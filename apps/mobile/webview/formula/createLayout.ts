@@ -6,7 +6,7 @@ import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
 import { flattenSvg, type FormulaPart, type ShapePart } from './flattenSvg';
 import { FormulaError } from './FormulaError';
 import { formatOutline, isClockwise, listOutlinePoints } from './outline';
-import { getNumberList } from './svgAttributes';
+import { getNumberListAttribute } from './svgAttributes';
 
 /** 5,000 em, in path units: longer than a line of MAX_LATEX_LENGTH characters. */
 const MAX_EXTENT = 5_000_000;
@@ -22,7 +22,7 @@ function checkExtent({ xMin, xMax, yMin, yMax }: Bounds): void {
 }
 
 function getViewBox(svg: LiteElement): Bounds {
-  const [x = 0, y = 0, width = 0, height = 0] = getNumberList(svg, 'viewBox');
+  const [x = 0, y = 0, width = 0, height = 0] = getNumberListAttribute(svg, 'viewBox');
   return { xMin: x, xMax: x + width, yMin: y, yMax: y + height };
 }
 

@@ -7,7 +7,13 @@ import { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
 import { FormulaError } from './FormulaError';
 import { clampOutline, parseOutline, transformPoint, type Outline } from './outline';
 import { getShapePathData } from './shapePathData';
-import { adaptor, getAttribute, getFont, getNumber, getNumberList } from './svgAttributes';
+import {
+  adaptor,
+  getAttribute,
+  getFont,
+  getNumberAttribute,
+  getNumberListAttribute,
+} from './svgAttributes';
 
 export interface ShapePart {
   readonly kind: 'shape';
@@ -69,12 +75,12 @@ function getColor(element: LiteElement): string | undefined {
 
 /** A nested `<svg>` offsets and clips its children. MathJax never scales with one. */
 function enterViewport(svg: LiteElement, state: DrawingState): DrawingState {
-  const x = getNumber(svg, 'x');
-  const y = getNumber(svg, 'y');
-  const [viewBoxX = 0, viewBoxY = 0] = getNumberList(svg, 'viewBox');
+  const x = getNumberAttribute(svg, 'x');
+  const y = getNumberAttribute(svg, 'y');
+  const [viewBoxX = 0, viewBoxY = 0] = getNumberListAttribute(svg, 'viewBox');
   const corners = [
     { x, y },
-    { x: x + getNumber(svg, 'width'), y: y + getNumber(svg, 'height') },
+    { x: x + getNumberAttribute(svg, 'width'), y: y + getNumberAttribute(svg, 'height') },
   ];
   return {
     ...state,
@@ -100,7 +106,7 @@ function enterElement(element: LiteElement, state: DrawingState): DrawingState {
 
 function flattenText(element: LiteElement, { transform, font, paint }: DrawingState): TextPart {
   const position = transformPoint(ORIGIN, transform);
-  const emPoint = transformPoint({ x: getNumber(element, 'font-size'), y: 0 }, transform);
+  const emPoint = transformPoint({ x: getNumberAttribute(element, 'font-size'), y: 0 }, transform);
   const fontSize = getDistance(position, emPoint);
   return { kind: 'text', text: adaptor.textContent(element), position, font, fontSize, paint };
 }

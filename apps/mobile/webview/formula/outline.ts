@@ -22,10 +22,13 @@ export function parseOutline(pathData: string, transform: string): Outline {
   const path = svgpath(pathData).abs().unshort().unarc().transform(transform);
   path.iterate((segment, _index, startX, startY) => {
     const [command, ...coordinates] = segment;
-    if (segment[0] === 'H') outline.push({ command: 'L', points: [{ x: segment[1], y: startY }] });
-    else if (segment[0] === 'V') {
+    if (segment[0] === 'H') {
+      outline.push({ command: 'L', points: [{ x: segment[1], y: startY }] });
+    } else if (segment[0] === 'V') {
       outline.push({ command: 'L', points: [{ x: startX, y: segment[1] }] });
-    } else outline.push({ command, points: toPoints(coordinates) });
+    } else {
+      outline.push({ command, points: toPoints(coordinates) });
+    }
   });
   return outline;
 }
@@ -58,7 +61,10 @@ export function isClockwise(outline: Outline): boolean {
   let contourStart = ORIGIN;
   let previousPoint = ORIGIN;
   for (const { command, points } of outline) {
-    if (command === 'M') contourStart = previousPoint = points[0] ?? ORIGIN;
+    if (command === 'M') {
+      contourStart = points[0] ?? ORIGIN;
+      previousPoint = contourStart;
+    }
     for (const point of command === 'Z' ? [contourStart] : points) {
       signedArea += getCrossProduct(previousPoint, point);
       previousPoint = point;

@@ -8,19 +8,21 @@ import {
   type Point,
 } from '@app/core/math/vector';
 import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
-import { getAttribute, getNumber, getNumberList } from './svgAttributes';
+import { getAttribute, getNumberAttribute, getNumberListAttribute } from './svgAttributes';
 
 // MathJax sets these in its style sheet instead of on the elements.
 const TABLE_RULE_WIDTH = 70;
 const TABLE_RULE_DASH_PATTERN = [140, 140];
 
 function getStrokeWidth(element: LiteElement): number {
-  return getNumber(element, 'stroke-width') || TABLE_RULE_WIDTH;
+  return getNumberAttribute(element, 'stroke-width') || TABLE_RULE_WIDTH;
 }
 
 function getDashPattern(line: LiteElement): number[] {
   const isDashedTableRule = /mjx-(dashed|dotted)/.test(getAttribute(line, 'class'));
-  return isDashedTableRule ? TABLE_RULE_DASH_PATTERN : getNumberList(line, 'stroke-dasharray');
+  return isDashedTableRule
+    ? TABLE_RULE_DASH_PATTERN
+    : getNumberListAttribute(line, 'stroke-dasharray');
 }
 
 function formatDash(start: Point, end: Point, edgeOffset: Point): string {
@@ -34,8 +36,8 @@ function formatDash(start: Point, end: Point, edgeOffset: Point): string {
 }
 
 function formatLine(line: LiteElement): string {
-  const start = { x: getNumber(line, 'x1'), y: getNumber(line, 'y1') };
-  const end = { x: getNumber(line, 'x2'), y: getNumber(line, 'y2') };
+  const start = { x: getNumberAttribute(line, 'x1'), y: getNumberAttribute(line, 'y1') };
+  const end = { x: getNumberAttribute(line, 'x2'), y: getNumberAttribute(line, 'y2') };
   const length = getDistance(start, end);
   const halfWidth = getStrokeWidth(line) / 2;
   const edgeOffset = scaleVector(
@@ -56,10 +58,10 @@ function formatLine(line: LiteElement): string {
 }
 
 function formatRectangle(rectangle: LiteElement): string {
-  const left = getNumber(rectangle, 'x');
-  const top = getNumber(rectangle, 'y');
-  const right = left + getNumber(rectangle, 'width');
-  const bottom = top + getNumber(rectangle, 'height');
+  const left = getNumberAttribute(rectangle, 'x');
+  const top = getNumberAttribute(rectangle, 'y');
+  const right = left + getNumberAttribute(rectangle, 'width');
+  const bottom = top + getNumberAttribute(rectangle, 'height');
   if (getAttribute(rectangle, 'fill') !== 'none') {
     return `M${left} ${top}V${bottom}H${right}V${top}Z`;
   }

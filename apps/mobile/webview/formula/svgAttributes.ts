@@ -11,11 +11,11 @@ export function getAttribute(element: LiteElement, name: string): string {
 }
 
 /** Returns 0, the SVG default for coordinates and sizes, when the attribute is absent. */
-export function getNumber(element: LiteElement, name: string): number {
+export function getNumberAttribute(element: LiteElement, name: string): number {
   return parseFloat(getAttribute(element, name) || '0');
 }
 
-export function getNumberList(element: LiteElement, name: string): number[] {
+export function getNumberListAttribute(element: LiteElement, name: string): number[] {
   return (
     getAttribute(element, name)
       .match(/[^\s,]+/g)

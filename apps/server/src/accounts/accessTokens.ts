@@ -1,8 +1,9 @@
+import { SECOND_MS } from '@app/core/common/durations';
 import { subtle } from 'node:crypto';
 import { ACCESS_TOKEN_LIFETIME_SECONDS } from '@app/core/api/limits';
 import { jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../http/apiError';
-import { SECOND_MS, type ServerClock } from '../time';
+import type { ServerClock } from '../time';
 
 const MAX_CACHED_TOKEN_COUNT = 10_000;
 

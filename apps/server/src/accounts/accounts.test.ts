@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@app/core/common/durations';
 import { randomUUID } from 'node:crypto';
 import { setUpTestServer } from '../test/setUpTestServer';
 import {
@@ -7,7 +8,6 @@ import {
   registerMember,
   sendRequest,
 } from '../test/testDevice';
-import { HOUR_MS } from '../time';
 
 const DOC_ID = randomUUID();
 const UNKNOWN_CODE = { kind: 'recovery-code', recoveryCode: '0'.repeat(32) };

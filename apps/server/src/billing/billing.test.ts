@@ -1,10 +1,10 @@
+import { DAY_MS, SECOND_MS } from '@app/core/common/durations';
 import { randomUUID } from 'node:crypto';
 import { LIFETIME_PRODUCT_ID, SUBSCRIPTION_PRODUCT_ID } from '@app/core/api/entitlement';
 import { FAKE_PAID_PERIOD_MS, FAKE_TRIAL_PERIOD_MS } from '../../../../dev/fakes/fakeStoreLedger';
 import { acquireAccountLock } from '../test/accountLock';
 import { setUpTestServer } from '../test/setUpTestServer';
 import { registerDevice, registerMember, sendRequest } from '../test/testDevice';
-import { DAY_MS, SECOND_MS } from '../time';
 import { recordPurchase } from './purchaseRows';
 import { createStoreUnavailableError } from './storeVerifier';
 

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@app/core/common/durations';
 import { CLOUD_RETENTION_MS } from '@app/core/membership/entitlementRules';
 import type { DatabaseTransaction } from '../database/tables';
 import { enqueueJob, scheduleJob } from '../jobs/jobQueue';
-import { DAY_MS } from '../time';
 import { loadEntitlement } from './entitlements';
 import type { StorePurchase } from './storeVerifier';
 

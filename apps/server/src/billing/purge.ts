@@ -1,11 +1,11 @@
 import type { Entitlement } from '@app/core/api/entitlement';
+import { DAY_MS } from '@app/core/common/durations';
 import { CLOUD_RETENTION_MS } from '@app/core/membership/entitlementRules';
 import type { FastifyBaseLogger } from 'fastify';
 import { lockAccounts } from '../accounts/accountAccess';
 import type { ServerDependencies } from '../dependencies';
 import { scheduleJob } from '../jobs/jobQueue';
 import { eraseCloudData } from '../sync/epochs';
-import { DAY_MS } from '../time';
 import { schedulePurge } from './billingSchedule';
 import { loadEntitlement } from './entitlements';
 import { refreshPurchase } from './purchases';

@@ -1,8 +1,8 @@
 import type { ProductId } from '@app/core/api/entitlement';
 import type { PurchaseProof, StoreName } from '@app/core/api/purchases';
+import { SECOND_MS } from '@app/core/common/durations';
 import type { PurchaseTerm } from '@app/core/membership/entitlementRules';
 import { ApiError } from '../http/apiError';
-import { SECOND_MS } from '../time';
 
 /** Below the app's 15 s timeout, so that the app receives the 503. */
 export const STORE_TIMEOUT_MS = 10 * SECOND_MS;

@@ -1,6 +1,6 @@
+import { SECOND_MS } from '@app/core/common/durations';
 import { CamelCasePlugin, Kysely, type Logger, PostgresDialect } from 'kysely';
 import { Pool, types } from 'pg';
-import { SECOND_MS } from '../time';
 import type { Database, Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;

@@ -1,5 +1,5 @@
+import { SECOND_MS } from '@app/core/common/durations';
 import { createTransport } from 'nodemailer';
-import { SECOND_MS } from '../time';
 
 const FEEDBACK_SUBJECT = 'App feedback';
 /** With the defaults of up to 10 minutes, a silent mail server would delay the billing jobs. */

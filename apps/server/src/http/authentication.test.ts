@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@app/core/common/durations';
 import { randomUUID } from 'node:crypto';
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { createAccessTokens } from '../accounts/accessTokens';
@@ -10,7 +11,6 @@ import {
   registerMember,
   sendRequest,
 } from '../test/testDevice';
-import { MINUTE_MS } from '../time';
 
 const DOC_ID = randomUUID();
 const ASSET = createAsset();

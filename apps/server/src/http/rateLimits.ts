@@ -1,6 +1,6 @@
+import { HOUR_MS, SECOND_MS } from '@app/core/common/durations';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { Database } from '../database/tables';
-import { HOUR_MS, SECOND_MS } from '../time';
 import { ApiError } from './apiError';
 
 /** Requests per hour. The address limits are generous because a school shares one address. */

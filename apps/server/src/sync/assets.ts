@@ -1,3 +1,4 @@
+import { DAY_MS } from '@app/core/common/durations';
 import { sql } from 'kysely';
 import type { Session } from '../accounts/accessTokens';
 import { lockAccounts, lockSessionAccount } from '../accounts/accountAccess';
@@ -7,7 +8,6 @@ import type { ServerDependencies } from '../dependencies';
 import { hashText } from '../hash';
 import { ApiError } from '../http/apiError';
 import { scheduleJob } from '../jobs/jobQueue';
-import { DAY_MS } from '../time';
 import { assertEpoch } from './epochs';
 import { assertWithinQuota } from './quota';
 

@@ -1,7 +1,7 @@
+import { HOUR_MS } from '@app/core/common/durations';
 import { randomUUID } from 'node:crypto';
 import { setUpTestServer } from '../test/setUpTestServer';
 import { createAsset, registerMember } from '../test/testDevice';
-import { HOUR_MS } from '../time';
 
 const DOC_ID = randomUUID();
 

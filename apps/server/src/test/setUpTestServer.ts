@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@app/core/common/durations';
 import type { ServerSettings } from '../dependencies';
-import { MINUTE_MS } from '../time';
 import { startTestServer, type TestServer } from './testServer';
 
 /**

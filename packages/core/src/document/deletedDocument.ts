@@ -1,8 +1,7 @@
+import { DAY_MS } from '../common/durations';
 import type { DocumentType } from './documentType';
 
 export const DELETED_RETENTION_DAYS = 30;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const DELETED_RETENTION_MS = DELETED_RETENTION_DAYS * DAY_MS;
 

@@ -1,5 +1,6 @@
+import { DAY_MS } from '../common/durations';
 import { getEffectiveEntitlement } from './cachedEntitlement';
-import { createCachedEntitlement, DAY_MS, EXPIRY_MS } from './test/createCachedEntitlement';
+import { createCachedEntitlement, EXPIRY_MS } from './test/createCachedEntitlement';
 
 test('a device without a cache has no entitlement', () => {
   expect(getEffectiveEntitlement(null, EXPIRY_MS).status).toBe('none');

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { entitlementSchema, type Entitlement } from '../api/entitlement';
+import { DAY_MS } from '../common/durations';
 import { isMember } from './entitlementRules';
 
 /** How long a subscription stays usable after `expiresAt` while the server is unreachable. */
-const OFFLINE_GRACE_PERIOD_MS = 7 * 24 * 60 * 60 * 1000;
+const OFFLINE_GRACE_PERIOD_MS = 7 * DAY_MS;
 
 const NO_ENTITLEMENT: Entitlement = { status: 'none', productId: null, expiresAt: null };
 

@@ -1,7 +1,8 @@
 import type { Entitlement, ProductId } from '../api/entitlement';
+import { DAY_MS } from '../common/durations';
 
 /** How long cloud copies are kept after a membership expires. */
-export const CLOUD_RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
+export const CLOUD_RETENTION_MS = 90 * DAY_MS;
 
 /** The access that one purchase grants. A refund is an expiry at the time of the refund. */
 export interface PurchaseTerm {

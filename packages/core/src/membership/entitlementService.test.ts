@@ -8,8 +8,8 @@ import { createAccountSession } from '../api/client/accountSession';
 import { createApiClient } from '../api/client/apiClient';
 import { NETWORK_FAILURE } from '../api/client/apiRequest';
 import { LIFETIME_PRODUCT_ID, SUBSCRIPTION_PRODUCT_ID } from '../api/entitlement';
+import { DAY_MS } from '../common/durations';
 import { createEntitlementService } from './entitlementService';
-import { DAY_MS } from './test/createCachedEntitlement';
 
 const SUBSCRIPTION = { productId: SUBSCRIPTION_PRODUCT_ID };
 const LIFETIME = { productId: LIFETIME_PRODUCT_ID };

@@ -7,7 +7,7 @@ import type { SceneTheme } from './sceneTheme';
 import {
   estimateLabelWidth,
   getAxisTicks,
-  selectLabelledTicks,
+  selectLabeledTicks,
   TICK_FONT_SIZE,
   type AxisTicks,
   type TickUnit,
@@ -84,7 +84,7 @@ function layoutTickLabels(viewport: Viewport, ticks: PlaneTicks): LabelLayout[] 
   const xBaseline = clampNumber(origin.y + lineHeight, lineHeight, height - LABEL_GAP_PX);
   const labels: Omit<LabelLayout, 'id'>[] = [];
 
-  for (const { value, label } of selectLabelledTicks(ticks.x, viewport.scaleX)) {
+  for (const { value, label } of selectLabeledTicks(ticks.x, viewport.scaleX)) {
     const { x } = toScreenPoint(viewport, { x: value, y: 0 });
     const isWhole = Math.min(x, width - x) >= estimateLabelWidth(label) / 2;
     if (value !== 0 && isWhole) labels.push({ text: label, x, y: xBaseline, anchor: 'middle' });

@@ -1,23 +1,9 @@
 import fc from 'fast-check';
 import { resolveFormulaColor } from './formulaColor';
 import { DARK_SCENE_THEME, LIGHT_SCENE_THEME } from './sceneTheme';
+import { getContrastRatio } from './test/contrastRatio';
 
 const colorArbitrary = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
-
-/** Relative luminance, as WCAG defines it. */
-function getLuminance(color: string) {
-  return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
-    const channel = parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
-    return (
-      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
-    );
-  }, 0);
-}
-
-function getContrastRatio(a: string, b: string) {
-  const ratio = (getLuminance(a) + 0.05) / (getLuminance(b) + 0.05);
-  return Math.max(ratio, 1 / ratio);
-}
 
 test('black becomes the text colour on a dark page', () => {
   expect(resolveFormulaColor({ color: '#000000' }, '#7AA7FF', DARK_SCENE_THEME)).toBe(

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getAxisTicks, selectLabelledTicks } from './ticks';
+import { getAxisTicks, selectLabeledTicks } from './ticks';
 
 function createTicks(min, max, unit = 'number') {
   return getAxisTicks({ min, max, unit, pixelsPerUnit: 400 / (max - min) });
@@ -21,7 +21,7 @@ test.each([
 test('skips labels that would overlap', () => {
   const ticks = createTicks(1_000_000.000_05, 1_000_000.000_65);
 
-  const labels = selectLabelledTicks(ticks, 400 / 0.0006).map(({ label }) => label);
+  const labels = selectLabeledTicks(ticks, 400 / 0.0006).map(({ label }) => label);
 
   expect(labels).toEqual(['1000000.0002', '1000000.0004', '1000000.0006']);
 });

@@ -86,7 +86,7 @@ function getTickInterval({ pixelsPerUnit, unit }: AxisScale): TickInterval {
 }
 
 /** Returns each integer `index` for which `index * step` lies on the axis. */
-function listTickIndexes({ min, max }: AxisScale, step: number): number[] {
+function listTickIndices({ min, max }: AxisScale, step: number): number[] {
   const firstIndex = Math.ceil(min / step);
   const lastIndex = Math.floor(max / step);
   if (!Number.isSafeInteger(firstIndex) || !Number.isSafeInteger(lastIndex)) return [];
@@ -101,18 +101,18 @@ export function getAxisTicks(scale: AxisScale): AxisTicks {
   const minorStep = step / subdivisionCount;
   return {
     majorStep: step,
-    majorTicks: listTickIndexes(scale, step).map((index) => ({
+    majorTicks: listTickIndices(scale, step).map((index) => ({
       value: index * step,
       label: formatLabel(index),
     })),
-    minorValues: listTickIndexes(scale, minorStep)
+    minorValues: listTickIndices(scale, minorStep)
       .filter((index) => index % subdivisionCount !== 0)
       .map((index) => index * minorStep),
   };
 }
 
 /** Keeps every nth major tick, so that labels on a horizontal axis do not overlap. */
-export function selectLabelledTicks(ticks: AxisTicks, pixelsPerUnit: number): readonly Tick[] {
+export function selectLabeledTicks(ticks: AxisTicks, pixelsPerUnit: number): readonly Tick[] {
   const { majorTicks, majorStep } = ticks;
   const labelWidth = Math.max(0, ...majorTicks.map(({ label }) => estimateLabelWidth(label)));
   const stride = Math.ceil((labelWidth + MIN_LABEL_GAP_PX) / (majorStep * pixelsPerUnit));

@@ -1,3 +1,4 @@
+import { formatCount } from '../common/formatCount';
 import { createMemoizer } from '../common/memoize';
 import { describePlane } from '../plane/describePlane';
 import { evaluatePlane } from '../plane/evaluatePlane';
@@ -34,7 +35,7 @@ export function describeWhiteboard(items: readonly WhiteboardItem[]): string {
   const describedItems = items.filter((item) => !isInkItem(item));
   const inkCount = items.length - describedItems.length;
   return [
-    `Whiteboard with ${inkCount} ${inkCount === 1 ? 'stroke' : 'strokes'}`,
+    `Whiteboard with ${formatCount(inkCount, 'stroke')}`,
     ...describedItems.slice(0, MAX_DESCRIBED_ITEM_COUNT).map(describeItem),
   ].join('\n');
 }

@@ -24,7 +24,7 @@ const SEARCH_CELL_SIZE = 256;
 
 const memoizeNearbyInk = createMemoizer<readonly WhiteboardItem[], InkItem[]>();
 
-function isSpeck(part: readonly Point[], inkRadius: number): boolean {
+function isNegligiblePart(part: readonly Point[], inkRadius: number): boolean {
   return part.every((point) => getDistance(point, part[0] ?? point) < inkRadius);
 }
 
@@ -38,7 +38,7 @@ function cutItem(item: InkItem, eraser: Capsule): StrokeSample[][] | undefined {
 
   return polylines
     .flatMap((polyline, index) => cuts[index] ?? [polyline])
-    .filter((part) => !isSpeck(part, inkRadius));
+    .filter((part) => !isNegligiblePart(part, inkRadius));
 }
 
 function createRemainder(item: InkItem, part: readonly StrokeSample[], id: string): StrokeItem {

@@ -6,7 +6,6 @@ import { computeNodeSha256 } from '../../../../../dev/fakes/nodeSha256';
 import type { DatabaseName } from '../../services/sqlConnection';
 import { openStorage } from '../openStorage';
 
-export const DAY_MS = 86_400_000;
 export const PNG_URI = 'data:image/png;base64,YWJj';
 export const NEW_DOCUMENT = { type: 'graph', title: 'Waves', bodyText: 'first body' } as const;
 

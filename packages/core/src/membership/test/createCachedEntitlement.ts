@@ -1,6 +1,6 @@
 import { SUBSCRIPTION_PRODUCT_ID, type Entitlement } from '../../api/entitlement';
+import { DAY_MS } from '../../common/durations';
 
-export const DAY_MS = 86_400_000;
 /** Noon local time, so that the date is the same in every time zone. */
 export const EXPIRY_MS = new Date(2027, 1, 8, 12).getTime();
 

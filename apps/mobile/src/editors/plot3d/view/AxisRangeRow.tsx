@@ -1,6 +1,7 @@
 import { parseNumberInput } from '@app/core/expression/numberInput';
 import { MINUS_SIGN } from '@app/core/math/formatNumber';
 import type { Interval } from '@app/core/math/interval';
+import { roundToSignificantDigits } from '@app/core/math/rounding';
 import { getInitialRanges } from '@app/core/plot3d/axes/axisRanges';
 import { updateSettings } from '@app/core/plot3d/plot3dEdits';
 import { validateAxisRange } from '@app/core/plot3d/plot3dSettings';
@@ -27,7 +28,7 @@ interface Draft {
 }
 
 function formatBound(value: number): string {
-  return String(Number(value.toPrecision(DIGIT_COUNT))).replace('-', MINUS_SIGN);
+  return String(roundToSignificantDigits(value, DIGIT_COUNT)).replace('-', MINUS_SIGN);
 }
 
 /** The range in use: the stored one, or the automatic one that the page found. */
