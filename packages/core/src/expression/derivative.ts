@@ -10,6 +10,7 @@ import {
   ZERO,
 } from './arithmetic';
 import { isInverseTrigonometric, isTrigonometric } from './builtInFunctions';
+import { evaluateExpression } from './compile';
 import { parseExpression } from './parse';
 import {
   createBinary,
@@ -82,6 +83,29 @@ function getOuterDerivative({ name, operand }: CallNode, angleUnit: AngleUnit): 
   return isInverseTrigonometric(name) ? divideNodes(derivative, radiansPerUnit) : derivative;
 }
 
+/** Whether `node` is a root, or a power with a fractional exponent, whose slope can be infinite. */
+function isRadical(node: ExpressionNode): boolean {
+  if (node.kind === 'call') return node.name === 'sqrt' || node.name === 'cbrt';
+  return node.kind === 'binary' && node.operator === '^' && evaluateExpression(node.right) % 1 > 0;
+}
+
+/** Where u = 0, (uv)′ = u′v even if v′ is infinite. The product rule gives 0·∞ for x∛x at 0. */
+function differentiateProduct(
+  { left, right }: BinaryNode,
+  leftSlope: ExpressionNode,
+  rightSlope: ExpressionNode,
+): ExpressionNode {
+  const leftTerm = multiplyNodes(leftSlope, right);
+  const rightTerm = multiplyNodes(left, rightSlope);
+  const slope = addNodes(leftTerm, rightTerm);
+  const hasConstantFactor = isNumber(leftSlope, 0) || isNumber(rightSlope, 0);
+  if (hasConstantFactor || isRadical(left) === isRadical(right)) return slope;
+
+  const [smoothFactor, value] = isRadical(right) ? [left, leftTerm] : [right, rightTerm];
+  const condition = [{ operator: '=', left: smoothFactor, right: ZERO }] as const;
+  return { kind: 'piecewise', branches: [{ condition, value }], fallback: slope };
+}
+
 function differentiateBinary(node: BinaryNode, differentiate: Differentiate): ExpressionNode {
   const { operator, left, right } = node;
   const leftSlope = differentiate(left);
@@ -92,7 +116,7 @@ function differentiateBinary(node: BinaryNode, differentiate: Differentiate): Ex
     case '-':
       return subtractNodes(leftSlope, rightSlope);
     case '*':
-      return addNodes(multiplyNodes(leftSlope, right), multiplyNodes(left, rightSlope));
+      return differentiateProduct(node, leftSlope, rightSlope);
     case '/':
       if (isNumber(rightSlope, 0)) return divideNodes(leftSlope, right);
       return divideNodes(

@@ -87,6 +87,13 @@ function snapToInteger(search: RootSearch, root: number): number {
   return isSameRoot ? integer : root;
 }
 
+/** Returns the first of a round number near `candidate`, and `candidate` itself, that is a root. */
+function confirmRoot(search: RootSearch, candidate: number): number | undefined {
+  const roundNumber = snapToInteger(search, snapToDecimal(search, candidate));
+  if (isRoot(search, roundNumber)) return roundNumber;
+  return roundNumber !== candidate && isRoot(search, candidate) ? candidate : undefined;
+}
+
 /** Returns the root that touches, or the two that cross, where |f| has a minimum near `x`. */
 function findRootsAtTurn(search: RootSearch, x: number, step: number): number[] {
   const { evaluate, evaluateDerivative } = search;
@@ -137,17 +144,23 @@ function findCandidates(search: RootSearch): number[] {
     .concat(turns.flatMap((x) => findRootsAtTurn(search, x, step)));
 }
 
-/** Sorts `positions`, and keeps the median of each run that differs only by rounding error. */
+/** Sorts `positions`. Of those that differ only by rounding error, it keeps the one listed first. */
 export function deduplicatePositions(positions: readonly number[], range: Interval): number[] {
-  const runs: number[][] = [];
-  let run: number[] = [];
+  const entries = positions.map((x, index) => ({ x, index })).sort((a, b) => a.x - b.x);
+  const distinctPositions: number[] = [];
   let previous = -Infinity;
-  for (const x of [...positions].sort((a, b) => a - b)) {
-    if (x - previous > ROOT_RESOLUTION * getPositionScale(x, range)) runs.push((run = []));
-    run.push(x);
+  let keptIndex = 0;
+  for (const { x, index } of entries) {
+    if (x - previous > ROOT_RESOLUTION * getPositionScale(x, range)) {
+      distinctPositions.push(x);
+      keptIndex = index;
+    } else if (index < keptIndex) {
+      distinctPositions[distinctPositions.length - 1] = x;
+      keptIndex = index;
+    }
     previous = x;
   }
-  return runs.map((members) => members[Math.floor((members.length - 1) / 2)] ?? NaN);
+  return distinctPositions;
 }
 
 /**
@@ -159,8 +172,8 @@ export function findRoots(search: RootSearch): number[] {
   const { range } = search;
   const margin = ROUNDING_RESOLUTION * Math.max(Math.abs(range.min), Math.abs(range.max));
   const roots = findCandidates(search)
-    .map((candidate) => snapToInteger(search, snapToDecimal(search, candidate)))
+    .flatMap((candidate) => confirmRoot(search, candidate) ?? [])
     .filter((x) => x >= range.min - margin && x <= range.max + margin)
-    .filter((x) => isRoot(search, x) && isIsolated(search, x));
+    .filter((x) => isIsolated(search, x));
   return deduplicatePositions(roots, range);
 }
