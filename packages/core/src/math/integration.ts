@@ -1,5 +1,6 @@
 import type { Result } from '../common/result';
 import type { Interval, RealFunction } from './interval';
+import { estimateLimit, getInitialOffset } from './limit';
 
 export type IntegrationFailure = 'undefined' | 'divergent' | 'inaccurate';
 export type Integral = Result<number, IntegrationFailure>;
@@ -90,11 +91,7 @@ function estimateSingularPanel(panel: Panel, tolerance: number): Integral {
     : { ok: false, error: 'inaccurate' };
 }
 
-/**
- * Adaptive quadrature, to near machine precision on a smooth function. `evaluate` may be singular
- * at the ends of `range`: split the range at any other pole, hole or jump.
- */
-export function integrateFunction(evaluate: RealFunction, range: Interval): Integral {
+function integrateAdaptively(evaluate: RealFunction, range: Interval): Integral {
   let splitCount = 0;
   let maxMagnitude = 0;
 
@@ -111,8 +108,9 @@ export function integrateFunction(evaluate: RealFunction, range: Interval): Inte
     if (Math.abs(correction) <= tolerance && !hasPeakAtEnd(evaluate, panel)) {
       return { ok: true, value: leftValue + rightValue };
     }
-    if (!canSplitPanel(panel))
+    if (!canSplitPanel(panel)) {
       return estimateSingularPanel(panel, SINGULAR_TOLERANCE * maxMagnitude);
+    }
 
     splitCount++;
     const middle = getSplitPosition(min, max);
@@ -128,4 +126,26 @@ export function integrateFunction(evaluate: RealFunction, range: Interval): Inte
 
   const estimate = applyGaussRule(evaluate, range.min, range.max);
   return integratePanel(createPanel(evaluate, range, estimate));
+}
+
+/** The limit comparison test: whether `evaluate` grows at least as fast as 1/(x − `end`). */
+function isDivergentAtEnd(evaluate: RealFunction, end: number, otherEnd: number): boolean {
+  const estimateMagnitude = (evaluateAtOffset: RealFunction): number =>
+    Math.abs(estimateLimit(evaluateAtOffset, getInitialOffset(end, otherEnd), SINGULAR_TOLERANCE));
+  const isPole = estimateMagnitude((offset) => evaluate(end + offset)) === Infinity;
+  return isPole && estimateMagnitude((offset) => offset * evaluate(end + offset)) > 0;
+}
+
+/**
+ * Adaptive quadrature, to near machine precision on a smooth function. `evaluate` may be singular
+ * at the ends of `range`: split the range at any other pole, hole or jump.
+ */
+export function integrateFunction(evaluate: RealFunction, range: Interval): Integral {
+  const integral = integrateAdaptively(evaluate, range);
+  if (integral.ok) return integral;
+
+  // Beside a multiple root of an expanded denominator, the narrowest panels see only cancellation.
+  const { min, max } = range;
+  const isDivergent = isDivergentAtEnd(evaluate, min, max) || isDivergentAtEnd(evaluate, max, min);
+  return isDivergent ? { ok: false, error: 'divergent' } : integral;
 }

@@ -1,6 +1,12 @@
+import { pairs } from 'd3-array';
 import { findFraction } from './fraction';
 import type { RealFunction } from './interval';
+import { clampNumber } from './scalar';
 
+/** As a fraction of the position's scale. No sample is on a round number or in step with sin(1/x). */
+export const INITIAL_OFFSET_RATIO = Math.E / 20;
+/** Irrational, because halving the distance to one root of sin(1/x) lands on another. */
+const NEIGHBOR_OFFSET_RATIO = Math.sqrt(0.2);
 const HALVING_COUNT = 36;
 const MAX_EXTRAPOLATION_ORDER = 6;
 const MIN_RELATIVE_ERROR = 1e-9;
@@ -29,6 +35,10 @@ function snapToZero(estimate: number, error: number): number {
 export function snapToFraction(estimate: number, error: number): number {
   const fraction = findFraction(estimate, error);
   return snapToZero(fraction ? fraction.numerator / fraction.denominator : estimate, error);
+}
+
+function getLast(values: readonly number[]): number {
+  return values[values.length - 1] ?? NaN;
 }
 
 function getSpread(values: readonly number[]): number {
@@ -70,22 +80,27 @@ function estimateSmoothLimit(
 
 /** Recognizes convergence like that of √h, whose steps shrink by a constant ratio. */
 function estimateGeometricLimit(values: readonly number[]): number | undefined {
-  const [first = NaN, second = NaN, third = NaN, last = NaN] = values.slice(-4);
-  const ratio = (last - third) / (third - second);
-  const isConstant = Math.abs(ratio - (third - second) / (second - first)) < RATIO_TOLERANCE;
+  if (values.length < RECENT_VALUE_COUNT) return undefined;
+
+  const steps = pairs(values.slice(-RECENT_VALUE_COUNT), (a, b) => b - a);
+  const ratios = pairs(steps, (a, b) => b / a);
+  const ratio = getLast(ratios);
+  const isConstant = getSpread(ratios) < RATIO_TOLERANCE;
   if (!isConstant || Math.abs(ratio) > MAX_CONVERGENT_RATIO) return undefined;
 
-  const remainder = ((last - third) * ratio) / (1 - ratio);
-  return snapToZero(last + remainder, Math.abs(remainder));
+  const remainder = (getLast(steps) * ratio) / (1 - ratio);
+  return snapToZero(getLast(values) + remainder, Math.abs(remainder));
 }
 
 /** Recognizes convergence like that of h·sin(1/h), which oscillates inside a shrinking envelope. */
 function estimateOscillatingLimit(values: readonly number[]): number | undefined {
   const middleIndex = values.length / 2;
+  const firstSpread = getSpread(values.slice(0, RECENT_VALUE_COUNT));
   const middleSpread = getSpread(values.slice(middleIndex - RECENT_VALUE_COUNT, middleIndex));
   const lastSpread = getSpread(values.slice(-RECENT_VALUE_COUNT));
-  const isShrinking = lastSpread > 0 && lastSpread < MAX_ENVELOPE_RATIO * middleSpread;
-  return isShrinking ? snapToZero(values[values.length - 1] ?? NaN, lastSpread) : undefined;
+  const isShrinking =
+    lastSpread > 0 && lastSpread < MAX_ENVELOPE_RATIO * middleSpread && middleSpread < firstSpread;
+  return isShrinking ? snapToZero(getLast(values), lastSpread) : undefined;
 }
 
 /** Looks for steady growth that lasts until the values end, overflow or turn into rounding noise. */
@@ -102,15 +117,17 @@ function detectDivergence(
     if (hasOverflowed || (!isSteady && growthCount >= MIN_DIVERGENT_STEP_COUNT)) {
       return { limit: step * Infinity, endIndex: index };
     }
-    if (!isSteady) growthCount = 0;
-    else
-      growthCount = Math.max(
-        0,
-        growthCount + (ratio >= MIN_DIVERGENT_RATIO ? 1 : -SHRINKING_STEP_PENALTY),
-      );
+    const increment = ratio >= MIN_DIVERGENT_RATIO ? 1 : -SHRINKING_STEP_PENALTY;
+    growthCount = isSteady ? Math.max(0, growthCount + increment) : 0;
     step = nextStep;
   }
   return undefined;
+}
+
+/** Returns the signed offset from which to approach `position`, on the side of `neighbor`. */
+export function getInitialOffset(position: number, neighbor: number): number {
+  const maxOffset = INITIAL_OFFSET_RATIO * Math.max(1, Math.abs(position));
+  return clampNumber(NEIGHBOR_OFFSET_RATIO * (neighbor - position), -maxOffset, maxOffset);
 }
 
 /**

@@ -73,6 +73,8 @@ describe('an area', () => {
 
   test.each([
     ['y=1/x', '-1', '1', 'The integral diverges'],
+    ['y=1/(x^2-2x+1)', '0', '2', 'The integral diverges'],
+    ['y=1/(1-cos(x))', '-1', '1', 'The integral diverges'],
     ['y=tan(x)', '0', '2', 'The integral diverges'],
     ['y=sqrt(x^2-0.000001)', '-3', '4', 'Area undefined'],
     ['y=sin(1/x)', '0', '1', 'Area not calculated'],

@@ -58,6 +58,14 @@ test.each([
       [0, 1],
     ],
   ],
+  [
+    'y=ln(1+e^x)',
+    [
+      [0, 0],
+      [1, 0],
+    ],
+  ],
+  ['y=5(1-e^(-x/1000))', [[0, 5]]],
   ['y=x^3/(2x^2+x+1)', [[0.5, -0.25]]],
   [
     'y=sqrt(x^2+1)/3',
@@ -117,6 +125,34 @@ test('a double pole of an expanded denominator has no closed circle', () => {
   const source = `y=${formatPolynomial([19 / 6, 4])}/${formatPolynomial([-7 / 3, -2, -7 / 3, 19 / 6, 4])}`;
 
   expect(findMarkers(source).closedPoints).toEqual([]);
+});
+
+test.each([
+  [-5 / 2, -8 / 3],
+  [23 / 6, 4],
+  [11 / 3, 7 / 2],
+])('an expanded triple pole at %d beside a hole at %d gives only those markers', (pole, hole) => {
+  const source = `y=${formatPolynomial([hole])}/${formatPolynomial([pole, pole, pole, hole])}`;
+
+  expect(findMarkers(source)).toMatchObject({
+    holes: [{ x: expect.closeTo(hole, 6), y: expect.closeTo((hole - pole) ** -3, 3) }],
+    openEnds: [],
+    asymptotes: [{ subject: 'x', intercept: expect.closeTo(pole, 6) }, { subject: 'y' }],
+  });
+});
+
+test('a triple pole is found when the round number beside it does not evaluate as a root', () => {
+  const source = `y=1/${formatPolynomial([2, 4 / 3, 2, 2, -13 / 6])}`;
+
+  expect(listPoles(findMarkers(source))).toEqual(matchNumbers([-13 / 6, 4 / 3, 2]));
+});
+
+test.each([50, 500])('a restricted step function keeps its circles in a view of ±%d', (radius) => {
+  const wideViewport = createViewport({ xMin: -radius, xMax: radius });
+
+  const { openEnds } = findMarkers('y=floor(x){0<=x<3}', wideViewport);
+
+  expect(openEnds).toEqual([matchPoint(1, 0), matchPoint(2, 1), matchPoint(3, 2)]);
 });
 
 test('a jump of half a pixel is not taken for a hole', () => {

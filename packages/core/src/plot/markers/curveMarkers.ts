@@ -72,7 +72,7 @@ function findFunctionMarkers(
   };
 }
 
-/** Cached, because the scene and the key points both ask for them in one frame. */
+/** Cached, because the scene and the key points both request them in one frame. */
 export function findCurveMarkers(
   curve: CurveDefinition,
   viewport: Viewport,

@@ -1,12 +1,12 @@
 import { compileExpression } from '../../expression/compile';
 import type { ExpressionNode } from '../../expression/syntaxTree';
-import { containsNode } from '../../expression/traverse';
 import type { Interval, RealFunction } from '../../math/interval';
-import { estimateLimit } from '../../math/limit';
-import { clampNumber } from '../../math/scalar';
+import { estimateLimit, getInitialOffset, INITIAL_OFFSET_RATIO } from '../../math/limit';
 import { findBreakpoints } from '../breakpoints';
 import type { ScanDomain } from '../expressionRoots';
 import { evaluateExactly } from './exactValue';
+import { findPieceBreakpoints, hasPieces } from './pieces';
+import { hasIllConditionedPolynomial, shiftOrigin } from './shiftOrigin';
 
 /** A breakpoint at which a function is not continuous, or at which one of its pieces ends. */
 export interface Discontinuity {
@@ -29,8 +29,6 @@ interface Resolution {
 
 /** More markers than this would hide the curve. */
 const MAX_BREAKPOINT_COUNT = 40;
-/** As a fraction of the position's scale. Irrational, so that no sample is on a round number. */
-const INITIAL_OFFSET_RATIO = Math.SQRT2 / 10;
 const MIN_RANGE_TO_MARGIN_RATIO = 3;
 const CONTINUITY_OFFSET_RATIO = 1e-9;
 const LIMIT_TOLERANCE = 1e-7;
@@ -38,23 +36,17 @@ const VALUE_TOLERANCE = 1e-5;
 /** Well below a pixel, so that a jump does not become a hole when the view zooms out. */
 const MIN_JUMP_PX = 0.02;
 
-export function hasPieces(tree: ExpressionNode): boolean {
-  return containsNode(tree, ({ kind }) => kind === 'piecewise');
-}
-
 function areEqualValues(a: number, b: number): boolean {
   return Number.isFinite(a - b) && Math.abs(a - b) <= VALUE_TOLERANCE * Math.abs(a);
 }
 
 /** Checks continuity first, because the flat foot of a narrow peak looks like a limit. */
 function estimateSideLimit(
-  evaluate: RealFunction,
-  position: number,
+  evaluateAtOffset: RealFunction,
   initialOffset: number,
   value: number,
   poleOffset: number,
 ): number {
-  const evaluateAtOffset = (offset: number): number => evaluate(position + offset);
   const isContinuous =
     Number.isFinite(value) &&
     areEqualValues(evaluateAtOffset(CONTINUITY_OFFSET_RATIO * initialOffset), value);
@@ -87,25 +79,31 @@ export function findDiscontinuities(
   { valuePerPixel, poleOffset }: Resolution,
 ): Discontinuity[] {
   const { variableName } = domain;
-  const breakpoints = findBreakpoints(tree, domain);
+  const isPiecewise = hasPieces(tree);
+  const breakpoints = isPiecewise
+    ? findPieceBreakpoints(tree, domain, MAX_BREAKPOINT_COUNT)
+    : findBreakpoints(tree, domain);
   if (breakpoints.length === 0 || breakpoints.length > MAX_BREAKPOINT_COUNT) return [];
 
   const evaluate = compileExpression(tree, [variableName]);
+  const isIllConditioned = hasIllConditionedPolynomial(tree);
   const smoothRange = extendRange(tree, domain);
-  const isPiecewise = hasPieces(tree);
   const areJoined = (a: number, b: number): boolean =>
     Math.abs(a - b) < MIN_JUMP_PX * valuePerPixel || areEqualValues(a, b);
   return breakpoints.flatMap((position, index) => {
     const closedValue = evaluateExactly(tree, variableName, position);
-    const maxOffset = INITIAL_OFFSET_RATIO * Math.max(1, Math.abs(position));
+    const evaluateAtOffset: RealFunction =
+      isIllConditioned && Number.isNaN(closedValue)
+        ? compileExpression(shiftOrigin(tree, variableName, position), [variableName])
+        : (offset) => evaluate(position + offset);
     const neighbors = [
       breakpoints[index - 1] ?? smoothRange.min,
       breakpoints[index + 1] ?? smoothRange.max,
     ];
     const limits = neighbors
-      .map((neighbor) => clampNumber((neighbor - position) / 2, -maxOffset, maxOffset))
+      .map((neighbor) => getInitialOffset(position, neighbor))
       .map((initialOffset) =>
-        estimateSideLimit(evaluate, position, initialOffset, closedValue, poleOffset),
+        estimateSideLimit(evaluateAtOffset, initialOffset, closedValue, poleOffset),
       )
       .filter((limit) => !Number.isNaN(limit));
 

@@ -1,10 +1,12 @@
 import { compileExpression } from '../../expression/compile';
+import type { ExpressionNode } from '../../expression/syntaxTree';
+import { containsNode } from '../../expression/traverse';
 import type { RealFunction } from '../../math/interval';
 import { estimateLimit, snapToFraction } from '../../math/limit';
 import { findBreakpoints } from '../breakpoints';
 import type { ExplicitCurve } from '../curveDefinition';
 import { getLinearCoefficient } from '../linearForm';
-import { hasPieces } from './discontinuities';
+import { hasPieces } from './pieces';
 
 /** The line that a function approaches as its variable tends to +∞ or −∞. */
 export interface EndAsymptote {
@@ -47,6 +49,7 @@ function isApproaching(evaluate: RealFunction, line: EndAsymptote, direction: nu
   let lastGap = 0;
   for (let distance = MIN_GAP_DISTANCE; distance < FAR_DISTANCE; distance *= Math.SQRT2) {
     const gap = measureGap(evaluate, line, direction * distance);
+    if (gap === Infinity) break;
     if (gap > 0) lastGap = gap;
     if (gap > maxGap) maxGap = gap;
   }
@@ -97,6 +100,20 @@ function hasRepeatingBreakpoints(
   return findBreakpoints(expression, domain).length > 0;
 }
 
+function isLogarithm(node: ExpressionNode): boolean {
+  if (node.kind === 'binaryCall') return node.name === 'logBase';
+  return node.kind === 'call' && (node.name === 'ln' || node.name === 'log');
+}
+
+/**
+ * Whether the true value may be finite. Overflow gives NaN for eˣ/(1 + eˣ), and Infinity for
+ * ln(1 + eˣ). In a piecewise function, NaN means a restricted domain.
+ */
+function canBeFinite(expression: ExpressionNode, computedValue: number): boolean {
+  if (Number.isNaN(computedValue)) return !hasPieces(expression);
+  return Number.isFinite(computedValue) || containsNode(expression, isLogarithm);
+}
+
 /** Returns the horizontal and oblique asymptotes of `curve`, each once. */
 export function findEndAsymptotes(curve: ExplicitCurve): EndAsymptote[] {
   const { expression, variableName } = curve;
@@ -104,10 +121,9 @@ export function findEndAsymptotes(curve: ExplicitCurve): EndAsymptote[] {
 
   const evaluate = compileExpression(expression, [variableName]);
   const [left, right] = [-1, 1].map((direction) => {
-    // Far away, NaN means a restricted domain in a piecewise function, and overflow in eˣ/(1 + eˣ).
-    const farValue = evaluate(direction * FAR_DISTANCE);
-    const isDefined = Number.isNaN(farValue) ? !hasPieces(expression) : Number.isFinite(farValue);
-    const line = isDefined ? findEndAsymptote(evaluate, direction) : undefined;
+    if (!canBeFinite(expression, evaluate(direction * FAR_DISTANCE))) return undefined;
+
+    const line = findEndAsymptote(evaluate, direction);
     return line && !hasRepeatingBreakpoints(curve, direction) ? line : undefined;
   });
   if (left && right && areSameLine(left, right)) return [right];
