@@ -9,18 +9,25 @@ import {
   type CallNode,
   type ExpressionNode,
 } from '../expression/syntaxTree';
-import { hasVariable, visitNodes } from '../expression/traverse';
+import { containsNode, hasVariable, visitNodes } from '../expression/traverse';
 import { findExpressionRoots, type ScanDomain } from './expressionRoots';
-import { getWholeNumber } from './polynomialForm';
+import { getWholeNumber, isSum } from './polynomialForm';
 
 /** Each guard costs a scan. Subdivision still finds the plain jumps and poles of the others. */
 const MAX_GUARD_COUNT = 24;
+/** From this exponent, sinⁿx is a row of narrow peaks. */
+const MIN_PEAK_EXPONENT = 50;
 
-/** The sampler, the markers and the key points all ask for the same breakpoints in one frame. */
+/** The sampler, the markers and the key points all request the same breakpoints in one frame. */
 const memoizeBreakpoints = createMemoizer<ExpressionNode, readonly number[]>();
 
 function createHalfTurns(node: ExpressionNode): ExpressionNode {
   return createBinary('*', createNumber(Math.PI), node);
+}
+
+/** Returns the trees that are 0 where `node` is 1 or −1. */
+function listUnitGuards(node: ExpressionNode): ExpressionNode[] {
+  return [subtractNodes(node, ONE), addNodes(node, ONE)];
 }
 
 function listCallGuards({ name, operand }: CallNode): ExpressionNode[] {
@@ -37,7 +44,7 @@ function listCallGuards({ name, operand }: CallNode): ExpressionNode[] {
     case 'acsc':
     case 'acosh':
     case 'atanh':
-      return [subtractNodes(operand, ONE), addNodes(operand, ONE)];
+      return listUnitGuards(operand);
     case 'floor':
     case 'ceil':
     case 'factorial':
@@ -51,6 +58,8 @@ function listCallGuards({ name, operand }: CallNode): ExpressionNode[] {
     case 'cbrt':
     case 'abs':
     case 'sign':
+    case 'cosh':
+    case 'sech':
     case 'csch':
     case 'coth':
       return [operand];
@@ -71,15 +80,33 @@ function listBinaryCallGuards({ name, left, right }: BinaryCallNode): Expression
   }
 }
 
-function listOperatorGuards({ operator, left, right }: BinaryNode): ExpressionNode[] {
-  if (operator === '/') return [right];
+function isEvenPower(node: ExpressionNode): boolean {
+  return node.kind === 'binary' && node.operator === '^' && getWholeNumber(node.right) % 2 === 0;
+}
 
-  return operator === '^' && Number.isNaN(getWholeNumber(right)) ? [left, right] : [];
+/** 1/(c + ku²) peaks where ku² is 0. */
+function listPeakGuards(denominator: ExpressionNode): ExpressionNode[] {
+  if (denominator.kind !== 'binary' || denominator.operator !== '+') return [];
+
+  const terms = [denominator.left, denominator.right];
+  const hasConstantTerm = terms.some(({ kind }) => kind === 'number');
+  return hasConstantTerm
+    ? terms.filter((term) => !isSum(term) && containsNode(term, isEvenPower))
+    : [];
+}
+
+function listOperatorGuards({ operator, left, right }: BinaryNode): ExpressionNode[] {
+  if (operator === '/') return [right, ...listPeakGuards(right)];
+  if (operator !== '^') return [];
+
+  const degree = getWholeNumber(right);
+  if (Number.isNaN(degree)) return [left, right];
+  return degree >= MIN_PEAK_EXPONENT ? listUnitGuards(left) : [];
 }
 
 /**
  * A guard is a tree that is 0 where the operation at `node` is not smooth, such as a denominator.
- * An exponent is one too, because a narrow bell curve peaks at its root.
+ * A tree that is 0 at a possibly narrow peak is one too, such as the exponent of a bell curve.
  */
 function listGuards(node: ExpressionNode): ExpressionNode[] {
   switch (node.kind) {

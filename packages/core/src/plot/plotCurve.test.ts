@@ -89,3 +89,12 @@ test('a parametric curve is not joined across a pole', () => {
 
   expect(getDistanceToPlotPx({ x: 0, y: 0 }, polylines, VIEWPORT)).toBeCloseTo(20, 0);
 });
+
+test.each([
+  ['the top of a narrow resonance peak', 'y=2/(1+3E8(x-0.736)^2)', { x: 0.736, y: 2 }],
+  ['the top of a narrow pulse', 'y=8/cosh(9000(x+1.771))', { x: -1.771, y: 8 }],
+  ['the top of a high power of a wave', 'y=8sin(x)^2000000', { x: Math.PI / 2, y: 8 }],
+  ['an ellipse that is thinner than a pixel', 'x^2/25+(y-0.325)^2/0.0001=1', { x: 4, y: 0.325 }],
+])('%s is drawn', (_name, source, point) => {
+  expect(getDistanceToPlotPx(point, plotEquation(source), createViewport())).toBeLessThan(1);
+});

@@ -31,6 +31,9 @@ export interface Plot {
   readonly curves: readonly PlottedCurve[];
 }
 
+/** The outline's tree holds every comparison, so its cost already grows with their number. */
+const MAX_OUTLINE_PLOT_COUNT = 2;
+
 function isStrict({ operator }: Comparison): boolean {
   return operator === '<' || operator === '>';
 }
@@ -84,7 +87,7 @@ function traceOutlines(
     .map(createMargin)
     .reduce((left, right) => ({ kind: 'binaryCall', name: 'min', left, right }));
   const tree = applyRestriction(smallestMargin, restriction);
-  const plotCount = comparisons.length;
+  const plotCount = Math.min(comparisons.length, MAX_OUTLINE_PLOT_COUNT);
   const lattice = chooseLattice({ tracedTrees: [tree], plotCount }, viewport, quality);
   const { columnCount, rowCount } = lattice;
   const getMargin = createField(compileExpression(tree, COORDINATE_NAMES), lattice);

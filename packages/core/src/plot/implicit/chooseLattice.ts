@@ -6,7 +6,13 @@ import { COORDINATE_NAMES } from '../curveDefinition';
 import { getEvaluationCost } from '../evaluationCost';
 import type { PlotQuality } from '../plotQuality';
 import { scanCoarseGrid } from './coarseScan';
-import { createField, createLattice, type Lattice } from './lattice';
+import {
+  countCells,
+  createField,
+  createLattice,
+  type Lattice,
+  type LatticeQuality,
+} from './lattice';
 
 interface LatticeRequest {
   /** The trees that are traced on the lattice, one after another. */
@@ -18,13 +24,11 @@ interface LatticeRequest {
 /** A higher `getEvaluationCost` gets larger cells, which bounds the cost of the coarse scan. */
 const MAX_FULL_RESOLUTION_COST = 100;
 /** The budget for a dense curve: `getEvaluationCost` times the number of coarse edges searched. */
-const MAX_TRACING_COSTS = { intricate: 400_000, rest: 200_000 };
+const MAX_TRACING_COSTS = { intricate: 400_000, rest: 200_000, interactive: 80_000 };
+/** A moving curve this cheap skips the extra scan that measures its density. */
+const MAX_UNMEASURED_COST = 60;
 const MIN_INTRICATE_EDGE_DENSITY = 1;
 const MAX_RESOLVED_EDGE_DENSITY = 1.75;
-
-function countCells({ columnCount, rowCount }: Lattice): number {
-  return columnCount * rowCount;
-}
 
 /** Returns the number of edges that need a finer search, for each cell of the densest tree. */
 function measureEdgeDensity(trees: readonly ExpressionNode[], lattice: Lattice): number {
@@ -46,18 +50,28 @@ export function chooseLattice(
 ): Lattice {
   const evaluationCost = plotCount * sum(tracedTrees, getEvaluationCost);
   const scanCostRatio = Math.max(1, evaluationCost / MAX_FULL_RESOLUTION_COST);
-  const coarsest = createLattice(viewport, 'interactive', scanCostRatio);
-  if (quality === 'interactive') return coarsest;
-  if (measureEdgeDensity(tracedTrees, coarsest) <= MIN_INTRICATE_EDGE_DENSITY) {
-    return createLattice(viewport, 'rest', scanCostRatio);
+  const defaultLattice = createLattice(viewport, quality, scanCostRatio);
+  if (quality === 'interactive' && evaluationCost <= MAX_UNMEASURED_COST) return defaultLattice;
+
+  function measureDensity(latticeQuality: LatticeQuality): number {
+    return measureEdgeDensity(tracedTrees, createLattice(viewport, latticeQuality, scanCostRatio));
   }
 
-  const density = measureEdgeDensity(
-    tracedTrees,
-    createLattice(viewport, 'intricate', scanCostRatio),
+  function createDenseLattice(latticeQuality: LatticeQuality, density: number): Lattice {
+    const edgeCount = density * countCells(createLattice(viewport, latticeQuality, 1));
+    // Each point of a region's boundary is also tested against the other boundaries.
+    const tracingCost = edgeCount * evaluationCost * plotCount;
+    const tracingCostRatio = tracingCost / MAX_TRACING_COSTS[latticeQuality];
+    return createLattice(viewport, latticeQuality, Math.max(scanCostRatio, tracingCostRatio));
+  }
+
+  const coarseDensity = measureDensity('interactive');
+  if (coarseDensity <= MIN_INTRICATE_EDGE_DENSITY) return defaultLattice;
+  if (quality === 'interactive') return createDenseLattice(quality, coarseDensity);
+
+  const fineDensity = measureDensity('intricate');
+  return createDenseLattice(
+    fineDensity < MAX_RESOLVED_EDGE_DENSITY ? 'intricate' : 'rest',
+    fineDensity,
   );
-  const denseQuality = density < MAX_RESOLVED_EDGE_DENSITY ? 'intricate' : 'rest';
-  const edgeCount = density * countCells(createLattice(viewport, denseQuality, 1));
-  const tracingCostRatio = (edgeCount * evaluationCost) / MAX_TRACING_COSTS[denseQuality];
-  return createLattice(viewport, denseQuality, Math.max(scanCostRatio, tracingCostRatio));
 }

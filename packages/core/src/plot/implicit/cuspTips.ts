@@ -12,7 +12,7 @@ import type { Field, Lattice } from './lattice';
 /** A contour turns back where the points this many steps before and after nearly coincide. */
 const TURN_STEP_COUNT = 4;
 /** In fine cells. */
-const MAX_TURN_WIDTH = 1.5;
+const MAX_TURN_WIDTH = 3;
 const CROSS_SECTION = { min: -1, max: 1 };
 const CROSS_SECTION_HALVING_COUNT = 12;
 

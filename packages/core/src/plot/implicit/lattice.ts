@@ -26,7 +26,7 @@ export interface Lattice extends LatticeSettings {
 }
 
 /** `intricate` replaces `rest` for a curve with detail all over the canvas. */
-type LatticeQuality = PlotQuality | 'intricate';
+export type LatticeQuality = PlotQuality | 'intricate';
 
 const LATTICE_SETTINGS: Readonly<Record<LatticeQuality, LatticeSettings>> = {
   intricate: {
@@ -68,6 +68,10 @@ export function createLattice(
     columnCount: Math.ceil((viewport.width - screenOrigin.x) / cellSizePx),
     rowCount: Math.ceil((viewport.height - screenOrigin.y) / cellSizePx),
   };
+}
+
+export function countCells({ columnCount, rowCount }: Lattice): number {
+  return columnCount * rowCount;
 }
 
 export function createField(evaluate: CompiledFunction, lattice: Lattice): Field {

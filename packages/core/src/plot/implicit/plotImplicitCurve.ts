@@ -11,8 +11,8 @@ import { chooseLattice } from './chooseLattice';
 import { scanCoarseGrid } from './coarseScan';
 import { findOutlineCrossing, findZeroCrossing } from './crossing';
 import { traceCuspTips } from './cuspTips';
-import { createField, toScreenPolyline, type Field, type Lattice } from './lattice';
-import { getZeroRatio, sampleNeighbors, searchMinima } from './touchingZeros';
+import { countCells, createField, toScreenPolyline, type Field, type Lattice } from './lattice';
+import { getZeroRatio, isInThinLoop, sampleNeighbors, searchMinima } from './touchingZeros';
 import { getFineCellSize, traceContours } from './traceContours';
 
 /** In lattice units, at an angle that few curves follow. */
@@ -21,6 +21,8 @@ const SLOPE_OFFSET: Vector = { x: 1e-3, y: 0.618e-3 };
 const MAX_VALLEY_ZERO_RATIO = 0.02;
 /** The curve √(x − y) = 0 lies on the edge of its domain, so a point on it may round outside. */
 const DOMAIN_TOLERANCE_PX = 0.25;
+/** Following the thin loops of a curve with more edges for each cell would double its cost. */
+const MAX_SPARSE_EDGE_DENSITY = 0.25;
 /** Each factor costs a pass over the coarse grid. */
 const MAX_FACTOR_COUNT = 16;
 
@@ -41,7 +43,10 @@ function filterPolylines(
   return runs;
 }
 
-/** Traces curves such as sin(x + y) = 1, across which the slope changes sign but f does not. */
+/**
+ * Traces the curves across which the slope changes sign but the samples of f do not: those that
+ * only touch 0, such as sin(x + y) = 1, and loops thinner than a fine cell.
+ */
 function traceValleys(field: Field, lattice: Lattice): Polyline[] {
   const { x: offsetX, y: offsetY } = SLOPE_OFFSET;
   const getSlope: Field = (x, y) =>
@@ -49,19 +54,23 @@ function traceValleys(field: Field, lattice: Lattice): Polyline[] {
   const { edges } = scanCoarseGrid(getSlope, lattice);
   return filterPolylines(
     traceContours(getSlope, lattice, edges, findOutlineCrossing),
-    (point) => getZeroRatio(field, point, lattice) < MAX_VALLEY_ZERO_RATIO,
+    (point) =>
+      getZeroRatio(field, point, lattice) < MAX_VALLEY_ZERO_RATIO ||
+      isInThinLoop(field, point, lattice),
   );
 }
 
 function traceZeros(field: Field, lattice: Lattice): Polyline[] {
   const { edges, minima } = scanCoarseGrid(field, lattice);
-  const { touchingZeros, tinyLoops, loopEdges } = searchMinima(field, minima, lattice);
+  const { touchingZeros, thinLoops, loopEdges } = searchMinima(field, minima, lattice);
   const seedEdges = edges.concat(loopEdges);
   const contours = traceContours(field, lattice, seedEdges, findZeroCrossing);
+  const isSparse = seedEdges.length <= MAX_SPARSE_EDGE_DENSITY * countCells(lattice);
+  const hasValleys = touchingZeros.length > 1 || (thinLoops.length > 0 && isSparse);
   return contours.concat(
     traceCuspTips(field, contours, lattice, getFineCellSize(seedEdges.length, lattice)),
-    touchingZeros.concat(tinyLoops).map((point) => [point]),
-    touchingZeros.length > 1 ? traceValleys(field, lattice) : [],
+    touchingZeros.concat(thinLoops).map((point) => [point]),
+    hasValleys ? traceValleys(field, lattice) : [],
   );
 }
 

@@ -1,14 +1,14 @@
 import type { Point, Vector } from '../../math/vector';
 import { RIGHTWARD, type SeedEdge } from './coarseScan';
-import { sampleNode, type FieldNode } from './crossing';
+import { findZeroCrossing, sampleNode, type FieldNode } from './crossing';
 import type { Field, Lattice } from './lattice';
 
 export interface MinimumSearch {
   /** Points at which the field is 0 without changing sign. */
   readonly touchingZeros: readonly Point[];
-  /** Points inside loops that are about a pixel wide or less. */
-  readonly tinyLoops: readonly Point[];
-  /** Edges that start inside the other loops that no coarse node is in. */
+  /** Points inside loops that are about a pixel wide or less, however long. */
+  readonly thinLoops: readonly Point[];
+  /** Edges that start inside the loops that no coarse node is in. */
   readonly loopEdges: readonly SeedEdge[];
 }
 
@@ -23,7 +23,7 @@ const MIN_DESCENT_STEP = 1e-6;
 /** At a zero, |f| is below this fraction of its value one pixel away. */
 const MAX_ZERO_RATIO = 1e-4;
 
-/** Returns the values at `distancePx` to the left of, right of, above and below `point`. */
+/** Returns the values at `distancePx` to the right of, left of, below and above `point`. */
 export function sampleNeighbors(
   field: Field,
   point: Point,
@@ -38,6 +38,20 @@ export function sampleNeighbors(
 export function getZeroRatio(field: Field, point: Point, lattice: Lattice): number {
   const neighborMagnitudes = sampleNeighbors(field, point, 1, lattice).map(Math.abs);
   return Math.abs(field(point.x, point.y)) / Math.max(...neighborMagnitudes);
+}
+
+/** Whether the sign changes within a pixel on two opposite sides of `point`, and not at poles. */
+export function isInThinLoop(field: Field, point: Point, lattice: Lattice): boolean {
+  const center = sampleNode(field, point.x, point.y);
+  const distance = 1 / lattice.cellSizePx;
+  const hasZeroToward = (offsetX: number, offsetY: number): boolean => {
+    const neighbor = sampleNode(field, point.x + offsetX, point.y + offsetY);
+    return findZeroCrossing(field, center, neighbor) !== undefined;
+  };
+  return (
+    (hasZeroToward(distance, 0) && hasZeroToward(-distance, 0)) ||
+    (hasZeroToward(0, distance) && hasZeroToward(0, -distance))
+  );
 }
 
 /** Descends `sign * field` by compass search, until the sign of its minimum is beyond doubt. */
@@ -66,19 +80,18 @@ export function searchMinima(
   lattice: Lattice,
 ): MinimumSearch {
   const touchingZeros: Point[] = [];
-  const tinyLoops: Point[] = [];
+  const thinLoops: Point[] = [];
   const loopEdges: SeedEdge[] = [];
   for (const { x, y } of minima.slice(0, lattice.maxSearchCount)) {
     const start = sampleNode(field, x, y);
     const sign = Math.sign(start.value);
     const lowest = findLowestNode(field, start, sign);
-    const neighborValues = sampleNeighbors(field, lowest, 1, lattice);
     if (getZeroRatio(field, lowest, lattice) < MAX_ZERO_RATIO) {
       touchingZeros.push(lowest);
     } else if (sign * lowest.value < 0) {
-      if (neighborValues.every((value) => sign * value > 0)) tinyLoops.push(lowest);
-      else loopEdges.push({ x: lowest.x, y: lowest.y, direction: RIGHTWARD });
+      if (isInThinLoop(field, lowest, lattice)) thinLoops.push(lowest);
+      loopEdges.push({ x: lowest.x, y: lowest.y, direction: RIGHTWARD });
     }
   }
-  return { touchingZeros, tinyLoops, loopEdges };
+  return { touchingZeros, thinLoops, loopEdges };
 }

@@ -109,3 +109,11 @@ test('a random rational function has each of its roots once, and none at a hole 
     }),
   );
 });
+
+test('a jump of half a pixel is not taken for a minimum', () => {
+  const plot = { curve: parseCurve('y={x<1: 1-x, x-0.975}'), polylines: [] };
+
+  const keyPoints = findKeyPoints([plot], [], createViewport(), 'rest');
+
+  expect(keyPoints.flatMap(({ kinds }) => kinds)).not.toContain('minimum');
+});

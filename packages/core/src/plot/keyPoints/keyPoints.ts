@@ -35,11 +35,11 @@ interface Candidate {
 
 /** More points of one kind than this would hide the curve, so none of them is shown. */
 const MAX_POINT_COUNT_PER_KIND = 60;
-/** An implicit curve with more vertices than this has too many key points to search for. */
+/** The vertices of a row's implicit curves, times its number of curves, above which none is searched. */
 const MAX_IMPLICIT_VERTEX_COUNT = 1200;
 const COINCIDENCE_TOLERANCE_PX = 1e-3;
 /** Rounding error can give a curve a root or an extremum this near to a point that it omits. */
-const OPEN_POINT_RADIUS_PX = 0.05;
+const MARKER_RADIUS_PX = 0.05;
 
 function createAxis(variableName: CoordinateName): PlottedCurve {
   return { curve: { kind: 'explicit', variableName, expression: ZERO }, polylines: [] };
@@ -61,6 +61,10 @@ function listMarkerCandidates(
   );
 }
 
+function isAtMarker(point: Point, markers: readonly Point[], viewport: Viewport): boolean {
+  return markers.some((marker) => getScreenDistance(viewport, marker, point) < MARKER_RADIUS_PX);
+}
+
 /** Whether `point` is a hole or an excluded end of the curve, which only tends to it. */
 function isOpenPoint(
   point: Point,
@@ -69,9 +73,27 @@ function isOpenPoint(
   quality: PlotQuality,
 ): boolean {
   const { holes, openEnds } = findCurveMarkers(curve, viewport, quality);
-  return holes
-    .concat(openEnds)
-    .some((openPoint) => getScreenDistance(viewport, openPoint, point) < OPEN_POINT_RADIUS_PX);
+  return isAtMarker(point, holes.concat(openEnds), viewport);
+}
+
+/** In a wide view, a jump is under a pixel high, and `findExtrema` takes it for a corner. */
+function findContinuousExtrema(
+  plot: PlottedCurve,
+  viewport: Viewport,
+  quality: PlotQuality,
+): Candidate[] {
+  const { closedPoints } = findCurveMarkers(plot.curve, viewport, quality);
+  return findExtrema(plot, viewport, quality).filter(
+    ({ point }) => !isAtMarker(point, closedPoints, viewport),
+  );
+}
+
+/** Each boundary of a region is searched against each other one, so they share one limit. */
+function isTooDenseToSearch(plots: readonly PlottedCurve[]): boolean {
+  const vertices = plots.flatMap(({ curve, polylines }) =>
+    curve.kind === 'implicit' ? polylines.flat() : [],
+  );
+  return vertices.length * plots.length > MAX_IMPLICIT_VERTEX_COUNT;
 }
 
 function mergeCandidates(candidates: readonly Candidate[], viewport: Viewport): KeyPoint[] {
@@ -94,9 +116,10 @@ export function findKeyPoints(
   quality: PlotQuality,
 ): KeyPoint[] {
   const worldBounds = getWorldBounds(viewport);
+  const isTooDense = isTooDenseToSearch(selected);
   const candidates = selected.flatMap((plot, index) => {
-    const { curve, polylines } = plot;
-    if (curve.kind === 'implicit' && polylines.flat().length > MAX_IMPLICIT_VERTEX_COUNT) return [];
+    const { curve } = plot;
+    if (curve.kind === 'implicit' && isTooDense) return [];
 
     const intersectWith = (other: PlottedCurve): Point[] =>
       intersectCurves(plot, other, viewport, quality);
@@ -107,7 +130,7 @@ export function findKeyPoints(
       );
     const isFunctionOfX = curve.kind === 'explicit' && curve.variableName === 'x';
     const candidateGroups: Candidate[][] = [
-      findExtrema(plot, viewport, quality),
+      findContinuousExtrema(plot, viewport, quality),
       createCandidates(intersections, 'intersection'),
       createCandidates(intersectWith(createAxis('x')), isFunctionOfX ? 'root' : 'xIntercept'),
       createCandidates(intersectWith(createAxis('y')), 'yIntercept'),
