@@ -1,7 +1,7 @@
 import { parseNumberInput } from '@app/core/expression/numberInput';
 import { createTraceDriver } from '@app/core/graph/analysis/test/traceDriver';
 import { evaluateGraph } from '@app/core/graph/evaluateGraph';
-import { formatAsymptote } from '@app/core/graph/scene/coordinateText';
+import { formatLineEquation } from '@app/core/graph/scene/coordinateText';
 import { createGraphContent } from '@app/core/graph/test/createGraphContent';
 import { getPointBounds } from '@app/core/math/bounds';
 import { DEFAULT_PLANE_VIEW } from '@app/core/plane/planeView';
@@ -10,7 +10,7 @@ import { createViewport, matchPoint, plotEquation } from '@app/core/plot/test/pl
 
 const PHONE_VIEWPORT = { ...DEFAULT_PLANE_VIEW, width: 390, height: 400 };
 
-describe('lesson 1: sine transformations', () => {
+describe('sine transformations', () => {
   const SOURCES = ['y=a*sin(b(x-c))+d', 'y=sin(x)'];
 
   test.each([
@@ -54,7 +54,7 @@ describe.each([
   { a: 1, holes: [matchPoint(1, -2)], asymptotes: ['x = 2', 'y = 1'], root: -1 },
   { a: 4, holes: [matchPoint(2, 4)], asymptotes: ['x = 1', 'y = 1'], root: -2 },
   { a: 0, holes: [], asymptotes: ['x = 1', 'x = 2', 'y = 1'], root: 0 },
-])('lesson 2: the rational function with a = $a', ({ a, holes, asymptotes, root }) => {
+])('the rational function with a = $a', ({ a, holes, asymptotes, root }) => {
   const content = createGraphContent(['y=(x^2-a)/(x^2-3x+2)'], { a });
 
   function findMarkers(quality) {
@@ -66,7 +66,7 @@ describe.each([
   });
 
   test.each(['rest', 'interactive'])('has its asymptotes marked at %s quality', (quality) => {
-    const equations = findMarkers(quality).asymptotes.map((line) => formatAsymptote(line, ''));
+    const equations = findMarkers(quality).asymptotes.map((line) => formatLineEquation(line, ''));
 
     expect(equations).toEqual(asymptotes);
   });
@@ -80,7 +80,7 @@ describe.each([
   });
 });
 
-describe('lesson 3: linear programming', () => {
+describe('linear programming', () => {
   const SOURCES = ['2x+y<=10', 'x+3y<=15', 'x>=0', 'y>=0', '30x+40y=k'];
 
   function isFeasible({ x, y }) {
@@ -112,7 +112,7 @@ describe('lesson 3: linear programming', () => {
   });
 });
 
-describe('lesson 6: the unit circle', () => {
+describe('the unit circle', () => {
   const SOURCES = ['x^2+y^2=1', '(cos a, sin a)', '(a, sin a)', 'y=sin(x){0<=x<=a}'];
 
   test.each([

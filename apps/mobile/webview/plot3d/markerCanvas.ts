@@ -1,6 +1,7 @@
 import { areBoundsOverlapping, type Bounds } from '@app/core/math/bounds';
 import {
   addVectors,
+  getNormalVector,
   getVectorLength,
   scaleVector,
   subtractVectors,
@@ -62,7 +63,7 @@ function getLabelDirection(canvas: MarkerCanvas, label: Label): Vector | undefin
   if (!direction) return undefined;
 
   // Of the two perpendiculars, the one toward the lower left, as on a printed graph.
-  const perpendicular = { x: -direction.y, y: direction.x };
+  const perpendicular = getNormalVector(direction);
   return scaleVector(perpendicular, perpendicular.y > perpendicular.x ? 1 : -1);
 }
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { formatExactNumber } from '../math/formatExact';
 import { formatFixed, formatNumber } from '../math/formatNumber';
+import { roundToSignificantDigits } from '../math/rounding';
 import { clampNumber } from '../math/scalar';
 import type { ParameterValues } from './scope';
 
@@ -63,7 +64,7 @@ export function getParameterValues(
 function removeRoundingError(value: number, step: number): number {
   const tolerance = step * 1e-10;
   if (Math.abs(value) < tolerance) return 0;
-  const roundedValue = Number(value.toPrecision(7));
+  const roundedValue = roundToSignificantDigits(value, 7);
   return Math.abs(roundedValue - value) < tolerance ? roundedValue : value;
 }
 

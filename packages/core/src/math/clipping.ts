@@ -1,17 +1,15 @@
 import { containsPoint, type Bounds } from './bounds';
-import type { Interval } from './interval';
+import { EMPTY_INTERVAL, UNBOUNDED_INTERVAL, type Interval } from './interval';
 import { interpolatePoints, subtractVectors, type Point, type Vector } from './vector';
 
 /** Points joined in order. A single point is a dot. */
 export type Polyline = readonly Point[];
 
 const SEGMENT_RANGE: Interval = { min: 0, max: 1 };
-const EMPTY_RANGE: Interval = { min: Infinity, max: -Infinity };
-const UNBOUNDED_RANGE: Interval = { min: -Infinity, max: Infinity };
 
 /** Returns the values of t for which `origin + t * direction` is between `min` and `max`. */
 function clipCoordinate(origin: number, direction: number, min: number, max: number): Interval {
-  if (direction === 0) return origin >= min && origin <= max ? UNBOUNDED_RANGE : EMPTY_RANGE;
+  if (direction === 0) return origin >= min && origin <= max ? UNBOUNDED_INTERVAL : EMPTY_INTERVAL;
 
   const atMin = (min - origin) / direction;
   const atMax = (max - origin) / direction;

@@ -1,5 +1,6 @@
 import { formatComputedNumber, MINUS_SIGN } from './formatNumber';
 import { findFraction, type Fraction } from './fraction';
+import { roundToSignificantDigits } from './rounding';
 import { clampNumber } from './scalar';
 
 const RELATIVE_TOLERANCE = 1e-12;
@@ -96,7 +97,7 @@ export function formatExactNumber(value: number): string {
     MAX_DIGIT_COUNT,
   );
   const decimalText = formatComputedNumber(value, digitCount);
-  if (!Number.isFinite(value) || areClose(value, Number(value.toPrecision(digitCount)))) {
+  if (!Number.isFinite(value) || areClose(value, roundToSignificantDigits(value, digitCount))) {
     return decimalText;
   }
   const positiveForm = matchPositiveForm(magnitude);

@@ -1,3 +1,6 @@
+/** In radians. */
+export const FULL_TURN = 2 * Math.PI;
+
 export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }

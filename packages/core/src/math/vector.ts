@@ -32,6 +32,16 @@ export function getVectorLength(vector: Vector): number {
   return Math.hypot(vector.x, vector.y);
 }
 
+/** The result is not finite when `vector` is zero. */
+export function normalizeVector(vector: Vector): Vector {
+  return scaleVector(vector, 1 / getVectorLength(vector));
+}
+
+/** Rotates a quarter turn from the positive x axis toward the positive y axis. */
+export function getNormalVector(vector: Vector): Vector {
+  return { x: -vector.y, y: vector.x };
+}
+
 export function getDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }

@@ -1,3 +1,4 @@
+import { formatCount } from '../common/formatCount';
 import { describeFigure } from '../geometry/measurements/describeFigure';
 import { listDescriptionLines, listRowsWithTools } from '../graph/curveTools/describeCurveTools';
 import { formatFitEquation } from '../graph/regression/fitEquation';
@@ -15,7 +16,7 @@ export function describePlane({ graph, table, figure }: PlaneEvaluation): string
   const sentences = [
     sources.length > 0 && `Graph of ${sources.join('; ')}.`,
     ...listRowsWithTools(graph).map((row) => `${listDescriptionLines(row, graph).join('. ')}.`),
-    pointCount > 0 && `${pointCount} table ${pointCount === 1 ? 'point' : 'points'}.`,
+    pointCount > 0 && `${formatCount(pointCount, 'table point')}.`,
     table.fit && `Best fit ${formatFitEquation(table.fit.equation)}.`,
     describeFigure(figure),
   ].filter(Boolean);

@@ -1,11 +1,11 @@
-import { getModulo } from '../../math/scalar';
+import { FULL_TURN, getModulo } from '../../math/scalar';
 import { GREEN, ORANGE } from '../exampleStyles';
 import type { PlaneBuilder } from '../planeBuilder';
 import { definePlaneExample } from '../planeExample';
 
 /** A circle's path parameter is the fraction of a turn from the positive x direction. */
 function addCirclePoint({ addObject }: PlaneBuilder, label: string, x: number, y: number): void {
-  const pathParameter = getModulo(Math.atan2(y, x) / (2 * Math.PI), 1);
+  const pathParameter = getModulo(Math.atan2(y, x) / FULL_TURN, 1);
   addObject(label, { kind: 'pointOnPath', parentIds: ['c1'], pathParameter });
 }
 

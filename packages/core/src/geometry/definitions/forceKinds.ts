@@ -2,6 +2,8 @@ import { toRadians } from '../../math/scalar';
 import {
   addVectors,
   getDotProduct,
+  getNormalVector,
+  normalizeVector,
   ORIGIN,
   scaleVector,
   type Point,
@@ -9,7 +11,7 @@ import {
 } from '../../math/vector';
 import { getDirectionAngle, getPolarPoint } from '../values/angles';
 import { LINEAR_TYPES, POINT_TYPES, VECTOR_TYPES, type LinearValue } from '../values/geometryValue';
-import { getNormalVector, hasDirection, normalizeVector } from '../values/lines';
+import { hasDirection } from '../values/lines';
 import { defineKind } from './kindDefinition';
 
 const X_AXIS: Vector = { x: 1, y: 0 };

@@ -1,11 +1,10 @@
-import { subtractVectors } from '../../math/vector';
+import { getNormalVector, subtractVectors } from '../../math/vector';
 import { CIRCULAR_TYPES, LINEAR_TYPES, POINT_TYPES } from '../values/geometryValue';
 import {
   createAngleBisector,
   createLine,
   createPerpendicularBisector,
   createSegment,
-  getNormalVector,
 } from '../values/lines';
 import { defineKind } from './kindDefinition';
 

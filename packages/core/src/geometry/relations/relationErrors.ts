@@ -4,6 +4,7 @@ import {
   getDistance,
   getDotProduct,
   getVectorLength,
+  normalizeVector,
   ORIGIN,
   type Point,
 } from '../../math/vector';
@@ -11,13 +12,7 @@ import { getDirectionAngle } from '../values/angles';
 import { createCircumcircle } from '../values/circles';
 import type { LinearValue } from '../values/geometryValue';
 import { intersectLines } from '../values/intersections';
-import {
-  createSegment,
-  getLinePoint,
-  getSignedDistance,
-  hasDirection,
-  normalizeVector,
-} from '../values/lines';
+import { createSegment, getLinePoint, getSignedDistance, hasDirection } from '../values/lines';
 import { listSides } from '../values/polygons';
 
 /** Segment i joins points 2i and 2i + 1. */

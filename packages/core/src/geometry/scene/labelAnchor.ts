@@ -1,10 +1,17 @@
 import { mean } from 'd3-array';
 import { clipLineRange } from '../../math/clipping';
-import { ORIGIN, rotateVector, subtractVectors, type Point, type Vector } from '../../math/vector';
+import {
+  getNormalVector,
+  ORIGIN,
+  rotateVector,
+  subtractVectors,
+  type Point,
+  type Vector,
+} from '../../math/vector';
 import { getWorldBounds, type Viewport } from '../../math/viewport';
 import { getPolarPoint } from '../values/angles';
 import type { GeometryValue } from '../values/geometryValue';
-import { getLinePoint, getNormalVector } from '../values/lines';
+import { getLinePoint } from '../values/lines';
 import { getParameterAtFraction, getParameterRange, getPathPoint } from '../values/paths';
 import { ANGLE_RADIUS_PX } from './screenShapes';
 

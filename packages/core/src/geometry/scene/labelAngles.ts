@@ -1,9 +1,8 @@
-import { subtractVectors, type Vector } from '../../math/vector';
+import { FULL_TURN } from '../../math/scalar';
+import { getNormalVector, subtractVectors, type Vector } from '../../math/vector';
 import { KIND_DEFINITIONS } from '../definitions/kindDefinitions';
 import type { Figure } from '../evaluation/figure';
-import { FULL_TURN } from '../values/angles';
 import type { GeometryValue, PointValue } from '../values/geometryValue';
-import { getNormalVector } from '../values/lines';
 import { getSide } from '../values/polygons';
 
 /** Labels go to the upper right of a point unless an edge leaves it in that direction. */

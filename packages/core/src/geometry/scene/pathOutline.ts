@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import { clipLineRange, clipPolygon, clipPolyline, type Polyline } from '../../math/clipping';
+import { UNIT_INTERVAL } from '../../math/interval';
 import { toScreenPoint, type Viewport } from '../../math/viewport';
 import type { PlotQuality } from '../../plot/plotQuality';
 import { samplePath, type ParametricPath } from '../../plot/sampler/samplePath';
@@ -17,7 +18,6 @@ const MAX_NATIVE_RADIUS_PX = 2000;
 const LOCUS_INTERVAL_COUNT = 100;
 const CONIC_INTERVAL_COUNT = 32;
 const FILL_CHORD_COUNT = 120;
-const UNIT_INTERVAL = { min: 0, max: 1 };
 
 /** Returns the visible branches of a curved path, in screen pixels. */
 export function sampleCurve(path: PathValue, viewport: Viewport, quality: PlotQuality): Polyline[] {

@@ -2,6 +2,8 @@ import { range } from 'd3-array';
 import {
   addVectors,
   getDistance,
+  getNormalVector,
+  normalizeVector,
   ORIGIN,
   scaleVector,
   subtractVectors,
@@ -12,7 +14,7 @@ import { toScreenPoint, type Viewport } from '../../math/viewport';
 import { formatSegment } from '../../scene/pathData';
 import { getPolarPoint } from '../values/angles';
 import type { AngleValue } from '../values/geometryValue';
-import { getNormalVector, hasDirection, normalizeVector } from '../values/lines';
+import { hasDirection } from '../values/lines';
 
 export const ANGLE_RADIUS_PX = 30;
 

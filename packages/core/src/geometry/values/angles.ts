@@ -1,10 +1,8 @@
-import { getModulo } from '../../math/scalar';
+import { FULL_TURN, getModulo } from '../../math/scalar';
 import { subtractVectors, type Point, type Vector } from '../../math/vector';
 import type { ObjectOfKind } from '../model/geometryObject';
 import type { AngleValue } from './geometryValue';
 import { hasDirection } from './lines';
-
-export const FULL_TURN = 2 * Math.PI;
 
 /** Rounding error just below 0 must not wrap around to a full turn. */
 const WRAP_TOLERANCE = 1e-10;

@@ -1,6 +1,7 @@
+import { FULL_TURN } from '../../math/scalar';
 import { getDistance, subtractVectors, type Point } from '../../math/vector';
 import type { Branch } from '../model/geometryObject';
-import { createAngle, FULL_TURN, getDirectionAngle, getPolarPoint } from './angles';
+import { createAngle, getDirectionAngle, getPolarPoint } from './angles';
 import type { CircularValue } from './geometryValue';
 import { getHalfChordLength, intersectLines } from './intersections';
 import { createPerpendicularBisector } from './lines';

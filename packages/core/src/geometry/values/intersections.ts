@@ -2,6 +2,7 @@ import { reflectInLine } from '../../math/line';
 import {
   getCrossProduct,
   getDistance,
+  getNormalVector,
   getVectorLength,
   interpolatePoints,
   subtractVectors,
@@ -9,13 +10,7 @@ import {
 } from '../../math/vector';
 import type { Branch } from '../model/geometryObject';
 import type { CircularValue, LinearValue } from './geometryValue';
-import {
-  createLine,
-  getLineParameter,
-  getLinePoint,
-  getNormalVector,
-  getSignedDistance,
-} from './lines';
+import { createLine, getLineParameter, getLinePoint, getSignedDistance } from './lines';
 import { isWithinExtent } from './paths';
 
 type LinearOrCircular = LinearValue | CircularValue;

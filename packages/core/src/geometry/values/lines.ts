@@ -2,8 +2,10 @@ import {
   addVectors,
   getCrossProduct,
   getDotProduct,
+  getNormalVector,
   getVectorLength,
   interpolatePoints,
+  normalizeVector,
   scaleVector,
   subtractVectors,
   type Point,
@@ -13,15 +15,6 @@ import type { LinearValue } from './geometryValue';
 
 /** Points closer than this coincide, and define no direction. */
 export const COINCIDENCE_TOLERANCE = 1e-11;
-
-/** Rotates a quarter turn counterclockwise. */
-export function getNormalVector(vector: Vector): Vector {
-  return { x: -vector.y, y: vector.x };
-}
-
-export function normalizeVector(vector: Vector): Vector {
-  return scaleVector(vector, 1 / getVectorLength(vector));
-}
 
 export function hasDirection({ x, y }: Vector): boolean {
   return x * x + y * y > COINCIDENCE_TOLERANCE * COINCIDENCE_TOLERANCE;

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { getModulo } from '../../math/scalar';
+import { FULL_TURN, getModulo } from '../../math/scalar';
 import {
   addVectors,
   getCrossProduct,
@@ -10,7 +10,7 @@ import {
   type Point,
 } from '../../math/vector';
 import { MAX_PARENT_COUNT } from '../model/geometryObject';
-import { createAngle, FULL_TURN } from './angles';
+import { createAngle } from './angles';
 import type { AngleValue, LinearValue, PolygonValue } from './geometryValue';
 import { createSegment } from './lines';
 

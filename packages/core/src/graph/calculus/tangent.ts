@@ -7,9 +7,8 @@ import { findRoots } from '../../math/roots';
 import {
   getCrossProduct,
   getDistance,
-  getVectorLength,
   isFinitePoint,
-  scaleVector,
+  normalizeVector,
   type Point,
   type Vector,
 } from '../../math/vector';
@@ -63,7 +62,7 @@ function removeSmallComponents({ x, y }: Vector, tolerance: number): Vector {
 /** Returns undefined when `vector` is not finite, or is 0 up to rounding. */
 function toUnitVector(vector: Vector): Vector | undefined {
   const exactVector = removeSmallComponents(vector, ROUNDING_TOLERANCE);
-  const unitVector = scaleVector(exactVector, 1 / getVectorLength(exactVector));
+  const unitVector = normalizeVector(exactVector);
   return isFinitePoint(unitVector) ? unitVector : undefined;
 }
 

@@ -1,4 +1,5 @@
 import { formatFixed, formatNumber, formatSuperscript, MINUS_SIGN } from '../../math/formatNumber';
+import { roundToSignificantDigits } from '../../math/rounding';
 import { clampNumber } from '../../math/scalar';
 import type { DataScale } from './dataScale';
 import type { FitModel } from './fitSettings';
@@ -52,8 +53,9 @@ function roundCoefficient(coefficient: number, extraDigitCount: number): number 
     MIN_DIGIT_COUNT,
     MAX_DIGIT_COUNT,
   );
-  return Number(
-    coefficient.toPrecision(Math.min(digitCount + extraDigitCount, DOUBLE_DIGIT_COUNT)),
+  return roundToSignificantDigits(
+    coefficient,
+    Math.min(digitCount + extraDigitCount, DOUBLE_DIGIT_COUNT),
   );
 }
 

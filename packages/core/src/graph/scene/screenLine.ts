@@ -1,14 +1,13 @@
 import { clipLineRange } from '../../math/clipping';
+import { UNBOUNDED_INTERVAL } from '../../math/interval';
 import type { Line } from '../../math/line';
 import { addVectors, scaleVector, type Point } from '../../math/vector';
 import { getWorldBounds, toScreenPoint, type Viewport } from '../../math/viewport';
 import { formatPolyline } from '../../scene/pathData';
 
-const WHOLE_LINE = { min: -Infinity, max: Infinity };
-
 /** Returns the two screen ends of the part of the world `line` that is in view, or no points. */
 export function clipLineToScreen({ origin, direction }: Line, viewport: Viewport): Point[] {
-  const range = clipLineRange(origin, direction, WHOLE_LINE, getWorldBounds(viewport));
+  const range = clipLineRange(origin, direction, UNBOUNDED_INTERVAL, getWorldBounds(viewport));
   if (range === undefined) return [];
 
   const ends = [range.min, range.max].map((t) => addVectors(origin, scaleVector(direction, t)));

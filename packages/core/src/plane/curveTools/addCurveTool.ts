@@ -7,10 +7,11 @@ import type { CurveToolKind } from '../../graph/curveTools/toolSliders';
 import { evaluateGraph, type EvaluatedRow } from '../../graph/evaluateGraph';
 import { isTransformable } from '../../graph/transform/transformForm';
 import type { Interval } from '../../math/interval';
+import { roundToStep } from '../../math/rounding';
 import type { Point } from '../../math/vector';
 import type { View2d, Viewport } from '../../math/viewport';
 import type { PlaneContent } from '../planeContent';
-import { getAxisStep, roundToStep } from './axisScale';
+import { getAxisStep } from './axisScale';
 import { createToolSlider, updateRowTools } from './curveToolEdits';
 
 // In steps of `getAxisStep`, so that new sliders and bounds suit the current zoom.

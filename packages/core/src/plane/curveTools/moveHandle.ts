@@ -10,12 +10,13 @@ import type { Handle } from '../../graph/calculus/handles';
 import { findTangent } from '../../graph/calculus/tangent';
 import { parseRange } from '../../graph/rowRange';
 import { formatExactNumber } from '../../math/formatExact';
+import { roundToStep } from '../../math/rounding';
 import type { Point } from '../../math/vector';
 import { toScreenPoint } from '../../math/viewport';
 import type { CoordinateName, CurveDefinition } from '../../plot/curveDefinition';
 import { createParametrization, findNearestParameter } from '../../plot/keyPoints/parametrization';
 import type { PlaneContent } from '../planeContent';
-import { getAxisStep, roundToStep } from './axisScale';
+import { getAxisStep } from './axisScale';
 import { updateArea, updateRowTools } from './curveToolEdits';
 
 const SNAP_RADIUS_PX = 6;

@@ -10,10 +10,9 @@ import {
   type ExpressionNode,
 } from '../../expression/syntaxTree';
 import { evaluateRowRange } from '../../graph/rowRange';
-import type { Interval } from '../../math/interval';
+import { UNIT_INTERVAL, type Interval } from '../../math/interval';
 import type { SurfacePatch } from '../mesh/grid/surfaceGrid';
 import type { ScalarField } from '../mesh/implicit/fieldLattice';
-import { UNIT_INTERVAL } from '../space/box';
 import { AXIS_NAMES, mapAxes } from '../space/vector3';
 import type { TupleForm } from './classifyRow3d';
 import type { Plot3dRow } from './plot3dRow';

@@ -2,7 +2,6 @@ import { createSmoothMesh, flattenPoints, type TriangleMesh } from '../mesh/tria
 import { smoothSeam } from '../mesh/grid/seam';
 import type { Point3, Polyline3 } from '../space/vector3';
 
-export const FULL_TURN = 2 * Math.PI;
 const ANGLE_STEP_COUNT = 96;
 
 /** A point of the curve that is revolved: its distance from the axis and its position along it. */

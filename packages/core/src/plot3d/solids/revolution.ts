@@ -1,10 +1,10 @@
 import { integrateFunction } from '../../math/integration';
 import type { Interval, RealFunction } from '../../math/interval';
-import { getModulo } from '../../math/scalar';
+import { FULL_TURN, getModulo } from '../../math/scalar';
 import { interpolateInterval } from '../space/box';
 import { listPolygonEdges } from '../space/polygon3';
 import type { Point3 } from '../space/vector3';
-import { FULL_TURN, type ProfilePoint } from './lathe';
+import type { ProfilePoint } from './lathe';
 
 export const MEASURE_STEP_COUNT = 4096;
 

@@ -1,17 +1,11 @@
 import type { Result } from '../../common/result';
 import { formatComputedNumber } from '../../math/formatNumber';
 import type { RealFunction } from '../../math/interval';
+import { FULL_TURN } from '../../math/scalar';
 import { getMeshBox } from '../mesh/triangleMesh';
 import { getIntervalLength, interpolateInterval, mergeBoxes } from '../space/box';
 import type { Point3, Polyline3 } from '../space/vector3';
-import {
-  FULL_TURN,
-  joinPolylines,
-  buildLatheMesh,
-  traceArc,
-  type Lathe,
-  type ProfilePoint,
-} from './lathe';
+import { joinPolylines, buildLatheMesh, traceArc, type Lathe, type ProfilePoint } from './lathe';
 import {
   containsRevolvedPoint,
   getRevolvedArea,

@@ -1,7 +1,8 @@
+import { FULL_TURN } from '../../math/scalar';
 import { getMeshBox, type SolidMeasures } from '../mesh/triangleMesh';
 import { mergeBoxes } from '../space/box';
 import type { Point3 } from '../space/vector3';
-import { FULL_TURN, buildLatheMesh, traceArc, type Lathe, type ProfilePoint } from './lathe';
+import { buildLatheMesh, traceArc, type Lathe, type ProfilePoint } from './lathe';
 import type { CurvedSolid } from './solidGeometry';
 
 const MERIDIAN_STEP_COUNT = 48;

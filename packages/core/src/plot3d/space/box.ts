@@ -1,13 +1,8 @@
-import type { Interval } from '../../math/interval';
+import { EMPTY_INTERVAL, type Interval } from '../../math/interval';
 import { AXIS_NAMES, mapAxes, type AxisName, type Point3 } from './vector3';
 
 /** An axis-aligned box. */
 export type Box = Readonly<Record<AxisName, Interval>>;
-
-export const UNIT_INTERVAL: Interval = { min: 0, max: 1 };
-
-/** The identity of `mergeIntervals`. */
-const EMPTY_INTERVAL: Interval = { min: Infinity, max: -Infinity };
 
 export const EMPTY_BOX: Box = mapAxes(() => EMPTY_INTERVAL);
 

@@ -3,13 +3,13 @@ import type { Result } from '../../../common/result';
 import { quoteText } from './csvCell';
 import {
   listFilledCells,
-  listNumberIndexes,
+  listNumberIndices,
   type CsvDocument,
   type CsvRecord,
   type Delimiter,
 } from './csvRecords';
 
-export interface ColumnIndexes {
+export interface ColumnIndices {
   readonly xIndex: number;
   readonly yIndex: number;
 }
@@ -38,11 +38,11 @@ function findSplitNumber(
 }
 
 /** Finds the two columns that have numbers. The first is x, unless it is headed y and the second x. */
-export function findColumnIndexes({
+export function findColumnIndices({
   header,
   dataRecords,
   delimiter,
-}: CsvDocument): Result<ColumnIndexes> {
+}: CsvDocument): Result<ColumnIndices> {
   const splitRecord = findSplitNumber(dataRecords, delimiter);
   if (splitRecord) {
     const text = quoteText(splitRecord.cells.map((cell) => cell.text).join(delimiter));
@@ -50,11 +50,11 @@ export function findColumnIndexes({
     return { ok: false, error };
   }
 
-  const indexes = new Set<number>();
+  const indices = new Set<number>();
   for (const record of dataRecords) {
     const { rowNumber, cells } = record;
-    listNumberIndexes(record).forEach((index) => indexes.add(index));
-    if (indexes.size > 2) {
+    listNumberIndices(record).forEach((index) => indices.add(index));
+    if (indices.size > 2) {
       const commaHint =
         delimiter === ','
           ? ' If the numbers contain commas, put semicolons between the columns.'
@@ -71,7 +71,7 @@ export function findColumnIndexes({
       };
     }
   }
-  const [leftIndex = 0, rightIndex = 1] = [...indexes].sort(ascending);
+  const [leftIndex = 0, rightIndex = 1] = [...indices].sort(ascending);
   const hasHeading = (index: number, pattern: RegExp): boolean =>
     pattern.test(header?.cells[index]?.text ?? '');
   const isReversed = hasHeading(leftIndex, /^y$/i) && hasHeading(rightIndex, /^x$/i);
@@ -88,7 +88,7 @@ function parseColumnName(heading: string, defaultName: string): string {
 /** Returns undefined unless `header` has text above exactly the two columns; a title does not. */
 export function getColumnNames(
   header: CsvRecord,
-  { xIndex, yIndex }: ColumnIndexes,
+  { xIndex, yIndex }: ColumnIndices,
 ): ColumnNames | undefined {
   const { [xIndex]: xCell, [yIndex]: yCell } = header.cells;
   if (xCell?.kind !== 'text' || yCell?.kind !== 'text' || listFilledCells(header).length > 2)

@@ -32,7 +32,7 @@ export interface CsvDocument {
   readonly dataRecords: readonly CsvRecord[];
 }
 
-export function listNumberIndexes({ cells }: CsvRecord): number[] {
+export function listNumberIndices({ cells }: CsvRecord): number[] {
   return cells.map((_cell, index) => index).filter((index) => cells[index]?.kind === 'number');
 }
 
@@ -52,9 +52,9 @@ function isNumericRow(fields: readonly string[], delimiter: Delimiter): boolean 
 
 /** Blanks the columns that have no number from `firstNumericIndex` on: labels, notes and dates. */
 function clearTextColumns(records: readonly CsvRecord[], firstNumericIndex: number): CsvRecord[] {
-  const numericIndexes = new Set(records.slice(firstNumericIndex).flatMap(listNumberIndexes));
+  const numericIndices = new Set(records.slice(firstNumericIndex).flatMap(listNumberIndices));
   const clearCell = (cell: CsvCell, index: number): CsvCell =>
-    cell.kind === 'text' && !numericIndexes.has(index) && !SUMMARY_LABEL_PATTERN.test(cell.text)
+    cell.kind === 'text' && !numericIndices.has(index) && !SUMMARY_LABEL_PATTERN.test(cell.text)
       ? { kind: 'blank', text: '' }
       : cell;
   return records.map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(clearCell) }));
@@ -74,7 +74,7 @@ function collapseSpaces(text: string): string {
 }
 
 /** Splits `rows` at the header, and drops the titles above it. */
-function createDocument(
+function createCsvDocument(
   rows: readonly string[][],
   firstNumericIndex: number,
   delimiter: Delimiter,
@@ -117,7 +117,7 @@ export function parseCsvDocument(sourceText: string): Result<CsvDocument> {
     // An unmatched quotation mark merges the rows after it into one field.
     const faultyIndex = errors[0]?.row;
     return faultyIndex === undefined
-      ? { ok: true, value: createDocument(rows, firstNumericIndex, delimiter) }
+      ? { ok: true, value: createCsvDocument(rows, firstNumericIndex, delimiter) }
       : {
           ok: false,
           error: `Row ${faultyIndex + 1} has a stray quotation mark. Remove it and try again.`,

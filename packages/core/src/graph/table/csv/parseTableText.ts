@@ -2,7 +2,7 @@ import type { Result } from '../../../common/result';
 import type { DecimalSeparator } from '../../../expression/numberLiteral';
 import { MAX_TABLE_ROW_COUNT, type TableRow } from '../dataTable';
 import { quoteText, type CsvCell, type NumberCell } from './csvCell';
-import { findColumnIndexes, getColumnNames, type ColumnNames } from './csvColumns';
+import { findColumnIndices, getColumnNames, type ColumnNames } from './csvColumns';
 import { parseCsvDocument, type CsvRecord } from './csvRecords';
 import { inferDecimalSeparator, isAmbiguousCell } from './decimalSeparator';
 
@@ -97,7 +97,7 @@ export function parseTableText(
   const recordError = findRecordError(dataRecords);
   if (recordError !== undefined) return createFailure(recordError);
 
-  const columns = findColumnIndexes(document.value);
+  const columns = findColumnIndices(document.value);
   if (!columns.ok) return createFailure(columns.error);
 
   const dataCells = dataRecords.flatMap(({ cells }) => cells);
