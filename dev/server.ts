@@ -5,7 +5,7 @@ import { createDatabase, createPool } from '@app/server/src/database/connection'
 import { migrateDatabase } from '@app/server/src/database/migrate';
 import type { ServerDependencies } from '@app/server/src/dependencies';
 import { runUntilShutdown } from '@app/server/src/runUntilShutdown';
-import { systemClock } from '@app/server/src/time';
+import { systemClock } from '@app/server/src/clock';
 import cors from '@fastify/cors';
 import * as z from 'zod';
 import { DEV_SERVER_SETTINGS } from './backend/devSettings';

@@ -2,7 +2,7 @@ import { LIFETIME_PRODUCT_ID, type ProductId } from '@app/core/api/entitlement';
 import type { PurchaseProof } from '@app/core/api/purchases';
 import { DAY_MS } from '@app/core/common/durations';
 import type { CreateId } from '@app/core/common/id';
-import type { ServerClock } from '@app/server/src/time';
+import type { ServerClock } from '@app/server/src/clock';
 
 export const FAKE_TRIAL_PERIOD_MS = 7 * DAY_MS;
 export const FAKE_PAID_PERIOD_MS = 30 * DAY_MS;

@@ -13,11 +13,11 @@ import {
 import { browserFilePicker, browserFileSharer, browserPdfPrinter } from './browserFileServices';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { IframeWebView } from './IframeWebView';
-import { preserveCoveredScreenLayout } from './preserveCoveredScreenLayout';
+import { addCoveredScreenStyle } from './coveredScreenStyle';
 
 const sendHttpRequest = createXhrTransport(getDevServerUrl(), systemClock);
 
-preserveCoveredScreenLayout();
+addCoveredScreenStyle();
 registerAppWithFakeStore({
   clock: systemClock,
   createId: () => crypto.randomUUID(),

@@ -2,7 +2,7 @@ import type { StoreName } from '@app/core/api/purchases';
 import type { StoreVerifier } from './billing/storeVerifier';
 import type { Database } from './database/tables';
 import type { Mailer } from './feedback/mailer';
-import type { ServerClock } from './time';
+import type { ServerClock } from './clock';
 
 export interface ServerSettings {
   /** The HMAC key of access tokens, the same on every instance. */

@@ -14,7 +14,7 @@ import { migrateDatabase } from './database/migrate';
 import type { ServerDependencies } from './dependencies';
 import { createSmtpMailer } from './feedback/mailer';
 import { runUntilShutdown } from './runUntilShutdown';
-import { systemClock } from './time';
+import { systemClock } from './clock';
 
 function configureAppStore(config: ServerConfig): StoreVerifier {
   const settings = {

@@ -5,7 +5,7 @@ import type { Feedback } from '@app/core/api/feedback';
 import type { CreateId } from '@app/core/common/id';
 import { getDataUriBase64 } from '@app/core/document/dataUri';
 import { deriveEntitlement } from '@app/core/membership/entitlementRules';
-import type { ServerClock } from '@app/server/src/time';
+import type { ServerClock } from '@app/server/src/clock';
 import type { FakeStoreLedger } from '../fakeStoreLedger';
 
 export interface DocumentEntry {

@@ -3,7 +3,7 @@ import { subtle } from 'node:crypto';
 import { ACCESS_TOKEN_LIFETIME_SECONDS } from '@app/core/api/limits';
 import { jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../http/apiError';
-import type { ServerClock } from '../time';
+import type { ServerClock } from '../clock';
 
 const MAX_CACHED_TOKEN_COUNT = 10_000;
 

@@ -6,7 +6,7 @@ import {
   SignedDataVerifier,
   Status,
 } from '@apple/app-store-server-library';
-import type { ServerClock } from '../../time';
+import type { ServerClock } from '../../clock';
 import {
   createStoreUnavailableError,
   type PurchaseLookup,

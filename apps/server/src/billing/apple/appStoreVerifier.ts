@@ -4,7 +4,7 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 import * as z from 'zod';
-import type { ServerClock } from '../../time';
+import type { ServerClock } from '../../clock';
 import {
   createStoreUnavailableError,
   type PurchaseLookup,

@@ -1,7 +1,7 @@
 import { LIFETIME_PRODUCT_ID } from '@app/core/api/entitlement';
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import * as z from 'zod';
-import type { ServerClock } from '../../time';
+import type { ServerClock } from '../../clock';
 import {
   createStoreUnavailableError,
   type PurchaseLookup,
