@@ -7,6 +7,8 @@ import type { WhiteboardContent } from '../whiteboard/whiteboardContent';
 import type { DocumentBody } from './documentBody';
 
 export const THUMBNAIL_SIZE: Size = { width: 240, height: 172 };
+/** Labels have a fixed size, so they would cover a figure that is fitted to `THUMBNAIL_SIZE`. */
+const GEOMETRY_THUMBNAIL_SIZE: Size = { width: 420, height: 301 };
 
 const MIN_BOARD_PICTURE_SIDE = 360;
 const MAX_BOARD_PICTURE_SIDE = 1600;
@@ -34,7 +36,9 @@ function getBoardPictureSize({ items }: WhiteboardContent): Size {
 }
 
 export function getPictureSize(body: DocumentBody, { purpose, canvasSize }: PictureFrame): Size {
-  if (purpose === 'thumbnail') return THUMBNAIL_SIZE;
+  if (purpose === 'thumbnail') {
+    return body.type === 'geometry' ? GEOMETRY_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
+  }
   return body.type === 'whiteboard' ? getBoardPictureSize(body.content) : canvasSize;
 }
 
