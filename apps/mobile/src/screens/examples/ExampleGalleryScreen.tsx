@@ -1,9 +1,9 @@
 import { EXAMPLE_IDS } from '@app/core/examples/exampleCatalog';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CARD_MARGIN, GRID_PADDING, useCardColumnCount } from '../../documents/cardGrid';
+import { CARD_MARGIN, GRID_PADDING } from '../../documents/cardGrid';
+import { CardList } from '../../documents/CardList';
 import type { StackScreenProps } from '../../navigation/routes';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../../ui/AppText';
@@ -15,17 +15,15 @@ export function ExampleGalleryScreen({
 }: StackScreenProps<'ExampleGallery'>): ReactElement {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
-  const columnCount = useCardColumnCount();
 
   return (
     <View style={styles.screen}>
       <ScreenHeader title="Examples" onBack={() => navigation.goBack()} />
       <View style={[styles.screen, { marginLeft: left, marginRight: right }]}>
-        <FlashList
-          data={EXAMPLE_IDS}
-          numColumns={columnCount}
-          keyExtractor={(exampleId) => exampleId}
-          renderItem={({ item: exampleId }) => (
+        <CardList
+          items={EXAMPLE_IDS}
+          getKey={(exampleId) => exampleId}
+          renderCard={(exampleId) => (
             <ExampleCard
               exampleId={exampleId}
               onPress={() => navigation.navigate('Example', { exampleId })}

@@ -1,15 +1,13 @@
 import type { DocumentSummary } from '@app/core/document/documentSummary';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GRID_PADDING, useCardColumnCount } from '../../documents/cardGrid';
+import { GRID_PADDING } from '../../documents/cardGrid';
+import { CardList } from '../../documents/CardList';
 import { useCurrentTimeMs } from '../../ui/useCurrentTimeMs';
 import { DocumentCard } from './DocumentCard';
 
 /** Lets the last row scroll clear of the New button. */
 const BOTTOM_PADDING = 88;
-/** FlashList would otherwise keep a newly added first row above the visible area. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface DocumentGridProps {
   readonly documents: readonly DocumentSummary[];
@@ -27,20 +25,17 @@ export function DocumentGrid({
   onShowMenu,
 }: DocumentGridProps): ReactElement {
   const nowMs = useCurrentTimeMs();
-  const columnCount = useCardColumnCount();
 
   return (
-    <FlashList
-      data={documents}
-      numColumns={columnCount}
-      keyExtractor={(document) => document.id}
-      renderItem={({ item }) => (
-        <DocumentCard document={item} nowMs={nowMs} onOpen={onOpen} onShowMenu={onShowMenu} />
+    <CardList
+      items={documents}
+      getKey={(document) => document.id}
+      renderCard={(document) => (
+        <DocumentCard document={document} nowMs={nowMs} onOpen={onOpen} onShowMenu={onShowMenu} />
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

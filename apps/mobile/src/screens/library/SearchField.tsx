@@ -53,5 +53,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 8,
     color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));
