@@ -5,7 +5,7 @@ import {
   type FigureStore,
 } from '@app/core/whiteboard/figures/figureStores';
 import type { FigureItem, Plot3dFigureItem } from '@app/core/whiteboard/item';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../../services/appServices';
 import { useDraftLock } from '../../../ui/draftLock';
@@ -25,7 +25,7 @@ interface FigureEditorProps extends OpenedFigure {
 interface NestedEditorProps<Item extends FigureItem> extends FigureEditorProps {
   readonly figure: Item;
   readonly Editor: ComponentType<{ readonly store: FigureStore<Item> }>;
-  /** Runs once the last edit is on the board. The editor stays open until it resolves. */
+  /** Runs once the last edit is on the board. Progress is shown until it resolves. */
   readonly prepareToClose?: () => Promise<void>;
 }
 
@@ -34,13 +34,15 @@ function NestedEditor<Item extends FigureItem>(props: NestedEditorProps<Item>): 
   const { clock } = useServices();
   const [store] = useState(() => createFigureEditorStore(boardStore, figure, clock));
   const [isClosing, setIsClosing] = useState(false);
+  const closeEditor = (): void => setIsClosing(true);
   useDraftLock();
   useBackButton(true, closeEditor);
 
-  function closeEditor(): void {
-    setIsClosing(true);
-    void store.flushSave().then(prepareToClose).then(onClose);
-  }
+  // An effect, so that `prepareToClose` sees what the editor commits while it unmounts.
+  const saveAndClose = useEffectEvent(() => store.flushSave().then(prepareToClose).then(onClose));
+  useEffect(() => {
+    if (isClosing) void saveAndClose();
+  }, [isClosing]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => void store.flushSave());
@@ -53,8 +55,11 @@ function NestedEditor<Item extends FigureItem>(props: NestedEditorProps<Item>): 
 
   return (
     <EditorFrame store={store} title={figure.title} menuItems={[]} onBack={closeEditor}>
-      <Editor store={store} />
-      {isClosing && prepareToClose && <ProgressOverlay label="Updating the board…" />}
+      {isClosing && prepareToClose ? (
+        <ProgressOverlay label="Updating the board…" />
+      ) : (
+        <Editor store={store} />
+      )}
     </EditorFrame>
   );
 }
