@@ -1,11 +1,11 @@
 import type { Span } from '@app/core/expression/expressionError';
 import { useRef, useState, type ReactElement } from 'react';
 import { Text, TextInput, View, type StyleProp, type TextStyle } from 'react-native';
+import { MIN_TARGET_SIZE } from '../theme/theme';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 import { MATH_INPUT_PROPS } from '../ui/TextField';
 import { useKeyboardTarget, type KeyboardTargetOptions } from './keyboard/useKeyboardTarget';
 import { SOURCE_FONT_SIZE, UnderlinedSource } from './UnderlinedSource';
-import { MIN_TARGET_SIZE } from '../theme/theme';
 
 interface MathInputProps extends KeyboardTargetOptions {
   /** Read by screen readers. */

@@ -66,7 +66,7 @@ export function extendStroke(
 }
 
 /** Returns undefined when the tap should leave a dot. */
-function interpretTap(
+function getTapResult(
   worldPoint: Point,
   pointerType: PointerType,
   { items, selectedIds, zoom }: ToolContext,
@@ -87,7 +87,7 @@ export function finishStroke(
   const { items, zoom, createId } = context;
   const [start] = samples;
   const isTap = start && samples.every((sample) => isWithinTapTolerance(sample, start, zoom));
-  const tapResult = isTap ? interpretTap(start, pointerType, context) : undefined;
+  const tapResult = isTap ? getTapResult(start, pointerType, context) : undefined;
   if (tapResult) return tapResult;
 
   const strokes = splitSamples(samples, MAX_STROKE_SAMPLE_COUNT).map((chunk) =>
