@@ -36,6 +36,9 @@ test.each([
   ['ln x', -1],
   ['|x|', 0],
   ['floor(x)', 2],
+  ['x|floor(x)|', 0],
+  ['(x+1)|x|', 0],
+  ['cbrt(x)cbrt(x)', 0],
   ['x^2 {x>0}', -1],
 ])('%s has no derivative at %d', (source, x) => {
   expect(compileDerivative(source)(x)).toBeNaN();
@@ -43,4 +46,30 @@ test.each([
 
 test('the derivative of an odd root is real for negative x', () => {
   expect(compileDerivative('x^(1/3)')(-8)).toBeCloseTo(1 / 12, 12);
+});
+
+test.each([
+  ['x|x|', 0, 0],
+  ['|x-2|(x-2)+3x', 3, 2],
+  ['x/(1+|x|)', 1, 0],
+  ['x*e^(-|x|)', 1, 0],
+  ['x*cbrt(x)', 0, 0],
+  ['|x|^1.5', 0, 0],
+  ['cos(|x|)', 0, 0],
+])('%s has the slope %d at %d, where one of its parts has none', (source, expected, x) => {
+  expect(compileDerivative(source)(x)).toBeCloseTo(expected, 12);
+});
+
+test.each([
+  ['x|x|', NaN],
+  ['x^2|x|', 0],
+  ['|x|^3', 0],
+  ['|x|^2', 2],
+  ['x*sqrt(4-x)', -0.5],
+])('the second derivative of %s at 0 is %d', (source, expected) => {
+  const firstDerivative = differentiateExpression(parseTree(source), 'x');
+
+  const secondDerivative = differentiateExpression(firstDerivative, 'x');
+
+  expect(compileExpression(secondDerivative, ['x'])(0)).toBe(expected);
 });

@@ -1,48 +1,19 @@
-import { addNodes, multiplyNodes, negateNode, ONE, subtractNodes, ZERO } from './arithmetic';
+import { addNodes, multiplyNodes, subtractNodes, ZERO } from './arithmetic';
 import {
   createBinary,
   createCall,
   createNumber,
   createVariable,
-  type ComparisonOperator,
   type Condition,
   type ExpressionNode,
-  type PiecewiseBranch,
 } from './syntaxTree';
-import { getChildren, mapChildren, substituteVariables } from './traverse';
+import { getChildren, substituteVariables } from './traverse';
 
 /** The two sides of a join are compared at this distance from it: more than rounding error. */
-const SIDE_OFFSET = 2e-8;
-const MIN_JUMP_CHANGE_RATIO = createNumber(0.9);
-const MAX_ROUNDING_ERROR = createNumber(1e-9);
+const SIDE_OFFSET = createNumber(2e-8);
+const MIN_JUMP_SIZE = createNumber(1e-4);
 /** Not a NaN literal, which the formatters cannot print. */
 const UNDEFINED_VALUE = createBinary('/', ZERO, ZERO);
-
-/**
- * Writes |u| and sign(u) as pieces, so that `excludeCorners` decides whether there is a slope at
- * u = 0. The chain rule never finds one, although x|x| has one.
- */
-export function convertToPieces(root: ExpressionNode): ExpressionNode {
-  const node = mapChildren(root, convertToPieces);
-  if (node.kind !== 'call' || (node.name !== 'abs' && node.name !== 'sign')) return node;
-
-  const { name, operand } = node;
-  const createBranch = (operator: ComparisonOperator, value: ExpressionNode): PiecewiseBranch => ({
-    condition: [{ operator, left: operand, right: ZERO }],
-    value,
-  });
-  if (name === 'abs') {
-    return {
-      kind: 'piecewise',
-      branches: [createBranch('<', negateNode(operand))],
-      fallback: operand,
-    };
-  }
-  return {
-    kind: 'piecewise',
-    branches: [createBranch('<', negateNode(ONE)), createBranch('>', ONE), createBranch('=', ZERO)],
-  };
-}
 
 /** Each returned tree is 0 where `node` itself can switch from one piece to another. */
 function listJoinFactors(node: ExpressionNode): ExpressionNode[] {
@@ -63,32 +34,15 @@ function collectJoinFactors(root: ExpressionNode): ExpressionNode[] {
   return factors;
 }
 
-/** Returns the absolute change in `node` between two offsets from the variable's value. */
-function createChange(
+function createJumpSize(
   node: ExpressionNode,
   variableName: string,
-  startOffset: number,
-  endOffset: number,
+  leftOffset: ExpressionNode,
 ): ExpressionNode {
-  const shiftNode = (offset: number): ExpressionNode =>
-    substituteVariables(node, {
-      [variableName]: addNodes(createVariable(variableName), createNumber(offset)),
-    });
-  return createCall('abs', subtractNodes(shiftNode(endOffset), shiftNode(startOffset)));
-}
-
-/**
- * Positive when `node` jumps between `startOffset` and `SIDE_OFFSET`. Unlike a continuous change,
- * a jump does not grow when the offsets double.
- */
-function createJumpMeasure(
-  node: ExpressionNode,
-  variableName: string,
-  startOffset: number,
-): ExpressionNode {
-  const nearChange = createChange(node, variableName, startOffset, SIDE_OFFSET);
-  const farChange = createChange(node, variableName, 2 * startOffset, 2 * SIDE_OFFSET);
-  return subtractNodes(nearChange, multiplyNodes(MIN_JUMP_CHANGE_RATIO, farChange));
+  const variable = createVariable(variableName);
+  const left = substituteVariables(node, { [variableName]: subtractNodes(variable, leftOffset) });
+  const right = substituteVariables(node, { [variableName]: addNodes(variable, SIDE_OFFSET) });
+  return createCall('abs', subtractNodes(right, left));
 }
 
 /**
@@ -106,13 +60,12 @@ export function excludeCorners(
   if (joinFactors.length === 0) return lastDerivative;
 
   // Only a comparison with the value at the join reveals the isolated point of {x=1: 3, x}.
-  const jumpMeasure = [body, ...derivatives]
-    .map((node) => createJumpMeasure(node, variableName, -SIDE_OFFSET))
-    .concat(createJumpMeasure(body, variableName, 0))
-    .reduce((left, right) => ({ kind: 'binaryCall', name: 'max', left, right }));
+  const jumpSizes = [body, ...derivatives]
+    .map((node) => createJumpSize(node, variableName, SIDE_OFFSET))
+    .concat(createJumpSize(body, variableName, ZERO));
   const condition: Condition = [
     { operator: '=', left: joinFactors.reduce(multiplyNodes), right: ZERO },
-    { operator: '>', left: jumpMeasure, right: MAX_ROUNDING_ERROR },
+    { operator: '>', left: jumpSizes.reduce(addNodes), right: MIN_JUMP_SIZE },
   ];
   return {
     kind: 'piecewise',

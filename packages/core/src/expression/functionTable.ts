@@ -1,7 +1,7 @@
 import type { Result } from '../common/result';
 import type { AngleUnit } from './angleUnit';
 import { differentiateExpression } from './derivative';
-import { convertToPieces, excludeCorners } from './derivativeDomain';
+import { excludeCorners } from './derivativeDomain';
 import { createVariable, type ExpressionNode, type UserCallNode } from './syntaxTree';
 import { mapChildren, substituteVariables } from './traverse';
 import { isTreeTooLarge, TREE_TOO_LARGE_MESSAGE } from './treeSize';
@@ -39,23 +39,18 @@ function differentiateBody(
   derivativeOrder: number,
   angleUnit: AngleUnit,
 ): Result<ExpressionNode> {
-  if (derivativeOrder === 0) return { ok: true, value: body };
-
-  const pieces = checkTreeSize(convertToPieces(body));
-  if (!pieces.ok) return pieces;
-
   const variableName = getArgumentName(0);
   const derivatives: ExpressionNode[] = [];
   for (let order = 0; order < derivativeOrder; order += 1) {
     const derivative = differentiateExpression(
-      derivatives[order - 1] ?? pieces.value,
+      derivatives[order - 1] ?? body,
       variableName,
       angleUnit,
     );
     if (isTreeTooLarge(derivative)) return { ok: false, error: TREE_TOO_LARGE_MESSAGE };
     derivatives.push(derivative);
   }
-  return checkTreeSize(excludeCorners(pieces.value, derivatives, variableName));
+  return checkTreeSize(excludeCorners(body, derivatives, variableName));
 }
 
 function expandCall(

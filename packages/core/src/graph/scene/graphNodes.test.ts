@@ -76,3 +76,12 @@ test('a derivative has only open circles at a corner', () => {
 
   expect(nodes.map(({ id }) => id)).toEqual(['row0:curve0', 'row0:openPoints', 'row1:curve0']);
 });
+
+test('a derivative has no closed circle at an isolated point', () => {
+  const nodes = buildNodes(createGraphContent(["y=f'(x)", 'f(x)={x=1: 3, x}']));
+
+  expect(nodes.map(({ id }) => id).filter((id) => id.startsWith('row0'))).toEqual([
+    'row0:curve0',
+    'row0:openPoints',
+  ]);
+});
