@@ -56,6 +56,8 @@ test.each([
   ['x*cbrt(x)', 0, 0],
   ['|x|^1.5', 0, 0],
   ['cos(|x|)', 0, 0],
+  ['x^2*sign(x)', 0, 0],
+  ['floor(x)*(x-1)^2', 0, 1],
 ])('%s has the slope %d at %d, where one of its parts has none', (source, expected, x) => {
   expect(compileDerivative(source)(x)).toBeCloseTo(expected, 12);
 });

@@ -16,8 +16,12 @@ function isNonSmoothAtZero(node: ExpressionNode): boolean {
   return node.kind === 'binary' && node.operator === '^' && evaluateExpression(node.right) % 1 > 0;
 }
 
+function isStepFunction(node: ExpressionNode): boolean {
+  return node.kind === 'call' && ['floor', 'ceil', 'round', 'sign'].includes(node.name);
+}
+
 function canJump(node: ExpressionNode): boolean {
-  if (node.kind === 'call') return ['floor', 'ceil', 'round', 'sign'].includes(node.name);
+  if (isStepFunction(node)) return true;
   return node.kind === 'piecewise' || (node.kind === 'binaryCall' && node.name === 'mod');
 }
 
@@ -37,6 +41,19 @@ function canShareZero(factor: ExpressionNode, other: ExpressionNode): boolean {
   return value === 0 || Number.isNaN(value);
 }
 
+/** Where u = u′ = 0 and v is a step function, (uv)′ = 0, as for x² sign(x) at 0. */
+function defineSlopeAtStep(
+  factor: ExpressionNode,
+  factorSlope: ExpressionNode,
+  slope: ExpressionNode,
+): ExpressionNode {
+  const condition: Condition = [
+    { operator: '=', left: factor, right: ZERO },
+    { operator: '=', left: ZERO, right: factorSlope },
+  ];
+  return { kind: 'piecewise', branches: [{ condition, value: ZERO }], fallback: slope };
+}
+
 /**
  * Where u = 0 and v is continuous, (uv)′ = u′v and (u/v)′ = u′/v, even if v has no slope. The
  * general rules leave x|x|, x∛x and x/(1 + |x|) without a slope at 0, so this adds that case.
@@ -46,6 +63,8 @@ export function defineSlopeAtZeroFactor(
   { slope, leftSlope, rightSlope }: Slopes,
 ): ExpressionNode {
   if (isNumber(leftSlope, 0) || isNumber(rightSlope, 0)) return slope;
+  if (operator === '*' && isStepFunction(right)) return defineSlopeAtStep(left, leftSlope, slope);
+  if (operator === '*' && isStepFunction(left)) return defineSlopeAtStep(right, rightSlope, slope);
 
   const isSwapped = operator === '*' && containsNode(left, isNonSmoothAtZero);
   const [factor, factorSlope, cofactor] = isSwapped
