@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idSchema } from '../common/id';
-import { view2dSchema } from '../math/viewport';
 import { planeContentSchema } from '../plane/planeContent';
+import { planeViewSchema } from '../plane/planeViewSchema';
 import { cameraSchema } from '../plot3d/camera/camera';
 import { plot3dContentSchema } from '../plot3d/plot3dContent';
 import { latexSchema } from '../scene/formulaLayout';
@@ -71,7 +71,7 @@ const planeFigureItemSchema = baseFigureSchema.extend({
   kind: z.literal('planeFigure'),
   type: z.enum(['graph', 'geometry']),
   content: planeContentSchema,
-  view: view2dSchema,
+  view: planeViewSchema,
 });
 
 const plot3dFigureItemSchema = baseFigureSchema.extend({
