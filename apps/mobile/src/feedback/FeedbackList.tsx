@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useFeedbackQueue } from './FeedbackProvider';
 
 const STATE_APPEARANCES = {
@@ -32,6 +33,8 @@ function MessageRow({ message }: { readonly message: FeedbackMessage }): ReactEl
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, body, state, sentAtMs } = message;
   const { icon, color, label } = STATE_APPEARANCES[state];
+  const [initialState] = useState(state);
+  useAnnouncement(state === initialState ? undefined : label);
   const removeMessage = (): void => runStorageAction(() => queue.removeMessage(id));
 
   return (
@@ -41,7 +44,7 @@ function MessageRow({ message }: { readonly message: FeedbackMessage }): ReactEl
         <AppText selectable={state === 'failed'} numberOfLines={state === 'failed' ? undefined : 2}>
           {body}
         </AppText>
-        <AppText aria-live="polite" variant="caption" color={color}>
+        <AppText variant="caption" color={color}>
           {sentAtMs === null ? label : `${label} ${format(sentAtMs, 'd MMM, HH:mm')}`}
         </AppText>
       </View>
