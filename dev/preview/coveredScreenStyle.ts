@@ -4,7 +4,7 @@ const COVERED_SCREEN_STYLE = `<style>
 
 /**
  * A phone keeps the layout of a covered screen, but the browser's stack sets `display: none`.
- * FlashList would then measure every card as 0 high, and mount all of them.
+ * A virtualized list would then measure its rows as 0 high, and stop rendering further ones.
  */
 export function addCoveredScreenStyle(): void {
   document.head.insertAdjacentHTML('beforeend', COVERED_SCREEN_STYLE);

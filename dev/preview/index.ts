@@ -14,10 +14,12 @@ import { browserFilePicker, browserFileSharer, browserPdfPrinter } from './brows
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { IframeWebView } from './IframeWebView';
 import { addCoveredScreenStyle } from './coveredScreenStyle';
+import { cancelLongPressClicks } from './longPressClick';
 
 const sendHttpRequest = createXhrTransport(getDevServerUrl(), systemClock);
 
 addCoveredScreenStyle();
+cancelLongPressClicks();
 registerAppWithFakeStore({
   clock: systemClock,
   createId: () => crypto.randomUUID(),

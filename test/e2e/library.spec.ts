@@ -22,13 +22,19 @@ test('a new document is still listed after a restart', async ({ page }) => {
   await expect(page.getByText('Untitled board')).toBeVisible();
 });
 
-test('a long press opens the menu of a card', async ({ page, openDocument }) => {
+test('a long press opens the menu of a card', async ({ page, openDocument, touchscreen }) => {
   await openDocument(PARABOLA, 'Parabola');
   await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  const card = page.getByRole('button', { name: /^Parabola,/ });
+  const { x, y } = await card.boundingBox();
+  const menuItem = page.getByRole('menuitem', { name: 'Duplicate' });
 
-  await page.getByRole('button', { name: /^Parabola,/ }).click({ delay: 700 });
+  await touchscreen.sendTouches('touchStart', [{ x: x + 40, y: y + 40 }]);
+  await menuItem.waitFor();
+  await touchscreen.sendTouches('touchEnd', []);
+  await menuItem.tap();
 
-  await expect(page.getByRole('menuitem', { name: 'Duplicate' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Parabola copy,/ })).toBeVisible();
 });
 
 for (const [colorScheme, curveColor] of [
