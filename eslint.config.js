@@ -9,6 +9,7 @@ module.exports = defineConfig(
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-eval': 'error',
       'no-new-func': 'error',

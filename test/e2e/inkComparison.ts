@@ -28,8 +28,9 @@ export function findInk(screenshot: Buffer): InkImage {
       png.data[4 * index + 1]!,
       png.data[4 * index + 2]!,
     );
-    if (darkestChannel < MAX_INK_CHANNEL)
+    if (darkestChannel < MAX_INK_CHANNEL) {
       inkPixels.push({ x: index % png.width, y: Math.floor(index / png.width) });
+    }
   }
   const inkBounds = getPointBounds(inkPixels);
   if (inkBounds === undefined) throw new Error('screenshot has no ink pixels');

@@ -39,8 +39,9 @@ async function findPeakColumns(picture: Locator) {
   for (let pixel = 0; pixel < width * height; pixel++) {
     const [red, green, blue] = [data[4 * pixel], data[4 * pixel + 1], data[4 * pixel + 2]];
     const isYellow = red >= green && green > 3 * blue;
-    if (isYellow)
+    if (isYellow) {
       columns.add(COLUMN_NAMES[1 + Math.round(((pixel % width) - width / 2) / columnWidth)]);
+    }
   }
   return COLUMN_NAMES.filter((name) => columns.has(name));
 }

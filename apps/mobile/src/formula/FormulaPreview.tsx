@@ -26,12 +26,13 @@ function PreviewContent({ latex, availableSize }: PreviewContentProps): ReactEle
   const layout = useLatestLayout(showEmptyArguments(latex), true);
   useAnnouncement(layout?.kind === 'failure' ? layout.cause : undefined);
 
-  if (layout === undefined)
+  if (layout === undefined) {
     return (
       <AppText color="secondaryText" style={styles.message}>
         {latex}
       </AppText>
     );
+  }
   if (layout.kind === 'failure') {
     return (
       <>

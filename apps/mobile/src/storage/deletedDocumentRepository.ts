@@ -29,8 +29,9 @@ export function createDeletedDocumentRepository(
         'SELECT body FROM deleted_documents WHERE id = ?',
         [deletedDocumentId],
       );
-      if (row === undefined)
+      if (row === undefined) {
         throw new Error(`deletedDocumentId (${deletedDocumentId}) has no body`);
+      }
       return row.body;
     },
     purgeDocuments: (deletedDocumentIds) =>

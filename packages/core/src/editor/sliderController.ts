@@ -77,8 +77,9 @@ export function createSliderController<Content extends ParameterContent, View>(
 
   function setOverrides(values: ParameterValues): void {
     const overrides = overrideStore.getState();
-    if (Object.keys(values).some((name) => values[name] !== overrides[name]))
+    if (Object.keys(values).some((name) => values[name] !== overrides[name])) {
       overrideStore.setState(values);
+    }
   }
 
   function advanceAnimations(durationMs: number): void {

@@ -39,8 +39,9 @@ export function updateParameter<Content extends ParameterContent>(
   if (current === undefined) return content;
 
   const { value, min, max, step, playback } = { ...current, ...changes };
-  if (Number.isNaN(value) || validateParameterRange({ min, max, step }) !== undefined)
+  if (Number.isNaN(value) || validateParameterRange({ min, max, step }) !== undefined) {
     return content;
+  }
 
   const updated = { name, value: clampNumber(value, min, max), min, max, step, playback };
   const parameters = content.parameters.map((parameter) =>

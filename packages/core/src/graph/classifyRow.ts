@@ -142,8 +142,9 @@ function classifyStatement(statement: Statement): Classification {
       return classifyTuple(statement, restriction);
     case 'relation': {
       const assignment = matchAssignment(statement);
-      if (assignment && isPolarCurve(assignment))
+      if (assignment && isPolarCurve(assignment)) {
         return classifyPolarCurve(assignment, restriction);
+      }
       return assignment && isNamedGraph(assignment)
         ? createFunctionGraph(assignment.expression, restriction)
         : classifyRelation(statement.comparisons, restriction);

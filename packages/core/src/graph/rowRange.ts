@@ -68,8 +68,9 @@ export function evaluateRowRange(row: RangedRow, scope: Scope): Result<Interval>
   const range = parseRange(getRangeSources(row, scope.angleUnit));
   const min = evaluateExpression(range.min, scope);
   const max = evaluateExpression(range.max, scope);
-  if (!Number.isFinite(max - min))
+  if (!Number.isFinite(max - min)) {
     return { ok: false, error: 'Both ends of the range must be numbers.' };
+  }
   if (min > max) return { ok: false, error: 'The range must start before it ends.' };
   return { ok: true, value: { min, max } };
 }

@@ -36,8 +36,9 @@ export function ExpressionList<Content extends ListContent, View>(
   );
 
   function renderItem({ item }: ListRenderItemInfo<ListItem<RowOf<Content>>>): ReactElement {
-    if (item.kind === 'slider')
+    if (item.kind === 'slider') {
       return <SliderRow parameter={item.parameter} canDelete={!item.isUsed} />;
+    }
     return (
       <RowComponent
         row={item.row}

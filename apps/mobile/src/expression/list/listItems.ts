@@ -33,8 +33,9 @@ export function buildListItems<Content extends ListContent>(
 
   function appendSlider(name: string): void {
     const parameter = unlistedParameters.get(name);
-    if (parameter !== undefined)
+    if (parameter !== undefined) {
       items.push({ kind: 'slider', parameter, isUsed: usedNames.has(name) });
+    }
     unlistedParameters.delete(name);
   }
 

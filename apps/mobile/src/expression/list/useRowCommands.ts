@@ -93,8 +93,9 @@ export function useRowCommands<Content extends ListContent, View>({
       },
       duplicateRow: (rowId) => {
         const copyId = createId();
-        if (checkRowLimit())
+        if (checkRowLimit()) {
           store.commitEdit((content) => duplicateRow(content, rowId, copyId, rules));
+        }
       },
       deleteRow: (rowId) => store.commitEdit((content) => deleteRow(content, rowId, rules)),
     };

@@ -33,8 +33,9 @@ export function parseSliderForm(
   }
   const { value, min, max } = numbers;
   const rangeError = validateParameterRange(numbers);
-  if (rangeError !== undefined)
+  if (rangeError !== undefined) {
     return { ok: false, error: { [min < max ? 'step' : 'min']: rangeError } };
+  }
   if (texts.value !== undefined && (value < min || value > max)) {
     return { ok: false, error: { value: 'Value must be between min and max.' } };
   }

@@ -52,8 +52,9 @@ function checkRelationAfterComma(stream: TokenStream): void {
   if (text !== ',' && text !== ';') return;
 
   const remainingText = normalizeSource(stream.source.slice(span.end)).text;
-  if (/[<>≤≥≠∈]/.test(remainingText))
+  if (/[<>≤≥≠∈]/.test(remainingText)) {
     throw new ParseError('unexpectedToken', span, RESTRICTION_HINT);
+  }
   if (remainingText.includes('=')) {
     const message = 'Give each equation its own row. Type a parametric curve as (cos t, sin t).';
     throw new ParseError('unexpectedToken', span, message);

@@ -92,8 +92,9 @@ function createUnclosedBracketError(
     const message = `Close “${openingToken.text}” with “${closingBracket}”, not “${token.text}”.`;
     return new ParseError('unbalancedBracket', token.span, message);
   }
-  if (token.kind !== 'end' && token.kind !== 'comparison')
+  if (token.kind !== 'end' && token.kind !== 'comparison') {
     return createUnexpectedTokenError(stream);
+  }
 
   const isBracketedCondition =
     token.kind === 'comparison' && token.operator !== '=' && stream.hasBalancedBrackets();

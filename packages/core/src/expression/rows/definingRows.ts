@@ -9,8 +9,9 @@ export function mapNamesToRows(parsedRows: readonly ParsedRow[]): DefiningRows {
   const definingRows = new Map<string, ParsedRow>();
   for (const parsedRow of parsedRows) {
     const { definedName } = parsedRow;
-    if (definedName !== undefined && !definingRows.has(definedName))
+    if (definedName !== undefined && !definingRows.has(definedName)) {
       definingRows.set(definedName, parsedRow);
+    }
   }
   return definingRows;
 }

@@ -25,7 +25,8 @@ export function createGraphContent(
       GRAPH_LIST_RULES,
     );
   }
-  for (const [name, value] of Object.entries(values))
+  for (const [name, value] of Object.entries(values)) {
     content = setParameterValue(content, name, value);
+  }
   return content;
 }

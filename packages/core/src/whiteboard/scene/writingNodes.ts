@@ -40,8 +40,9 @@ function buildTextNodes(item: TextItem, color: string): SceneNode[] {
 
 function getTypedNodes(item: TypedItem, { theme, formulaLayouts }: SceneResources): SceneNode[] {
   const color = resolveContentColor(item.color, theme);
-  if (item.kind === 'text')
+  if (item.kind === 'text') {
     return memoizeTypedNodes(item, [color], () => buildTextNodes(item, color));
+  }
 
   const { id, latex } = item;
   const layout = formulaLayouts.get(latex);

@@ -91,7 +91,8 @@ export function getColumnNames(
   { xIndex, yIndex }: ColumnIndices,
 ): ColumnNames | undefined {
   const { [xIndex]: xCell, [yIndex]: yCell } = header.cells;
-  if (xCell?.kind !== 'text' || yCell?.kind !== 'text' || listFilledCells(header).length > 2)
+  if (xCell?.kind !== 'text' || yCell?.kind !== 'text' || listFilledCells(header).length > 2) {
     return undefined;
+  }
   return { xName: parseColumnName(xCell.text, 'x'), yName: parseColumnName(yCell.text, 'y') };
 }

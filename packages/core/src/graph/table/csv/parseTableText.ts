@@ -31,8 +31,9 @@ function createFailure(message: string): Result<never, TableTextError> {
 
 function findTextError(text: string): string | undefined {
   if (text.length > MAX_TABLE_TEXT_LENGTH) return TEXT_TOO_LONG_MESSAGE;
-  if (text.trim() === '')
+  if (text.trim() === '') {
     return 'There is no data. The table needs two columns of numbers, x then y.';
+  }
   // Workbooks and UTF-16 text contain null bytes.
   return text.includes('\0') ? UNREADABLE_FILE_MESSAGE : undefined;
 }
@@ -40,8 +41,9 @@ function findTextError(text: string): string | undefined {
 function findRecordError(records: readonly CsvRecord[]): string | undefined {
   for (const { rowNumber, cells } of records) {
     const textCell = cells.find(({ kind }) => kind === 'text');
-    if (textCell)
+    if (textCell) {
       return `${quoteText(textCell.text)} in row ${rowNumber} isn’t a number. Correct it or remove it.`;
+    }
   }
   return records.length > MAX_TABLE_ROW_COUNT
     ? `This data has ${records.length} rows, and a table holds up to ${MAX_TABLE_ROW_COUNT}.`

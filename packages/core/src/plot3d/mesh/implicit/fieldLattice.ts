@@ -69,10 +69,12 @@ export function findCrossingEdges({ size, values }: FieldLattice): LatticeEdge[]
         const sampleIndex = (zIndex * size + yIndex) * size + xIndex;
         const isStartInside = isInside(sampleIndex);
         if (isStartInside !== isInside(sampleIndex + 1)) edges.push({ sampleIndex, axisIndex: 0 });
-        if (isStartInside !== isInside(sampleIndex + size))
+        if (isStartInside !== isInside(sampleIndex + size)) {
           edges.push({ sampleIndex, axisIndex: 1 });
-        if (isStartInside !== isInside(sampleIndex + size * size))
+        }
+        if (isStartInside !== isInside(sampleIndex + size * size)) {
           edges.push({ sampleIndex, axisIndex: 2 });
+        }
       }
     }
   }

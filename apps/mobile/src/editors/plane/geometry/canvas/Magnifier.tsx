@@ -22,8 +22,9 @@ const FINGER_CLEARANCE = 36;
 /** Above the finger or, near the top of the canvas, beside it. */
 function getFramePosition({ x, y }: Point, canvasWidth: number): { left: number; top: number } {
   const top = y - FINGER_CLEARANCE - FRAME.height;
-  if (top >= 0)
+  if (top >= 0) {
     return { top, left: clampNumber(x - FRAME.width / 2, 0, canvasWidth - FRAME.width) };
+  }
   return { top: 0, left: x > canvasWidth / 2 ? x - FRAME.width : x };
 }
 

@@ -49,8 +49,9 @@ export function ObjectFields({ object }: { readonly object: GeometryObject }): R
   function applyDraft({ fieldIndex, text }: Draft): Result<PlaneContent> {
     const content = store.getState().history.present;
     if (text === fields[fieldIndex]?.text) return { ok: true, value: content };
-    if (fieldIndex > 0)
+    if (fieldIndex > 0) {
       return setObjectInput(content, evaluateContent, object.id, fieldIndex - 1, text);
+    }
 
     const label = parseLabel(figure, text);
     return label.ok ? { ok: true, value: renameObject(content, object.id, label.value) } : label;
