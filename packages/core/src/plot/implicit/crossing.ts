@@ -20,6 +20,8 @@ const BISECTION_COUNT = 10;
 const MAX_ROOT_GAP_RATIO = 0.5;
 const MAX_HIDDEN_ROOT_RATIO = 1e-3;
 const EDGE_HALVING_COUNT = 24;
+/** Exceeds `EDGE_HALVING_COUNT`, to resolve a root as near to a domain end as that search gets. */
+const HIDDEN_ROOT_BISECTION_COUNT = 32;
 const EDGE_RANGE = { min: 0, max: 1 };
 
 export function sampleNode(field: Field, x: number, y: number): FieldNode {
@@ -101,7 +103,7 @@ export function findHiddenCrossing(
     field,
     start,
     end,
-    findSignChange(getHeight, lowerEnd, lowest),
+    findSignChange(getHeight, lowerEnd, lowest, HIDDEN_ROOT_BISECTION_COUNT),
   );
   const isRoot = Math.abs(value) < MAX_HIDDEN_ROOT_RATIO * getHeight(lowerEnd);
   return isRoot ? { x, y, start, end } : undefined;
