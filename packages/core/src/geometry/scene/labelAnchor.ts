@@ -26,6 +26,8 @@ export interface LabelAnchor {
   /** The world direction in which the label stands off. Without one it is centred. */
   readonly direction?: Vector;
   readonly clearancePx?: number;
+  /** In radians, for an angle: its arms are half of this to either side of `direction`. */
+  readonly sweep?: number;
 }
 
 /** `freeDirection` is used where the object suggests no direction of its own. */
@@ -69,7 +71,12 @@ export function getLabelAnchor(
     }
     case 'angle': {
       const direction = getPolarPoint(ORIGIN, 1, value.startAngle + value.sweep / 2);
-      return { position: value.vertex, direction, clearancePx: ANGLE_RADIUS_PX };
+      return {
+        position: value.vertex,
+        direction,
+        clearancePx: ANGLE_RADIUS_PX,
+        sweep: value.sweep,
+      };
     }
     case 'conic':
     case 'graph':

@@ -1,6 +1,6 @@
 import { createMemoizer, type Memoize } from '../../common/memoize';
 import { containsPoint, expandBounds } from '../../math/bounds';
-import { addVectors, ORIGIN, scaleVector, type Vector } from '../../math/vector';
+import { addVectors, ORIGIN } from '../../math/vector';
 import { getScreenBounds, toScreenPoint, type Size, type Viewport } from '../../math/viewport';
 import type { SceneFont } from '../../scene/sceneNode';
 import { estimateTextWidth } from '../../scene/textWidth';
@@ -11,17 +11,15 @@ import type { GeometryObject } from '../model/geometryObject';
 import { formatLabel } from '../naming/labels';
 import { getPolarPoint } from '../values/angles';
 import type { GeometryValue } from '../values/geometryValue';
-import { getLabelAnchor, type LabelAnchor } from './labelAnchor';
+import { getLabelAnchor } from './labelAnchor';
 import { DEFAULT_LABEL_ANGLE, listLabelAngles } from './labelAngles';
+import { getAutomaticOffset } from './labelOffset';
 import { findFreeCenterY, type LabelBox } from './labelOverlap';
-import { toScreenDirection } from './screenShapes';
 
 const NAME_FONT_SIZE = 19;
 const VALUE_FONT_SIZE = 14;
-const LABEL_GAP_PX = 7;
 /** More labels than this are illegible, and each is two native views. */
 const MAX_LABEL_COUNT = 100;
-const UPPER_RIGHT: Vector = { x: Math.SQRT1_2, y: -Math.SQRT1_2 };
 
 interface LabelText extends Size {
   readonly text: string;
@@ -56,14 +54,6 @@ function getLabelText(figure: Figure, object: GeometryObject, value: GeometryVal
   const separator = /^[\d−]/.test(valueText) ? ' = ' : ' ';
   const text = labelMode === 'both' ? name.text + separator + valueText : valueText;
   return measureText(text, value.type === 'angle' ? 'sansBold' : 'sans', VALUE_FONT_SIZE);
-}
-
-function getAutomaticOffset(anchor: LabelAnchor, size: Size, viewport: Viewport): Vector {
-  if (anchor.direction === undefined) return ORIGIN;
-
-  const direction = toScreenDirection(viewport, anchor.direction) ?? UPPER_RIGHT;
-  const halfExtent = (Math.abs(direction.x) * size.width + Math.abs(direction.y) * size.height) / 2;
-  return scaleVector(direction, LABEL_GAP_PX + (anchor.clearancePx ?? 0) + halfExtent);
 }
 
 function layoutLabel(
