@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 import { useKeyboardStore } from './keyboard/keyboardStore';
 
-/** An input and the preview or error message below it. */
-const INPUT_AREA_HEIGHT = 72;
+/** An input and the preview or three-line error message below it. */
+const INPUT_AREA_HEIGHT = 110;
 
 interface InputListProps<Item> extends FlatListProps<Item> {
   readonly renderItem: (info: ListRenderItemInfo<Item>) => ReactElement;

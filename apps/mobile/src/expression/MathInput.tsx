@@ -1,5 +1,5 @@
 import type { Span } from '@app/core/expression/expressionError';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Text, TextInput, View, type StyleProp, type TextStyle } from 'react-native';
 import { MIN_TARGET_SIZE } from '../theme/theme';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
@@ -13,6 +13,8 @@ interface MathInputProps extends KeyboardTargetOptions {
   readonly placeholder?: string;
   readonly errorSpan?: Span;
   readonly style?: StyleProp<TextStyle>;
+  /** Shown directly below the input, above the multi-line copy of a long `value` with an error. */
+  readonly children?: ReactNode;
 }
 
 /** A focused text input that opens the math keyboard. Mount it only while it is being edited. */
@@ -21,6 +23,7 @@ export function MathInput({
   placeholder,
   errorSpan,
   style,
+  children,
   ...targetOptions
 }: MathInputProps): ReactElement {
   const { value } = targetOptions;
@@ -63,6 +66,7 @@ export function MathInput({
           style={[styles.text, styles.input, style]}
         />
       </View>
+      {children}
       {errorSpan && isOverflowing && <UnderlinedSource source={value} span={errorSpan} />}
     </>
   );

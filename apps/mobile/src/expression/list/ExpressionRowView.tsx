@@ -18,7 +18,7 @@ interface ExpressionRowViewProps
 }
 
 export function ExpressionRowView(props: ExpressionRowViewProps): ReactElement {
-  const { row, rowNumber, commands, error, onDelete, children } = props;
+  const { row, rowNumber, commands, error, isEditing, onDelete, children } = props;
   return (
     <RowFrame
       {...props}
@@ -30,7 +30,7 @@ export function ExpressionRowView(props: ExpressionRowViewProps): ReactElement {
       onDelete={onDelete ?? (() => commands.deleteRow(row.id))}
     >
       <RowSource {...props} />
-      {error && <ErrorMessage message={error.message} />}
+      {error && !isEditing && <ErrorMessage message={error.message} />}
       {children}
     </RowFrame>
   );

@@ -6,6 +6,7 @@ import { Formula } from '../../formula/Formula';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/Touchable';
+import { ErrorMessage } from '../ErrorMessage';
 import { MathInput } from '../MathInput';
 import { UnderlinedSource } from '../UnderlinedSource';
 import type { RowProps } from './rowProps';
@@ -30,7 +31,7 @@ function HorizontalScroller({ children }: { readonly children: ReactNode }): Rea
   );
 }
 
-/** The typed text above its typeset preview. */
+/** The typed text above its error message or typeset preview. */
 function SourceEditor({ row, rowNumber, latex, error, commands }: RowSourceProps): ReactElement {
   const { colors } = useTheme();
   const finishEditing = (): void => commands.finishEditing(row.id);
@@ -44,7 +45,9 @@ function SourceEditor({ row, rowNumber, latex, error, commands }: RowSourceProps
         onChangeText={(source) => commands.setSource(row.id, source)}
         onSubmit={finishEditing}
         onClose={finishEditing}
-      />
+      >
+        {error && <ErrorMessage message={error.message} />}
+      </MathInput>
       {latex !== undefined && (
         <HorizontalScroller>
           <Formula
