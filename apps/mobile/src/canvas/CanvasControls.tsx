@@ -16,7 +16,12 @@ const styles = StyleSheet.create({
   column: {
     position: 'absolute',
     top: MARGIN,
-    alignItems: 'flex-end',
+    bottom: 0,
+    left: MARGIN,
+    // Buttons that exceed the canvas height wrap into a column to the left. With `wrap-reverse`,
+    // `flex-start` is the right edge.
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
     gap: 8,
     pointerEvents: 'box-none',
   },

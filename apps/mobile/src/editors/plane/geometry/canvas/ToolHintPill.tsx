@@ -72,7 +72,15 @@ export const ToolHintPill = memo(function ToolHintPill() {
 });
 
 const useStyles = createThemedStyles(({ colors, shadow }) => ({
-  row: { position: 'absolute', top: 12, left: 12, alignItems: 'center', pointerEvents: 'box-none' },
+  // `zIndex` keeps the pill above floating buttons that wrap into a second column.
+  row: {
+    position: 'absolute',
+    top: 12,
+    left: 12,
+    zIndex: 1,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',
