@@ -194,6 +194,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   valueText: { fontStyle: 'normal', fontVariant: ['tabular-nums'] },
   subscript: { marginTop: 10, fontSize: 13, fontStyle: 'normal' },
-  min: { alignItems: 'flex-end' },
-  max: { alignItems: 'flex-start', paddingRight: 4 },
+  min: { alignItems: 'flex-end', paddingHorizontal: 4 },
+  max: { alignItems: 'flex-start', paddingHorizontal: 4 },
 }));
