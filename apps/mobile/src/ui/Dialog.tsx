@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     boxShadow: shadow,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: 20 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: 12, paddingHorizontal: 20, paddingBottom: 16 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 20, paddingTop: 4 },
   action: { flexGrow: 1, minWidth: 112 },
