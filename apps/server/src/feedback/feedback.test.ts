@@ -78,6 +78,8 @@ test('delivers a message after an SMTP outage', async () => {
 });
 
 test('delivers a message after an outage of both SMTP and the database', async () => {
+  // graphile-worker prints a trace when it cannot record a job's outcome.
+  jest.spyOn(console, 'trace').mockImplementationOnce(() => undefined);
   await postFeedback();
   jest.spyOn(server.dependencies.mailer, 'sendSupportMail').mockImplementationOnce(async () => {
     jest.spyOn(server.pool, 'connect').mockRejectedValueOnce(new Error('Database is down'));
