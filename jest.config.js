@@ -53,6 +53,7 @@ function createPhoneProject(platform) {
     setupFiles: [
       '<rootDir>/test/setup/seedPropertyTests.ts',
       '<rootDir>/test/setup/mockNativeLibraries.ts',
+      '<rootDir>/test/setup/removeNodeNavigator.ts',
     ],
   };
 }
