@@ -22,6 +22,9 @@ import { TouchedPointLayer } from './table/TouchedPointLayer';
 import { usePointDrag } from './table/usePointDrag';
 import { ViewControls } from './view/ViewControls';
 
+/** On a shorter canvas the floating buttons wrap into the space of a tool's hint. */
+const MIN_HEIGHT_FOR_HINT_AND_BUTTONS = 212;
+
 export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
   const { store, canvasStore } = usePlaneSession();
   const { controller } = useGeometrySession();
@@ -67,10 +70,12 @@ export function PlaneCanvas({ size }: { readonly size: Size }): ReactElement {
       </Canvas>
       <KeyPointStepper traceSession={traceSession} viewport={viewport} />
       <GeometryOverlay viewport={viewport} />
-      <CanvasControls>
-        <GeometryControls />
-        <ViewControls />
-      </CanvasControls>
+      {(isDragTool || size.height >= MIN_HEIGHT_FOR_HINT_AND_BUTTONS) && (
+        <CanvasControls>
+          <GeometryControls />
+          <ViewControls />
+        </CanvasControls>
+      )}
       <TraceCallout traceSession={traceSession} viewport={viewport} />
     </>
   );
