@@ -1,5 +1,5 @@
-import type { Point } from '../../math/vector';
-import { toWorldPoint, type Viewport } from '../../math/viewport';
+import { ORIGIN, type Point } from '../../math/vector';
+import { toScreenPoint, toWorldPoint, type Viewport } from '../../math/viewport';
 import type { TextNode } from '../../scene/sceneNode';
 import type { SceneTheme } from '../../scene/sceneTheme';
 import { estimateTextWidth } from '../../scene/textWidth';
@@ -19,6 +19,8 @@ const MAX_WIDTH_FRACTION = 0.7;
 /** The first baseline, as a fraction of the canvas height. */
 const UPPER_POSITION = 0.2;
 const LOWER_POSITION = 0.68;
+/** A first baseline less than this far above the x axis would overprint the axis name. */
+const AXIS_NAME_CLEARANCE_PX = 46;
 
 function wrapTerms(terms: readonly string[], maxWidthPx: number): string[] {
   const lines: string[] = [];
@@ -36,7 +38,11 @@ function wrapTerms(terms: readonly string[], maxWidthPx: number): string[] {
 function getLabelPosition(fit: Fit, viewport: Viewport): Point {
   const { width, height, centerY } = viewport;
   const { x } = toWorldPoint(viewport, { x: (1 - MAX_WIDTH_FRACTION / 2) * width, y: 0 });
-  const y = (fit.evaluate(x) > centerY ? LOWER_POSITION : UPPER_POSITION) * height;
+  const preferredY = (fit.evaluate(x) > centerY ? LOWER_POSITION : UPPER_POSITION) * height;
+  const axisY = toScreenPoint(viewport, ORIGIN).y;
+  const raisedY = axisY - AXIS_NAME_CLEARANCE_PX;
+  const isOnAxis = preferredY > raisedY && preferredY < axisY + 2 * LINE_HEIGHT_PX;
+  const y = isOnAxis && raisedY >= LINE_HEIGHT_PX ? raisedY : preferredY;
   return { x: width - (y < CONTROLS_BOTTOM_PX ? CONTROLS_MARGIN_PX : EDGE_MARGIN_PX), y };
 }
 
